@@ -1,0 +1,48 @@
+// Writes the currency table (ISO 4217) and each language's currency names (CLDR, through Node's
+// Intl). Hermes has no Intl.DisplayNames, so the app ships the names as data.
+import { mkdirSync, writeFileSync } from 'node:fs';
+
+import { data as isoCurrencies } from 'currency-codes';
+
+import { DEFAULT_LOCALES, LANGUAGES } from '../src/domain/languages';
+
+/** Funds, metals and test codes: no account is held in them. */
+const EXCLUDED_CODES = new Set(
+  'BOV CHE CHW CLF COU MXV USN UYI UYW XAG XAU XBA XBB XBC XBD XDR XPD XPT XSU XTS XUA XXX'.split(
+    ' ',
+  ),
+);
+/** Added to ISO 4217 after the list in currency-codes was published. */
+const ADDED_CURRENCIES = [{ code: 'XCG', digits: 2 }];
+
+function getNarrowSymbol(currency: string): string {
+  const format = new Intl.NumberFormat('en', {
+    style: 'currency',
+    currency,
+    currencyDisplay: 'narrowSymbol',
+  });
+  return format.formatToParts(0).find((part) => part.type === 'currency')?.value ?? currency;
+}
+
+function writeJsonFile(path: string, entries: [string, unknown][]): void {
+  writeFileSync(path, `${JSON.stringify(Object.fromEntries(entries))}\n`);
+}
+
+const currencies = [...isoCurrencies, ...ADDED_CURRENCIES]
+  .filter(({ code }) => !EXCLUDED_CODES.has(code))
+  .sort((left, right) => left.code.localeCompare(right.code));
+
+writeJsonFile(
+  'src/domain/currencies.generated.json',
+  currencies.map(({ code, digits }) => [code, { digits, symbol: getNarrowSymbol(code) }]),
+);
+
+for (const language of LANGUAGES) {
+  const names = new Intl.DisplayNames(DEFAULT_LOCALES[language], { type: 'currency' });
+  const outputDirectory = `src/i18n/locales/${language}`;
+  mkdirSync(outputDirectory, { recursive: true });
+  writeJsonFile(
+    `${outputDirectory}/currencyNames.generated.json`,
+    currencies.map(({ code }) => [code, names.of(code)]),
+  );
+}

@@ -1,0 +1,19 @@
+export const LANGUAGES = ['en', 'es', 'de', 'fr', 'pt', 'zh', 'ja'] as const;
+export type Language = (typeof LANGUAGES)[number];
+
+/** The locale of each language when the phone lists no region for it. */
+export const DEFAULT_LOCALES: Record<Language, string> = {
+  en: 'en-US',
+  es: 'es-ES',
+  de: 'de-DE',
+  fr: 'fr-FR',
+  pt: 'pt-BR',
+  zh: 'zh-CN',
+  ja: 'ja-JP',
+};
+
+/** Returns the supported language of a BCP 47 tag, or undefined. */
+export function findLanguage(locale: string): Language | undefined {
+  const languageCode = locale.split('-')[0]?.toLowerCase();
+  return LANGUAGES.find((language) => language === languageCode);
+}
