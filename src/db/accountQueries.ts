@@ -1,0 +1,54 @@
+import { and, type Column, eq, isNull, or, type SQL, sql } from 'drizzle-orm';
+
+import { findUndeletedRecord } from './records';
+import { getRecordColumns } from './recordTables';
+import { accounts, monthlyAccountTotals, recurringRules, valuations } from './schema';
+import type { Session } from './session';
+import type { Account } from '../domain/records';
+
+export const ACCOUNT_ORDER = [accounts.sortOrder, accounts.createdAt, accounts.id];
+
+/** The condition that accountId names an account that is present and not deleted. */
+export function isUndeletedAccount(accountId: Column): SQL {
+  // The unary plus keeps SQLite from choosing an account index over the one that gives the order.
+  return sql`+${accountId} in (select id from accounts where deleted_at is null)`;
+}
+
+/** Returns active and archived accounts, in display order. */
+export async function listAccounts(session: Session): Promise<Account[]> {
+  return session.orm
+    .select(getRecordColumns(accounts))
+    .from(accounts)
+    .where(isNull(accounts.deletedAt))
+    .orderBy(...ACCOUNT_ORDER);
+}
+
+export function getAccount(session: Session, id: string): Promise<Account | null> {
+  return findUndeletedRecord(session, 'account', id);
+}
+
+/** Counts the account's transactions, transfers in either direction included. */
+export async function countAccountTransactions(session: Session, id: string): Promise<number> {
+  const [row] = await session.orm
+    .select({ count: sql<number>`total(${monthlyAccountTotals.transactionCount})` })
+    .from(monthlyAccountTotals)
+    .where(eq(monthlyAccountTotals.accountId, id));
+  return row?.count ?? 0;
+}
+
+/** Returns whether a transaction, valuation or recurring rule holds an amount for the account. */
+export async function hasAccountRecords(session: Session, id: string): Promise<boolean> {
+  const transactionCount = await countAccountTransactions(session, id);
+  const valuationCount = await session.orm.$count(
+    valuations,
+    and(eq(valuations.accountId, id), isNull(valuations.deletedAt)),
+  );
+  const ruleCount = await session.orm.$count(
+    recurringRules,
+    and(
+      or(eq(recurringRules.accountId, id), eq(recurringRules.toAccountId, id)),
+      isNull(recurringRules.deletedAt),
+    ),
+  );
+  return transactionCount + valuationCount + ruleCount > 0;
+}

@@ -1,0 +1,109 @@
+import { and, eq, gt, type SQL } from 'drizzle-orm';
+
+import { getRecordColumns, RECORD_TABLES, type RecordTable } from './recordTables';
+import { type RecordInput, setRecordsDeleted, writeRecords } from './recordWrites';
+import type { Session, WriteSession } from './session';
+import type { RecordDataByType, RecordMetadata, RecordType, SyncRecord } from '../domain/records';
+import { ValidationError } from '../domain/validationError';
+
+export type StoredRecord<Type extends RecordType> = RecordMetadata & RecordDataByType[Type];
+
+export interface RecordPageOptions {
+  limit: number;
+  /** The id of the previous page's last record. */
+  afterId?: string;
+  /** A condition on RECORD_TABLES[recordType]. */
+  where?: SQL;
+}
+
+/** Returns a page of records in id order, deleted ones included. */
+export async function listRecords<Type extends RecordType>(
+  session: Session,
+  recordType: Type,
+  { limit, afterId, where }: RecordPageOptions,
+): Promise<StoredRecord<Type>[]> {
+  const table: RecordTable = RECORD_TABLES[recordType];
+  const rows = await session.orm
+    .select(getRecordColumns(table))
+    .from(table)
+    .where(and(afterId === undefined ? undefined : gt(table.id, afterId), where))
+    .orderBy(table.id)
+    .limit(limit);
+  return rows as StoredRecord<Type>[];
+}
+
+export function toSyncRecord<Type extends RecordType>(
+  recordType: Type,
+  { id, updatedAt, deletedAt, ...data }: StoredRecord<Type>,
+): SyncRecord {
+  return { recordType, id, updatedAt, deletedAt, data } as unknown as SyncRecord;
+}
+
+/** Returns the record even if it is deleted, and null if this phone never had it. */
+export async function findRecord<Type extends RecordType>(
+  session: Session,
+  recordType: Type,
+  id: string,
+): Promise<StoredRecord<Type> | null> {
+  const where = eq(RECORD_TABLES[recordType].id, id);
+  const [record] = await listRecords(session, recordType, { where, limit: 1 });
+  return record ?? null;
+}
+
+/** Returns null if the record is absent or deleted. */
+export async function findUndeletedRecord<Type extends RecordType>(
+  session: Session,
+  recordType: Type,
+  id: string,
+): Promise<StoredRecord<Type> | null> {
+  const record = await findRecord(session, recordType, id);
+  return record?.deletedAt === null ? record : null;
+}
+
+/** Throws a notFound ValidationError for field if the record is absent or deleted. */
+export async function requireRecord<Type extends RecordType>(
+  session: Session,
+  recordType: Type,
+  id: string,
+  field = 'id',
+): Promise<StoredRecord<Type>> {
+  const record = await findUndeletedRecord(session, recordType, id);
+  if (!record) throw new ValidationError('notFound', field);
+  return record;
+}
+
+/** Inserts or overwrites one record as a local write, and returns it as stored. */
+export async function saveRecord<Type extends RecordType>(
+  session: WriteSession,
+  recordType: Type,
+  id: string,
+  data: RecordDataByType[Type],
+): Promise<StoredRecord<Type>> {
+  await writeRecords(session, [{ recordType, id, deletedAt: null, data } as RecordInput]);
+  return requireRecord(session, recordType, id);
+}
+
+/** Returns record with changes applied. A change of undefined keeps the record's value. */
+export function mergeChanges<Data extends object>(
+  record: Data,
+  changes: NoInfer<Partial<Data>>,
+): Data {
+  const definedChanges = Object.entries(changes).filter(([, value]) => value !== undefined);
+  return { ...record, ...Object.fromEntries(definedChanges) };
+}
+
+export function deleteRecord(
+  session: WriteSession,
+  recordType: RecordType,
+  id: string,
+): Promise<void> {
+  return setRecordsDeleted(session, recordType, eq(RECORD_TABLES[recordType].id, id), true);
+}
+
+export function restoreRecord(
+  session: WriteSession,
+  recordType: RecordType,
+  id: string,
+): Promise<void> {
+  return setRecordsDeleted(session, recordType, eq(RECORD_TABLES[recordType].id, id), false);
+}

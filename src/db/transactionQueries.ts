@@ -1,0 +1,63 @@
+import { and, asc, desc, eq, type SQL } from 'drizzle-orm';
+
+import { createPage, isAfterCursor, orderNewestFirst, type Page, type PageOptions } from './paging';
+import { getRecordColumns } from './recordTables';
+import { transactions } from './schema';
+import type { Session } from './session';
+import {
+  buildFilterCondition,
+  IS_VISIBLE_TRANSACTION,
+  type TransactionFilter,
+} from './transactionFilter';
+import { getMonth, type Month } from '../domain/dates';
+import type { Transaction } from '../domain/records';
+
+export interface MonthRange {
+  firstMonth: Month;
+  lastMonth: Month;
+}
+
+async function selectTransactions(
+  session: Session,
+  condition: SQL | undefined,
+  limit: number,
+): Promise<Transaction[]> {
+  return session.orm
+    .select(getRecordColumns(transactions))
+    .from(transactions)
+    .where(condition)
+    .orderBy(...orderNewestFirst(transactions))
+    .limit(limit);
+}
+
+/** Returns null if the transaction is absent, deleted, or hidden with its deleted account. */
+export async function getTransaction(session: Session, id: string): Promise<Transaction | null> {
+  const condition = and(eq(transactions.id, id), IS_VISIBLE_TRANSACTION);
+  const [transaction] = await selectTransactions(session, condition, 1);
+  return transaction ?? null;
+}
+
+/** Returns a page of the transactions that match filter, newest first. */
+export async function listTransactions(
+  session: Session,
+  filter: TransactionFilter,
+  { limit, cursor }: PageOptions,
+): Promise<Page<Transaction>> {
+  const condition = and(isAfterCursor(transactions, cursor), buildFilterCondition(filter));
+  return createPage(await selectTransactions(session, condition, limit + 1), limit);
+}
+
+/** Returns the first and last month that have a transaction, upcoming ones included. */
+export async function getTransactionMonthRange(session: Session): Promise<MonthRange | null> {
+  const selectFirstDate = (order: SQL) =>
+    session.orm
+      .select({ date: transactions.date })
+      .from(transactions)
+      .where(IS_VISIBLE_TRANSACTION)
+      .orderBy(order)
+      .limit(1);
+  const [first] = await selectFirstDate(asc(transactions.date));
+  const [last] = await selectFirstDate(desc(transactions.date));
+  if (!first || !last) return null;
+  return { firstMonth: getMonth(first.date), lastMonth: getMonth(last.date) };
+}
