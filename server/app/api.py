@@ -1,0 +1,31 @@
+from fastapi import FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
+from pydantic.alias_generators import to_camel
+from starlette.types import Lifespan
+
+from app import health
+from app.auth.router import router as auth_router
+from app.error_handlers import add_error_handlers
+from app.events.router import router as events_router
+from app.rates.router import router as rates_router
+from app.sync.router import router as sync_router
+
+MAX_BODY_BYTE_COUNT = 16 * 1024
+
+
+def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
+    """Returns the routes without their resources, which is enough for the OpenAPI document."""
+    app = FastAPI(
+        title="Emberlog",
+        version="1.0.0",
+        lifespan=lifespan,
+        max_body_size=MAX_BODY_BYTE_COUNT,
+        generate_unique_id_function=lambda route: to_camel(route.name),
+        docs_url=None,
+        redoc_url=None,
+    )
+    app.add_middleware(GZipMiddleware, compresslevel=1)
+    add_error_handlers(app)
+    for router in (auth_router, sync_router, rates_router, events_router, health.router):
+        app.include_router(router)
+    return app
