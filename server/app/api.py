@@ -21,8 +21,7 @@ def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
         lifespan=lifespan,
         max_body_size=MAX_BODY_BYTE_COUNT,
         generate_unique_id_function=lambda route: to_camel(route.name),
-        docs_url=None,
-        redoc_url=None,
+        docs=None,
     )
     app.add_middleware(GZipMiddleware, compresslevel=1)
     add_error_handlers(app)

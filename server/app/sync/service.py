@@ -76,8 +76,7 @@ async def store_records(
         UPSERT_RECORDS,
         {"user_id": user_id, "start_time": start_time, "records": records_json.decode()},
     )
-    stored_count: int
-    stored_count, new_count = result.one()
+    stored_count, new_count = map(int, result.one())
     if new_count > 0 and user.record_count + new_count > max_record_count:
         raise ApiError(
             ErrorCode.RECORD_LIMIT_REACHED, f"An account holds at most {max_record_count} records"
