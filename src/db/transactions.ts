@@ -11,7 +11,7 @@ import { resolveTemplate, type TemplateInput } from './transactionTemplates';
 import type { Transaction, TransactionData } from '../domain/records';
 import { ValidationError } from '../domain/validationError';
 
-const DEFAULT_DETAILS = {
+export const DEFAULT_TRANSACTION_DETAILS = {
   source: 'manual',
   rawPhrase: null,
   originalAmount: null,
@@ -20,7 +20,7 @@ const DEFAULT_DETAILS = {
   recurringRuleId: null,
 } as const;
 
-type TransactionDetails = Pick<TransactionData, keyof typeof DEFAULT_DETAILS>;
+type TransactionDetails = Pick<TransactionData, keyof typeof DEFAULT_TRANSACTION_DETAILS>;
 
 export type TransactionInput = TemplateInput &
   Pick<TransactionData, 'date'> &
@@ -33,7 +33,7 @@ export async function createTransaction(
   input: TransactionInput,
 ): Promise<Transaction> {
   return saveRecord(session, 'transaction', session.createId(), {
-    ...mergeChanges<TransactionDetails>(DEFAULT_DETAILS, input),
+    ...mergeChanges<TransactionDetails>(DEFAULT_TRANSACTION_DETAILS, input),
     ...(await resolveTemplate(session, input)),
     date: input.date,
     createdAt: session.createTimestamp(),
