@@ -84,7 +84,7 @@ export const TERMS: TermLists = {
     gardening, landscaping, landscaper, lawn, lawn care, mowing, snow removal, tree trimming,
     pool service, cleaner, cleaning lady, house cleaning, housekeeper, housekeeping, maid,
     window cleaner, carpet cleaning, movers, moving company, removals, storage unit, self storage,
-    alarm system`,
+    alarm system, mortgage interest`,
   utilities: `
     utilities, utility, electric, electricity, electrical bill, electric bill, power, power bill,
     light bill, energy, energy bill, hydro, gas bill, natural gas, gas and electric, heating, heat,
@@ -232,7 +232,7 @@ export const TERMS: TermLists = {
     finance charge, interest charge, card interest, credit card interest, loan interest, fine,
     penalty, citation, parking ticket, parking fine, speeding ticket, speeding fine,
     traffic ticket, accountant, cpa, bookkeeper, lawyer, attorney, solicitor, legal fee, notary,
-    court fee, permit, license, licence, license renewal, union dues`,
+    court fee, permit, license, licence, license renewal, union dues, interest paid, paid interest`,
   other: `
     misc, miscellaneous, sundries, postage, stamps, post office, shipping, courier, parcel,
     printing, photocopy, cigarettes, cigs, smokes, tobacco, cigar, vape, lighter, key cutting`,
@@ -242,20 +242,21 @@ export const TERMS: TermLists = {
     monthly pay, weekly pay, employer`,
   business: `
     freelance, freelancing, freelancer, freelance work, consulting, consultancy, contracting,
-    contract work, client, client payment, customer payment, invoice paid, side hustle, side gig,
-    side job, side project, business income, revenue, sales, commission, royalty, royalties,
-    honorarium, speaking fee, affiliate, ad revenue, adsense, payout, etsy sale, self employment`,
+    contract work, client payment, customer payment, invoice paid, side hustle, side gig, side job,
+    side project, business income, revenue, sales, commission, royalty, royalties, honorarium,
+    speaking fee, affiliate, ad revenue, adsense, payout, etsy sale, self employment, from client,
+    from a client, client paid, client invoice, client project, client work`,
   investmentIncome: `
     dividend, divs, interest, interest earned, interest income, savings interest, bank interest,
     capital gain, investment income, investment return, stock gain, stock sale, trading profit,
     crypto gains, staking, yield, bond coupon, distribution, rental income, rent income,
-    rent received, tenant, passive income, annuity`,
+    rent received, passive income, annuity, tenant paid, from tenant, from my tenant, tenant rent`,
   refund: `
     refund, refunded, reimbursement, reimbursed, rebate, cashback, cash back, money back,
     chargeback, returned, tax refund, tax rebate, store credit, statement credit, deposit back,
-    deposit refund, insurance claim, insurance payout, paid me back, paid back`,
+    deposit refund, insurance claim, insurance payout, paid me back`,
   otherIncome: `
     pension, social security, unemployment, child benefit, benefits, welfare, stimulus,
-    scholarship, grant, inheritance, prize, prize money, winnings, lottery win, jackpot,
-    gift money, birthday money, christmas money, garage sale, yard sale, windfall`,
+    scholarship, inheritance, prize, prize money, winnings, lottery win, jackpot, gift money,
+    birthday money, christmas money, garage sale, yard sale, windfall, grant money`,
 };
