@@ -41,13 +41,25 @@ interface UpsertOptions {
   updatedAt?: Timestamp;
 }
 
+function parseRecord(record: RecordInput, updatedAt: Timestamp | undefined): SyncRecord {
+  const { recordType, id, deletedAt, data } = record;
+  const stampedRecord = updatedAt ? { recordType, id, updatedAt, deletedAt, data } : record;
+  return parseOrThrow(syncRecordSchema, stampedRecord);
+}
+
 function encodeRows(table: RecordTable, records: SyncRecord[], syncState: SyncState): string {
   const columns = Object.entries(getTableColumns(table));
   const rows = records.map((record) => {
     const { id, updatedAt, deletedAt, data } = record;
     const normalizedNote = record.recordType === 'transaction' && normalizeText(record.data.note);
-    const row: Record<string, unknown> = { id, updatedAt, deletedAt, syncState, normalizedNote };
-    Object.assign(row, data);
+    const row: Record<string, unknown> = {
+      id,
+      updatedAt,
+      deletedAt,
+      syncState,
+      normalizedNote,
+      ...data,
+    };
     return columns.map(([key, column]) =>
       row[key] === null ? null : column.mapToDriverValue(row[key]),
     );
@@ -75,14 +87,11 @@ async function upsertRecords(
   records: readonly RecordInput[],
   options: UpsertOptions,
 ): Promise<number> {
-  const { updatedAt } = options;
   let writtenCount = 0;
   for (let offset = 0; offset < records.length; offset += BATCH_SIZE) {
     const batch = records
       .slice(offset, offset + BATCH_SIZE)
-      .map((record) =>
-        parseOrThrow(syncRecordSchema, updatedAt ? { ...record, updatedAt } : record),
-      );
+      .map((record) => parseRecord(record, options.updatedAt));
     for (const recordType of RECORD_TYPES) {
       const typeBatch = batch.filter((record) => record.recordType === recordType);
       if (typeBatch.length === 0) continue;

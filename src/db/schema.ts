@@ -84,7 +84,10 @@ export const transactions = sqliteTable(
   },
   (table) => [
     index('transactions_by_sync_state').on(table.syncState),
-    index('transactions_by_date').on(table.date, table.createdAt, table.id).where(IS_NOT_DELETED),
+    // With the note in the index, a search reads only the matching rows from the table.
+    index('transactions_by_date')
+      .on(table.date, table.createdAt, table.id, table.normalizedNote)
+      .where(IS_NOT_DELETED),
     index('transactions_by_account').on(table.accountId, table.date).where(IS_NOT_DELETED),
     index('transactions_by_to_account')
       .on(table.toAccountId, table.date)

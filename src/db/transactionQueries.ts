@@ -1,8 +1,8 @@
 import { and, asc, desc, eq, type SQL } from 'drizzle-orm';
 
-import { createPage, isAfterCursor, orderNewestFirst, type Page, type PageOptions } from './paging';
-import { getRecordColumns } from './recordTables';
+import { createPage, isAfterCursor, type Page, type PageOptions } from './paging';
 import { transactions } from './schema';
+import { selectTransactions } from './selectTransactions';
 import type { Session } from './session';
 import {
   buildFilterCondition,
@@ -17,23 +17,10 @@ export interface MonthRange {
   lastMonth: Month;
 }
 
-async function selectTransactions(
-  session: Session,
-  condition: SQL | undefined,
-  limit: number,
-): Promise<Transaction[]> {
-  return session.orm
-    .select(getRecordColumns(transactions))
-    .from(transactions)
-    .where(condition)
-    .orderBy(...orderNewestFirst(transactions))
-    .limit(limit);
-}
-
 /** Returns null if the transaction is absent, deleted, or hidden with its deleted account. */
 export async function getTransaction(session: Session, id: string): Promise<Transaction | null> {
   const condition = and(eq(transactions.id, id), IS_VISIBLE_TRANSACTION);
-  const [transaction] = await selectTransactions(session, condition, 1);
+  const [transaction] = await selectTransactions(session, [condition], 1);
   return transaction ?? null;
 }
 
@@ -43,8 +30,15 @@ export async function listTransactions(
   filter: TransactionFilter,
   { limit, cursor }: PageOptions,
 ): Promise<Page<Transaction>> {
-  const condition = and(isAfterCursor(transactions, cursor), buildFilterCondition(filter));
-  return createPage(await selectTransactions(session, condition, limit + 1), limit);
+  const { accountId, ...otherFields } = filter;
+  const condition = and(isAfterCursor(transactions, cursor), buildFilterCondition(otherFields));
+  // One condition for each side of a transfer lets each page on its own index.
+  const conditions = accountId
+    ? [transactions.accountId, transactions.toAccountId].map((column) =>
+        and(eq(column, accountId), condition),
+      )
+    : [condition];
+  return createPage(await selectTransactions(session, conditions, limit + 1), limit);
 }
 
 /** Returns the first and last month that have a transaction, upcoming ones included. */
