@@ -1,5 +1,6 @@
 import { getAccountBalances } from './balances';
 import type { Database } from './database';
+import { monthlyAccountTotals } from './schema';
 import { getMonthTotals } from './totals';
 import { deleteValuation, restoreValuation, updateValuation } from './valuations';
 import {
@@ -47,6 +48,15 @@ test('a transfer between currencies credits toAmount', async () => {
   await addTransfer(database, dollars, euros, { amount: 100_00, toAmount: 92_00 });
 
   expect((await readBalances()).map(({ balance }) => balance)).toEqual([-100_00, 92_00]);
+});
+
+test('totals past the 64-bit range give a balance instead of an overflow error', async () => {
+  const { id: accountId } = await addAccount(database);
+  const total = { accountId, amount: 2 ** 62, transferAmount: 0, transactionCount: 1 };
+  const totals = ['2026-01', '2026-02'].map((month) => ({ ...total, month }));
+  await database.write(async ({ orm }) => orm.insert(monthlyAccountTotals).values(totals));
+
+  expect(await readBalance(database, accountId)).toBe(2 ** 63);
 });
 
 describe('a card with 1,500 of debt and a purchase of 100', () => {

@@ -39,6 +39,9 @@ const PRAGMAS = [
   'fullfsync = ON',
   // Overwrites erased rows, which would otherwise stay readable in free pages.
   'secure_delete = ON',
+  // A bulk write revisits index pages and journals each statement; the cache size is in KiB.
+  'cache_size = -16000',
+  'temp_store = MEMORY',
 ];
 
 function createMonotonicClock(getNow: () => Date): () => Timestamp {
