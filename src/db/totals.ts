@@ -3,7 +3,6 @@ import { count, sql } from 'drizzle-orm';
 import { transactions } from './schema';
 import type { Session } from './session';
 import { buildFilterCondition, type TransactionFilter } from './transactionFilter';
-import { MIN_DATE } from '../constants/limits';
 import type { Currency } from '../domain/currencies';
 import { getMonthEnd, getMonthStart, type LocalDate, type Month } from '../domain/dates';
 import type { MinorUnits } from '../domain/money';
@@ -26,8 +25,6 @@ export async function getTransactionTotals(
   session: Session,
   filter: TransactionFilter,
 ): Promise<TransactionTotal[]> {
-  // A date bound makes SQLite search the date index, which holds the notes, instead of the table.
-  const startDate = filter.startDate ?? (filter.searchText ? MIN_DATE : null);
   const month = sql<Month>`substr(${transactions.date}, 1, 7)`;
   return session.orm
     .select({
@@ -38,7 +35,7 @@ export async function getTransactionTotals(
       transactionCount: count(),
     })
     .from(transactions)
-    .where(buildFilterCondition({ ...filter, startDate }))
+    .where(buildFilterCondition(filter))
     .groupBy(month, transactions.type, transactions.currency);
 }
 

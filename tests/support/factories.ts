@@ -4,7 +4,11 @@ import { TEST_TODAY } from './testDatabase';
 import { type AccountInput, createAccount } from '../../src/db/accounts';
 import { getAccountBalances } from '../../src/db/balances';
 import type { Database } from '../../src/db/database';
-import { createTransaction, type TransactionInput } from '../../src/db/transactions';
+import {
+  createTransaction,
+  DEFAULT_TRANSACTION_DETAILS,
+  type TransactionInput,
+} from '../../src/db/transactions';
 import { createValuation, type ValuationInput } from '../../src/db/valuations';
 import { DEFAULT_CATEGORIES } from '../../src/domain/categories';
 import type { Account, Transaction } from '../../src/domain/records';
@@ -43,12 +47,7 @@ export function buildTransaction(overrides: Partial<Transaction> = {}): Transact
     categoryId: DEFAULT_CATEGORIES.food.id,
     note: 'Lunch',
     date: TEST_TODAY,
-    source: 'manual',
-    rawPhrase: null,
-    originalAmount: null,
-    originalCurrency: null,
-    isOneOff: false,
-    recurringRuleId: null,
+    ...DEFAULT_TRANSACTION_DETAILS,
     createdAt: TIMESTAMP,
     ...overrides,
   };
