@@ -1,7 +1,7 @@
 import Big from 'big.js';
 
-import { MAX_AMOUNT, MAX_BALANCE } from '../constants/limits';
 import { type Currency, getMinorUnitDigits } from './currencies';
+import { MAX_AMOUNT, MAX_BALANCE } from '../constants/limits';
 
 /** An integer count of a currency's minor unit: 1250 is 12.50 USD or 1,250 JPY. */
 export type MinorUnits = number;
