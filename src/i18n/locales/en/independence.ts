@@ -1,0 +1,1 @@
+export const independence = {} as const;
