@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+// eslint-disable-next-line @typescript-eslint/no-restricted-imports -- The one themed wrapper.
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import { type ColorName, type TextVariant, TYPOGRAPHY } from '../../constants/theme';
+import { useTheme } from '../../contexts/theme';
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: 'left' | 'center' | 'right';
+}
+
+const MAX_FONT_SCALE = 2;
+/** Text that is already large needs less scaling, as in the platforms' own type ramps. */
+const MAX_LARGE_FONT_SCALE = 1.4;
+const LARGE_FONT_SIZE = 20;
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  align,
+  style,
+  ...props
+}: TextProps): ReactNode {
+  const { colors } = useTheme();
+  const typography = TYPOGRAPHY[variant];
+  return (
+    <NativeText
+      maxFontSizeMultiplier={
+        typography.fontSize >= LARGE_FONT_SIZE ? MAX_LARGE_FONT_SCALE : MAX_FONT_SCALE
+      }
+      {...props}
+      style={[typography, { color: colors[color], textAlign: align }, style]}
+    />
+  );
+}

@@ -1,0 +1,50 @@
+import { useSegments } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Snackbar } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Text } from './Text';
+import { UNDO_TIMEOUT_MS } from '../../constants/limits';
+import { RADIUS, SPACING, TAB_BAR_HEIGHT, TYPOGRAPHY } from '../../constants/theme';
+import { useTheme } from '../../contexts/theme';
+import { hideToast, useToast } from '../../stores/toast';
+
+/** Clears the floating button on a tab, and a footer button elsewhere. */
+const BUTTON_CLEARANCE = 76;
+
+/** Draws the toast that showToast requested, for the length of the undo window. */
+export function ToastHost(): ReactNode {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const isOnTab = useSegments()[0] === '(tabs)';
+  const { toast, sequenceNumber } = useToast();
+  if (!toast) return null;
+  return (
+    <Snackbar
+      key={sequenceNumber}
+      visible
+      duration={UNDO_TIMEOUT_MS}
+      onDismiss={hideToast}
+      action={
+        toast.action && {
+          ...toast.action,
+          textColor: colors.toastAction,
+          labelStyle: TYPOGRAPHY.row,
+          contentStyle: styles.action,
+        }
+      }
+      wrapperStyle={{
+        paddingBottom: insets.bottom + BUTTON_CLEARANCE + (isOnTab ? TAB_BAR_HEIGHT : 0),
+      }}
+      style={[styles.toast, { backgroundColor: colors.toast }]}
+    >
+      <Text color="onGradient">{toast.message}</Text>
+    </Snackbar>
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: { marginHorizontal: SPACING.lg, borderRadius: RADIUS.control },
+  action: { minHeight: 44 },
+});

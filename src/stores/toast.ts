@@ -1,0 +1,22 @@
+import { create } from 'zustand';
+
+export interface Toast {
+  message: string;
+  action?: { label: string; onPress: () => void };
+}
+
+interface ToastState {
+  toast: Toast | null;
+  /** Distinguishes consecutive toasts, so that each gets its full duration. */
+  sequenceNumber: number;
+}
+
+export const useToast = create<ToastState>(() => ({ toast: null, sequenceNumber: 0 }));
+
+export function showToast(toast: Toast): void {
+  useToast.setState((state) => ({ toast, sequenceNumber: state.sequenceNumber + 1 }));
+}
+
+export function hideToast(): void {
+  useToast.setState({ toast: null });
+}
