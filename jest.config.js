@@ -8,6 +8,7 @@ const ES_MODULE_PACKAGES = [
   '@shopify/flash-list',
   'gifted-charts-core',
   'color',
+  'make-plural',
   '@exodus/bytes',
 ];
 const transformIgnorePatterns = [
@@ -32,7 +33,8 @@ function createPlatformProject(platform) {
 }
 
 module.exports = {
-  testTimeout: 90_000,
+  // With a cold cache, the first test that renders also compiles every route.
+  testTimeout: 300_000,
   projects: [
     {
       displayName: 'node',

@@ -1,0 +1,17 @@
+import { browserFiles } from './files';
+import { installBrowserPolyfills } from './polyfills';
+import type { Services } from '../../src/services/types';
+import { FakeDatePicker } from '../fakes/FakeDatePicker';
+import { createFakeDeviceLocale } from '../fakes/locale';
+
+/** Replaces the device services that a browser lacks. */
+export function createBrowserServices(deviceServices: Services): Services {
+  installBrowserPolyfills();
+  return {
+    ...deviceServices,
+    getDeviceLocales: () => navigator.languages.map(createFakeDeviceLocale),
+    setNativeColorScheme: () => {},
+    DatePicker: FakeDatePicker,
+    files: browserFiles,
+  };
+}

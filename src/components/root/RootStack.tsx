@@ -1,0 +1,18 @@
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { useTheme } from '../../contexts/theme';
+
+/** Editors rise from the bottom. They are not native modals, which would cover sheets and dialogs. */
+export const EDITOR_OPTIONS = { animation: 'slide_from_bottom' } as const;
+
+export function RootStack(): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <Stack
+      screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
+    >
+      <Stack.Screen name="(tabs)" options={{ animation: 'fade' }} />
+    </Stack>
+  );
+}

@@ -1,0 +1,17 @@
+import type { ComponentType } from 'react';
+
+import type { DatePickerProps } from './DatePicker';
+import type { FileService } from './files';
+import type { SqliteConnection } from '../db/connection';
+import type { DeviceLocale } from '../i18n/locale';
+
+/** Every outside resource. An entry point passes one implementation to registerApp. */
+export interface Services {
+  openSqliteConnection(): Promise<SqliteConnection>;
+  createId(): string;
+  getDeviceLocales(): DeviceLocale[];
+  /** Makes native views (keyboard, date picker, share sheet) follow the app's theme. */
+  setNativeColorScheme(scheme: 'light' | 'dark' | 'unspecified'): void;
+  DatePicker: ComponentType<DatePickerProps>;
+  files: FileService;
+}
