@@ -1,0 +1,162 @@
+import { listNames, listSequence } from './spelling';
+import type { Grammar } from './types';
+
+export const GRAMMAR: Grammar = {
+  syntax: {
+    headPosition: 'first',
+    decimalSeparator: ',',
+    groupsDigitsWithSpace: true,
+    inflections: [
+      ['s', ''],
+      ['es', ''],
+      ['ces', 'z'],
+      ['', 's'],
+      ['ito', 'o'],
+      ['ita', 'a'],
+      ['itos', 'o'],
+      ['itas', 'a'],
+      ['cito', ''],
+    ],
+  },
+  numbers: {
+    ...listSequence(
+      0,
+      1,
+      `cero uno|un|una dos|un-par-de tres cuatro cinco seis siete ocho nueve diez once doce trece
+      catorce quince dieciséis diecisiete dieciocho diecinueve veinte veintiuno|veintiún|veintiuna
+      veintidós veintitrés veinticuatro veinticinco veintiséis veintisiete veintiocho veintinueve`,
+    ),
+    ...listSequence(30, 10, 'treinta cuarenta cincuenta sesenta setenta ochenta noventa'),
+    ...listSequence(
+      100,
+      100,
+      `cien|ciento doscientos|doscientas trescientos|trescientas cuatrocientos|cuatrocientas
+      quinientos|quinientas seiscientos|seiscientas setecientos|setecientas ochocientos|ochocientas novecientos|novecientas`,
+    ),
+  },
+  scales: { 1000: 'mil, luca, lucas', 1_000_000: 'millón, millones' },
+  ordinals: { 1: 'primero' },
+  currencies: {
+    local: 'pavo, pavos, varos, baros, mangos',
+    $: 'dólar, dólares, dls, dlls',
+    '£': 'libra, libras',
+    kr: 'corona, coronas',
+    EUR: 'e, eurillos',
+    USD: 'dólares americanos',
+    JPY: 'yenes',
+    CNY: 'yuanes',
+    BRL: 'real, reales',
+    'CHF XOF XAF': 'franco, francos',
+    'INR PKR LKR NPR IDR': 'rupia, rupias',
+    RUB: 'rublo, rublos',
+    PEN: 'sol, soles',
+    GTQ: 'quetzal, quetzales',
+    'VES VED': 'bolívar, bolívares',
+    BOB: 'bolivianos',
+    'CRC SVC': 'colón, colones',
+    HNL: 'lempira, lempiras',
+    NIO: 'córdobas',
+    PYG: 'guaraníes',
+    PAB: 'balboas',
+  },
+  subunits: {
+    100: 'céntimo, céntimos, centavo, centavos, cent, cents, cts, ctvs, penique, peniques',
+  },
+  relativeDays: {
+    [-2]: 'anteayer, antier, antes de ayer, antesdeayer, anteanoche, antenoche, antes de anoche',
+    [-1]: 'ayer, anoche',
+    0: 'hoy, esta mañana, esta tarde, esta noche, ahorita',
+    1: 'mañana',
+    2: 'pasado mañana',
+  },
+  weekdays: listNames(
+    'domingo|domingos lunes martes miércoles jueves viernes sábado|sábados|finde|fin-de-semana',
+  ),
+  months: listNames(`enero|ene febrero|feb marzo abril|abr mayo junio|jun julio|jul agosto|ago
+    septiembre|setiembre|sep|sept octubre|oct noviembre|nov diciembre|dic`),
+  timeUnits: { day: 'día, días', week: 'semana, semanas', month: 'mes, meses', year: 'año, años' },
+  periodOffsets: {
+    [-1]: 'pasado, pasada, último, última, últimos, últimas, anterior',
+    0: 'este, esta',
+    1: 'próximo, próxima, que viene',
+  },
+  frequencies: {
+    weekly:
+      'semanal, semanales, semanalmente, cada semana, por semana, a la semana, todas las semanas, / semana, cada, todos los',
+    monthly: 'mensual, mensuales, mensualmente, cada mes, al mes, por mes, todos los meses, / mes',
+    yearly: 'anual, anuales, anualmente, cada año, al año, por año, todos los años, / año',
+  },
+  accountHints: {
+    cash: 'efectivo, metálico, contado',
+    bank: 'banco, cuenta, cuenta corriente, débito, tarjeta de débito',
+    savings: 'ahorro, ahorros, cuenta de ahorro, cuenta de ahorros',
+    card: 'tarjeta',
+    credit: 'crédito, tarjeta de crédito, tdc',
+    investment: 'inversión, inversiones, bróker',
+    loan: 'préstamo',
+  },
+  classes: {
+    filler: `eh, pues, bueno, vale, oye, o sea, por favor, yo, me, nos, se, le, les, lo, he, hemos, ha, han, fue, fueron, es, son, era, que, ya,
+      solo, como, unos, unas, más o menos, aproximadamente, total, en total, anota, apunta, añade, añadir, agrega, agregar, registra, pon,
+      gasto, un gasto, acabo de, fui, fuimos, tomé, cogí, hice, eché, puse`,
+    article: 'el, la, los, las, un, una, mi, mis, nuestro, nuestra, cada, todos los',
+    preposition: 'sin, hasta, sobre',
+    purpose: 'para, por, en, de, del, pa',
+    source: 'de, del, desde',
+    destination: 'a, al, hacia, para, en',
+    instrument: 'con, en, usando, por, al',
+    conjunction: 'y, e, más',
+    separator: 'luego, después, también, y luego, y después, y también, además',
+    plain: 'segunda mano, santo domingo, año nuevo, fin de año, cuenta de la, cuenta del',
+    numberJoiner: 'y',
+    centsJoiner: 'con',
+    decimalPoint: 'coma, punto',
+    half: 'medio, media',
+    scaleSuffix: 'luca, lucas',
+    ordinalSuffix: 'o, ro, er, °',
+    counter: `am, noche, noches, hora, horas, minutos, persona, personas, veces, por ciento, litro, litros, gramos, metros, kilómetros,
+      docena, docenas, unidades, uds, piezas, pares, botellas, latas, cajas, paquetes, cuotas, plazos, pulgadas, acciones, de la tarde, de la noche, de la mañana`,
+    label:
+      'a las, a la una, número, no, línea, ruta, autobús, camión, colectivo, vuelo, habitación, talla, mesa, pedido, calle, gasolina sin plomo',
+    unitPrice: 'cada uno, cada una, c/u, por persona',
+    agoPrefix: 'hace',
+    agoSuffix: 'atrás',
+    datePrefix: 'la, de, en',
+    dayPrefix: 'el, del, día, el día',
+    dateJoiner: 'de, del',
+    timeOfDay:
+      'noche, tarde, por la mañana, por la tarde, por la noche, en la mañana, en la tarde, en la noche, a la noche, al mediodía',
+    since: 'desde',
+    spendVerb: `gasté, gastamos, gastado, gastar, compré, compramos, comprado, comprar, costó, costaron, costado, cuesta, cuestan, salió, pedí,
+      me cobraron, me han cobrado, me cobró, di, envié, mandé, presté`,
+    payVerb: 'pagué, pagamos, pagado, pagada, pagar, pago, aboné, liquidé',
+    incomeVerb: `cobré, cobrado, cobrada, cobramos, cobro, recibí, recibido, recibimos, gané, ganado, ganamos, vendí, vendido, me pagaron, me pagó,
+      me han pagado, me ha pagado, me dieron, me dio, me han dado, me depositaron, me ingresaron, me han ingresado, me regalaron, me regaló,
+      me transfirieron, me transfirió, me enviaron, me mandó, me llegó, me llegaron, me cayó, me tocó, encontré, ingreso`,
+    refundVerb:
+      'devolvieron, devolvió, devuelto, devolví, reembolsaron, reembolsado, reembolso, devolución, me regresaron',
+    transferVerb:
+      'transferí, transferencia, transferir, transferido, transfiere, traspaso, traspasé, traspasar, pasé, pasar, pasa, moví, mover, mueve, movido, envié, mandé, metí, ahorré, invertí, aporté',
+    withdrawalVerb:
+      'saqué, sacar, sacado, retiré, retiro, retirada, retirar, retirado, cajero, cajero automático',
+    depositVerb: 'deposité, depósito, depositar, ingresé, ingresar, ingresado',
+    accountNoun: 'cuenta, tarjeta',
+    generic: `factura, recibo, billete, billetes, boleto, boletos, entrada, entradas, ticket, pasaje, tienda, servicio, cuota, compra, compras, tarifa, abono, pedido,
+      propina, reparación, arreglo, niños, cajero, depósito, suscripción, mensualidad, cuenta, tarjeta`,
+    statementNoise:
+      'compra, tarjeta, tarj, pago, recibo, adeudo, cargo, transferencia, bizum, movil',
+    questionWord: 'cuánto, cuánta, cuántos, cuántas, cuál, cuáles, en qué',
+    questionOpener: 'qué, cómo, dónde, cuándo, muestra, muéstrame, dime, enséñame, ver, puedo',
+    questionFiller:
+      'llevo, llevamos, va, van, dinero, plata, actual, ahora, hasta ahora, todo, está, lo que va',
+    categoryName: `comida, comer, comer fuera, restaurantes, supermercado, súper, alimentación, transporte, vivienda, suministros, servicios, facturas, salud,
+      compras, ocio, entretenimiento, viajes, educación, suscripciones, seguros, cuidado personal, familia, regalos, impuestos, sueldo, salario, nómina`,
+    spendingNoun: 'gastos',
+    incomeNoun: 'ingresos, ganancias',
+    balanceNoun: 'saldo, balance, tengo, tenemos, hay, queda, debo',
+    netWorthNoun: 'patrimonio, patrimonio neto, valor neto',
+    unsupportedTopic:
+      'cuántas veces, promedio, presupuesto, jubilarme, cuándo, dónde, mayor, ahorrado, en qué',
+    wageVerb: `cobré, cobrado, me pagaron, me han pagado`,
+  },
+};

@@ -1,0 +1,155 @@
+import { listNames, listSequence } from './spelling';
+import type { Grammar } from './types';
+
+export const GRAMMAR: Grammar = {
+  syntax: {
+    headPosition: 'first',
+    decimalSeparator: ',',
+    groupsDigitsWithSpace: true,
+    inflections: [
+      ['s', ''],
+      ['es', ''],
+      ['oes', 'ao'],
+      ['aes', 'ao'],
+      ['is', 'l'],
+      ['ns', 'm'],
+      ['', 's'],
+      ['zinho', ''],
+      ['inho', 'o'],
+      ['inho', 'e'],
+      ['inha', 'a'],
+      ['inhas', 'a'],
+    ],
+  },
+  numbers: {
+    ...listSequence(
+      0,
+      1,
+      `zero um|uma dois|duas três quatro cinco seis sete oito nove dez onze doze treze catorze|quatorze
+      quinze dezesseis|dezasseis dezessete|dezassete dezoito dezenove|dezanove`,
+    ),
+    ...listSequence(
+      20,
+      10,
+      'vinte trinta quarenta cinquenta|cincoenta sessenta setenta oitenta noventa',
+    ),
+    ...listSequence(
+      100,
+      100,
+      `cem|cento duzentos|duzentas trezentos|trezentas quatrocentos|quatrocentas quinhentos|quinhentas
+      seiscentos|seiscentas setecentos|setecentas oitocentos|oitocentas novecentos|novecentas`,
+    ),
+  },
+  scales: { 1000: 'mil', 1_000_000: 'milhão, milhões', 1_000_000_000: 'bilhão, bilhões' },
+  ordinals: { 1: 'primeiro' },
+  currencies: {
+    local: 'conto, contos, pila, pilas, pau, paus, mangos, pratas',
+    $: 'dólar, dólares',
+    '£': 'libra, libras',
+    kr: 'coroa, coroas',
+    BRL: 'real',
+    JPY: 'iene, ienes',
+    CNY: 'yuans, iuanes',
+    'CHF XOF XAF': 'franco, francos',
+    'INR PKR LKR NPR IDR': 'rupia, rupias',
+    RUB: 'rublo, rublos',
+    AOA: 'kwanza, kwanzas',
+    MZN: 'metical, meticais',
+    CVE: 'escudos',
+  },
+  subunits: { 100: 'centavo, centavos, cêntimo, cêntimos, cents, pence' },
+  relativeDays: {
+    [-2]: 'anteontem, antes de ontem, antiontem',
+    [-1]: 'ontem, ontem à noite, noite passada',
+    0: 'hoje, hj, esta manhã, esta noite, agora há pouco',
+    1: 'amanhã',
+    2: 'depois de amanhã',
+  },
+  weekdays:
+    listNames(`domingo segunda|segunda-feira terça|terça-feira quarta|quarta-feira quinta|quinta-feira
+    sexta|sexta-feira sábado|fim-de-semana|final-de-semana|fds`),
+  months: listNames(`janeiro|jan fevereiro|fev março abril|abr maio junho|jun julho|jul agosto|ago
+    setembro outubro novembro|nov dezembro`),
+  timeUnits: { day: 'dia, dias', week: 'semana, semanas', month: 'mês, meses', year: 'ano, anos' },
+  periodOffsets: {
+    [-2]: 'retrasado, retrasada',
+    [-1]: 'passado, passada, último, última, últimos, últimas',
+    0: 'este, esta, esse, essa, neste, nesta, nesse, nessa, deste, desta, desse, dessa',
+    1: 'próximo, próxima, que vem',
+  },
+  frequencies: {
+    weekly:
+      'semanal, semanais, semanalmente, toda semana, todas as semanas, por semana, cada semana, / semana, toda, todo',
+    monthly:
+      'mensal, mensais, mensalmente, todo mês, todo o mês, todos os meses, por mês, ao mês, cada mês, / mês',
+    yearly: 'anual, anuais, anualmente, todo ano, todos os anos, por ano, ao ano, cada ano, / ano',
+  },
+  accountHints: {
+    cash: 'dinheiro, espécie, numerário',
+    bank: 'banco, conta corrente, conta à ordem, débito, cartão de débito, conta',
+    savings: 'poupança, conta poupança, reserva',
+    card: 'cartão',
+    credit: 'crédito, cartão de crédito',
+    investment: 'corretora, investimento, investimentos',
+    loan: 'empréstimo, financiamento',
+  },
+  classes: {
+    filler: `ah, hum, então, tipo, né, por favor, eu, a gente, nós, me, foi, foram, era, deu, ficou, que, já, só, apenas, uns, umas, cerca de, mais ou menos, total, no total,
+      anota, anote, adiciona, adicionar, registra, registrar, lança, coloca, gasto, despesa, acabei de, fui, fomos, tomei, peguei, fiz, botei, coloquei`,
+    article: 'o, a, os, as, um, uma, meu, minha, meus, minhas, nosso, nossa, toda, todo',
+    preposition: 'sem, até, nos, nas, dos, das',
+    purpose: 'para, pra, pro, por, de, do, da, em, no, na',
+    source: 'de, do, da',
+    destination: 'para, pra, pro, p/, ao, no, na, em',
+    instrument: 'com, no, na, em, pelo, pela, via',
+    conjunction: 'e, mais',
+    separator: 'depois, e depois, também, aí, e também',
+    plain: 'segunda mão, segunda via, segunda parcela, ano novo, conta de, conta do, conta da',
+    numberJoiner: 'e',
+    centsJoiner: 'com',
+    decimalPoint: 'vírgula, ponto',
+    half: 'meio',
+    ordinalSuffix: 'o, °',
+    counter: `noite, noites, diárias, hora, horas, minutos, pessoa, pessoas, vezes, por cento, litro, litros, quilo, quilos, gramas, metros, dúzia, dúzias,
+      unidades, peças, pares, garrafas, latas, caixas, pacotes, parcelas, polegadas, ações, da tarde, da noite, da manhã`,
+    label: 'às, número, linha, ônibus, autocarro, voo, quarto, tamanho, mesa, pedido, parcela',
+    unitPrice: 'cada, cada um, cada uma, por pessoa',
+    agoPrefix: 'há, faz, tem',
+    agoSuffix: 'atrás',
+    datePrefix: 'no, na, em, de, do, da, nos',
+    dayPrefix: 'dia',
+    dateJoiner: 'de, da, do',
+    timeOfDay: 'cedo, de manhã, à tarde, de tarde, à noite, de noite',
+    since: 'desde',
+    spendVerb:
+      'gastei, gastamos, gastou, gastar, comprei, compramos, comprar, custou, custaram, custa, saiu, pedi, dei, mandei, enviei, emprestei',
+    payVerb:
+      'paguei, pagamos, pago, paga, pagar, quitei, pagamento da fatura, pagamento do, fatura',
+    incomeVerb: `recebi, recebemos, recebido, recebida, recebimento, ganhei, ganhamos, vendi, caiu, entrou, entraram, achei, faturei, rendeu, me pagou, me pagaram,
+      pagaram-me, me deu, me deram, me mandou, me transferiu, me enviou`,
+    refundVerb:
+      'devolveram, devolveu, devolvi, estornaram, estornou, estornado, reembolsaram, reembolsou, reembolsado',
+    refundParticle: 'de volta',
+    transferVerb:
+      'transferi, transferência, transferir, transfere, transferido, passei, movi, mover, mandei, enviei, guardei, poupei, investi, apliquei, aportei, aporte, resgatei, pix, ted',
+    withdrawalVerb:
+      'saquei, saque, sacar, retirei, tirei, levantei, levantamento, caixa eletrônico, multibanco',
+    depositVerb: 'depositei, depósito, depositar',
+    accountNoun: 'conta, cartão',
+    generic: `conta, fatura, boleto, taxa, tarifa, bilhete, bilhetes, ingresso, ingressos, passagem, entrada, loja, serviço, mensalidade, assinatura, compra, compras, pedido,
+      gorjeta, conserto, crianças, cartão, depósito, parcela, plano, pagamento`,
+    statementNoise:
+      'compra, cartão, débito, pagamento, pagto, pag, pix, ted, enviado, ltda, boleto',
+    questionWord: 'quanto, quanta, quantos, quantas, qual, quais',
+    questionOpener: 'o que, como, onde, quando, mostra, mostre, me mostra, me diz, ver, posso',
+    questionFiller: 'e, está, tá, atual, agora, até agora, tudo, ainda, ao todo',
+    categoryName: `comida, alimentação, restaurantes, mercado, supermercado, transporte, transportes, moradia, habitação, contas, saúde, compras, lazer, entretenimento,
+      viagens, educação, assinaturas, seguros, cuidados pessoais, família, presentes, impostos, salário`,
+    spendingNoun: 'gastos, despesas',
+    incomeNoun: 'receitas, ganhos',
+    balanceNoun: 'saldo, tenho, temos, devo, sobrou, resta',
+    netWorthNoun: 'patrimônio, patrimônio líquido',
+    unsupportedTopic: 'quantas vezes, média, orçamento, aposentar, quando, onde, maior, economizei',
+    wageVerb: `me pagaram, pagaram-me`,
+  },
+};

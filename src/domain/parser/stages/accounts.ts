@@ -1,0 +1,104 @@
+import type { Environment } from '../environment';
+import type { Meaning } from '../grammar/types';
+import type { ParserAccount } from '../types';
+import {
+  getMeaning,
+  isContentWord,
+  mergeWords,
+  NO_MEANING,
+  type Reading,
+  type Word,
+} from '../words';
+
+/** Merges each reference to an account with its article and preposition: "on my Visa card". */
+export function recognizeAccounts(words: readonly Word[], environment: Environment): Word[] {
+  const movesMoney = words.some(({ meaning }) => isMovementVerb(meaning));
+  const { hasPostpositions } = environment.syntax;
+
+  return mergeWords(words, (index, word) => {
+    const hasPreposition = !hasPostpositions && isAccountMarker(word.meaning);
+    let nameIndex = hasPreposition ? index + 1 : index;
+    if (getMeaning(words, nameIndex).article) nameIndex++;
+    const name = readAccountName(words, nameIndex, environment);
+    const nameWord = words[nameIndex];
+    if (!name || !nameWord) return undefined;
+
+    const hasPostposition = hasPostpositions && isAccountMarker(getMeaning(words, name.endIndex));
+    let marker = hasPreposition ? word.meaning : NO_MEANING;
+    if (hasPostposition) marker = getMeaning(words, name.endIndex);
+    const endIndex = hasPostposition ? name.endIndex + 1 : name.endIndex;
+
+    const isMention = isAccountMeant(nameWord, name.value, {
+      isMarked: marker !== NO_MEANING,
+      isTrailing: words[index - 1]?.number !== undefined && !words[endIndex]?.number,
+      precedesContent: isContentWord(words[endIndex]),
+      movesMoney,
+    });
+    return isMention
+      ? { value: { mention: { account: name.value, marker } }, endIndex }
+      : undefined;
+  });
+}
+
+function isMovementVerb(meaning: Meaning): boolean {
+  const { transferVerb, withdrawalVerb, depositVerb, payVerb, balanceNoun, questionWord } = meaning;
+  return (
+    transferVerb ?? withdrawalVerb ?? depositVerb ?? payVerb ?? balanceNoun ?? questionWord ?? false
+  );
+}
+
+function isAccountMarker({ source, destination, instrument }: Meaning): boolean {
+  return source ?? destination ?? instrument ?? false;
+}
+
+function listCandidates(word: Word | undefined, { accounts }: Environment): ParserAccount[] {
+  if (!word || word.number) return [];
+  if (word.namedAccount) return [word.namedAccount];
+  const { accountHint, accountNoun } = word.meaning;
+  const byNamePart = accountNoun ? undefined : accounts.byNamePart.get(word.text);
+  return byNamePart ?? (accountHint ? accounts.byHint[accountHint] : []);
+}
+
+/** Reads consecutive words that agree on one account, such as "Chase credit card". */
+function readAccountName(
+  words: readonly Word[],
+  startIndex: number,
+  environment: Environment,
+): Reading<ParserAccount> | undefined {
+  let candidates = listCandidates(words[startIndex], environment);
+  if (candidates.length === 0) return undefined;
+  let endIndex = startIndex + 1;
+  for (; endIndex < words.length; endIndex++) {
+    const nextCandidates = listCandidates(words[endIndex], environment);
+    const sharedCandidates = candidates.filter((account) => nextCandidates.includes(account));
+    if (sharedCandidates.length > 0) candidates = sharedCandidates;
+    else if (getMeaning(words, endIndex).accountNoun) continue;
+    // "cuenta Savings" names the account after a general word.
+    else if (getMeaning(words, endIndex - 1).accountNoun && nextCandidates.length > 0) {
+      candidates = nextCandidates;
+    } else break;
+  }
+  return candidates[0] && { value: candidates[0], endIndex };
+}
+
+interface Surroundings {
+  isMarked: boolean;
+  /** Directly follows an amount. */
+  isTrailing: boolean;
+  precedesContent: boolean;
+  movesMoney: boolean;
+}
+
+/** Tells "on my card" from "birthday card", and an account named Car from "car repair". */
+function isAccountMeant(word: Word, account: ParserAccount, surroundings: Surroundings): boolean {
+  const { isMarked, isTrailing, precedesContent, movesMoney } = surroundings;
+  const { accountHint, accountNoun } = word.meaning;
+  if (account.kind === 'otherAsset' && word.term) return false;
+  if (word.namedAccount) {
+    if (!word.term || accountHint || isMarked) return true;
+    return !precedesContent && (isTrailing || movesMoney || account.kind === 'loan');
+  }
+  if (accountHint === 'cash' || (accountHint === 'credit' && !accountNoun)) return true;
+  if (!accountHint && word.term) return isMarked && movesMoney && !precedesContent;
+  return isMarked || (!precedesContent && (isTrailing || movesMoney));
+}

@@ -1,0 +1,130 @@
+import { getMonth, type LocalDate, shiftDays, shiftMonths, toDate } from '../../dates';
+import type { Environment } from '../environment';
+import type { TimeUnit } from '../grammar/types';
+import { getMeaning, type Reading, type Word } from '../words';
+import { createDateInMonth, readDay } from './calendarDates';
+import { readSmallInteger } from './cardinals';
+
+type DateReading = Reading<LocalDate> | undefined;
+
+export interface Period {
+  unit: TimeUnit;
+  /** In units from the current one. */
+  offset: number;
+}
+
+const MONDAY = 1;
+
+/** Reads "yesterday", "last Friday", "3 days ago" or "先月25日". */
+export function readRelativeDate(
+  words: readonly Word[],
+  index: number,
+  environment: Environment,
+): DateReading {
+  const { relativeDay } = getMeaning(words, index);
+  if (relativeDay !== undefined) {
+    return { value: shiftDays(environment.context.today, relativeDay), endIndex: index + 1 };
+  }
+  return (
+    readWeekday(words, index, environment) ??
+    readDateInPeriod(words, index, environment) ??
+    readTimeAgo(words, index, environment)
+  );
+}
+
+/** Reads "last week", "la semana pasada" or "先月". */
+export function readPeriod(words: readonly Word[], index: number): Reading<Period> | undefined {
+  const first = getMeaning(words, index);
+  if (first.timeUnit && first.periodOffset !== undefined) {
+    return { value: { unit: first.timeUnit, offset: first.periodOffset }, endIndex: index + 1 };
+  }
+  const second = getMeaning(words, index + 1);
+  const unit = first.timeUnit ?? second.timeUnit;
+  const offset = first.timeUnit ? second.periodOffset : first.periodOffset;
+  return unit && offset !== undefined
+    ? { value: { unit, offset }, endIndex: index + 2 }
+    : undefined;
+}
+
+export function shiftDate(date: LocalDate, unit: TimeUnit, count: number): LocalDate {
+  if (unit === 'day' || unit === 'week') return shiftDays(date, count * (unit === 'week' ? 7 : 1));
+  return shiftMonths(date, count * (unit === 'year' ? 12 : 1));
+}
+
+function countDaysSince(weekday: number, date: LocalDate): number {
+  return (toDate(date).getDay() - weekday + 7) % 7;
+}
+
+/** Returns the weekday in the Monday-to-Sunday week that is weekOffset weeks from today's. */
+export function getDateInWeek(today: LocalDate, weekOffset: number, weekday: number): LocalDate {
+  const daysFromMonday = (weekday - MONDAY + 7) % 7;
+  return shiftDays(today, weekOffset * 7 - countDaysSince(MONDAY, today) + daysFromMonday);
+}
+
+function readWeekday(words: readonly Word[], index: number, environment: Environment): DateReading {
+  const { today } = environment.context;
+  const { periodOffset: leadingOffset, timeUnit } = getMeaning(words, index);
+  const weekdayIndex = leadingOffset === undefined || timeUnit ? index : index + 1;
+  const { weekday } = getMeaning(words, weekdayIndex);
+  if (weekday === undefined) return undefined;
+
+  let endIndex = weekdayIndex + 1;
+  const week = readPeriod(words, skipJoiners(words, endIndex));
+  if (week?.value.unit === 'week') {
+    return { value: getDateInWeek(today, week.value.offset, weekday), endIndex: week.endIndex };
+  }
+  if (leadingOffset && environment.syntax.countsCalendarWeeks) {
+    return { value: getDateInWeek(today, leadingOffset, weekday), endIndex };
+  }
+  const canTrail = leadingOffset === undefined && environment.syntax.headPosition === 'first';
+  const trailingOffset = canTrail ? getMeaning(words, endIndex).periodOffset : undefined;
+  if (trailingOffset) endIndex++;
+
+  const offset = leadingOffset ?? trailingOffset ?? 0;
+  const daysSince = countDaysSince(weekday, today);
+  if (offset > 0) return { value: shiftDays(today, 7 - daysSince), endIndex };
+  return { value: shiftDays(today, offset < 0 && daysSince === 0 ? -7 : -daysSince), endIndex };
+}
+
+function readDateInPeriod(
+  words: readonly Word[],
+  index: number,
+  environment: Environment,
+): DateReading {
+  const period = readPeriod(words, index);
+  if (!period) return undefined;
+  const { today } = environment.context;
+  const { unit, offset } = period.value;
+  const detailIndex = skipJoiners(words, period.endIndex);
+  const { weekday } = getMeaning(words, detailIndex);
+  if (unit === 'week' && weekday !== undefined) {
+    return { value: getDateInWeek(today, offset, weekday), endIndex: detailIndex + 1 };
+  }
+  const date = shiftDate(today, unit, offset);
+  const day = unit === 'month' ? readDay(words, detailIndex, environment) : undefined;
+  const dateInMonth = day?.isOrdinal && createDateInMonth(getMonth(date), day.value);
+  if (dateInMonth) return { value: dateInMonth, endIndex: day.endIndex };
+  // "next month's rent" and "先月の電気代" say what was paid for, and not when.
+  const isAttribute = offset > 0 || getMeaning(words, period.endIndex).dateJoiner;
+  const namesBill = isAttribute && unit !== 'week' && environment.syntax.hasLeadingDates;
+  return namesBill ? undefined : { value: date, endIndex: period.endIndex };
+}
+
+function skipJoiners(words: readonly Word[], index: number): number {
+  const { dateJoiner, datePrefix, dayPrefix } = getMeaning(words, index);
+  if (!(dateJoiner ?? datePrefix ?? dayPrefix)) return index;
+  return index + (getMeaning(words, index + 1).article ? 2 : 1);
+}
+
+function readTimeAgo(words: readonly Word[], index: number, environment: Environment): DateReading {
+  const { agoPrefix } = getMeaning(words, index);
+  const count = readSmallInteger(words, agoPrefix ? index + 1 : index, environment.syntax);
+  const unit = count && getMeaning(words, count.endIndex).timeUnit;
+  if (!count || !unit) return undefined;
+  const { agoSuffix } = getMeaning(words, count.endIndex + 1);
+  if (!agoPrefix && !agoSuffix) return undefined;
+  return {
+    value: shiftDate(environment.context.today, unit, -count.value),
+    endIndex: count.endIndex + (agoSuffix ? 2 : 1),
+  };
+}

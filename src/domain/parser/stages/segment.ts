@@ -1,0 +1,100 @@
+import type { LocalDate } from '../../dates';
+import type { Syntax } from '../grammar/types';
+import { type AccountMention, isBoundaryWord, isContentWord, type Word } from '../words';
+
+/** The words of one transaction. */
+export interface Item {
+  words: Word[];
+  /** Its own date, or one that the phrase gives for several items. */
+  date: LocalDate | undefined;
+  /** An account that the phrase gives once for all items. */
+  sharedMention: AccountMention | undefined;
+}
+
+/** Splits a phrase into one item for each amount, or one item when it has none. */
+export function segmentItems(words: readonly Word[], syntax: Syntax): Item[] {
+  const amountIndexes = words.flatMap((word, index) => (word.amount ? [index] : []));
+  const datesLead =
+    syntax.hasLeadingDates ?? words.slice(0, amountIndexes[0]).some(({ date }) => date);
+  const groups: Word[][] = [];
+  let startIndex = 0;
+  amountIndexes.forEach((amountIndex, position) => {
+    const nextAmountIndex = amountIndexes[position + 1];
+    if (nextAmountIndex === undefined) return;
+    const gap = words.slice(amountIndex + 1, nextAmountIndex);
+    const nextGap = words.slice(nextAmountIndex + 1, amountIndexes[position + 2]);
+    const cutIndex = words.slice(startIndex, amountIndex).some(isContentWord)
+      ? findCutAfterSubject(gap, datesLead, syntax)
+      : findCutAfterAmount(gap, nextGap);
+    groups.push(words.slice(startIndex, amountIndex + 1 + cutIndex));
+    startIndex = amountIndex + 1 + cutIndex;
+  });
+  groups.push(words.slice(startIndex));
+  return shareFields(groups);
+}
+
+/** The left item already has its subject, so it keeps only its trailing details from gap. */
+function findCutAfterSubject(gap: readonly Word[], datesLead: boolean, syntax: Syntax): number {
+  const subjectIndex = gap.findLastIndex(isContentWord);
+  const leadingWords = subjectIndex < 0 ? gap : gap.slice(0, subjectIndex);
+  const separatorIndex = leadingWords.findIndex(({ meaning }) => meaning.separator);
+  if (separatorIndex >= 0) return separatorIndex;
+  const conjunctionIndex = leadingWords.findIndex(isBoundaryWord);
+  if (conjunctionIndex >= 0 && !gap.slice(0, conjunctionIndex).some(isContentWord)) {
+    return conjunctionIndex;
+  }
+  if (conjunctionIndex >= 0 && gap[0]?.meaning.isFunctionWord) return conjunctionIndex;
+
+  let cutIndex = 0;
+  for (let word = gap[0]; word; word = gap[cutIndex]) {
+    const isTrailingVerb = syntax.hasPostpositions && !isContentWord(word) && !word.date;
+    const isDetail =
+      word.mention ?? word.frequency ?? word.meaning.unitPrice ?? (word.date && !datesLead);
+    if (isDetail || isTrailingVerb) {
+      cutIndex++;
+      continue;
+    }
+    // "lunch 15 at Chipotle taxi 30"
+    const objectIndex = gap.findIndex((other, index) => index > cutIndex && isContentWord(other));
+    if (!word.meaning.preposition || objectIndex < 0 || objectIndex === subjectIndex) break;
+    cutIndex = objectIndex + 1;
+  }
+  return cutIndex;
+}
+
+/** The left item starts with its amount, so its subject is in gap. */
+function findCutAfterAmount(gap: readonly Word[], nextGap: readonly Word[]): number {
+  const separatorIndex = gap.findLastIndex(({ meaning }) => meaning.separator);
+  const boundaryIndex = separatorIndex > 0 ? separatorIndex : gap.findLastIndex(isBoundaryWord);
+  if (boundaryIndex >= 0) return boundaryIndex;
+  // "20 for lunch taxi 30"
+  const subjectIndex = gap.findLastIndex(isContentWord);
+  if (!nextGap.some(isContentWord) && subjectIndex >= 0) {
+    const hasOwnSubject = gap
+      .slice(0, subjectIndex)
+      .some((word) => isContentWord(word) || word.mention);
+    if (hasOwnSubject) return subjectIndex;
+  }
+  return gap.findLastIndex((word) => !word.meaning.isFunctionWord) + 1;
+}
+
+function shareFields(groups: readonly Word[][]): Item[] {
+  const leadingWords = takeDetails(groups[0] ?? []);
+  const trailingWords = takeDetails([...(groups.at(-1) ?? [])].reverse());
+  const mentionWords = groups.flat().filter(({ mention }) => mention);
+  const sharedMentionWord = [...leadingWords, ...trailingWords].find(({ mention }) => mention);
+  const sharedMention = mentionWords.length === 1 ? sharedMentionWord?.mention : undefined;
+
+  const dateCount = groups.filter((words) => words.some(({ date }) => date)).length;
+  let date = dateCount === 1 ? trailingWords.find((word) => word.date)?.date : undefined;
+  return groups.map((words) => {
+    date = words.find((word) => word.date)?.date ?? date;
+    return { words, date, sharedMention };
+  });
+}
+
+/** Returns the words before the first subject or amount. */
+function takeDetails(words: readonly Word[]): Word[] {
+  const endIndex = words.findIndex((word) => isContentWord(word) || word.amount);
+  return words.slice(0, Math.max(endIndex, 0));
+}
