@@ -1,0 +1,153 @@
+import { max } from 'drizzle-orm';
+
+import { hasAccountRecords } from './accountQueries';
+import { getCategoryUsage } from './categories';
+import { isIdAmong } from './csvImportPlan';
+import { defineMetadataEntry } from './metadata';
+import { deleteRecord, findUndeletedRecord, requireRecord, saveRecord } from './records';
+import { type RecordInput, setRecordsDeleted, writeRecords } from './recordWrites';
+import { accounts } from './schema';
+import type { WriteSession } from './session';
+import { DEFAULT_CATEGORIES } from '../domain/categories';
+import { CHUNK_ITEM_COUNT, reportProgress, type TaskControl } from '../domain/csv/chunks';
+import type { AccountChange, ImportChanges } from '../domain/csv/plan/selectChanges';
+import type { PlannedCategory, PlannedTransaction, PlannedValuation } from '../domain/csv/plan/types';
+import { type Timestamp, toDate } from '../domain/dates';
+import type { MinorUnits } from '../domain/money';
+
+export interface ImportSummary {
+  fileName: string;
+  importedAt: Timestamp;
+  transactionCount: number;
+  valuationCount: number;
+  accountCount: number;
+}
+
+interface OpeningBalanceEdit {
+  accountId: string;
+  previousValue: MinorUnits;
+  value: MinorUnits;
+}
+
+interface UndoLog {
+  transactionIds: string[];
+  valuationIds: string[];
+  accountIds: string[];
+  categoryIds: string[];
+  openingBalanceEdits: OpeningBalanceEdit[];
+}
+
+/** The import that undoImport would revert. */
+export const lastImportEntry = defineMetadataEntry<ImportSummary>('lastImport');
+/** Apart from the summary, since it holds up to 250,000 ids. */
+const undoLogEntry = defineMetadataEntry<UndoLog>('lastImportUndoLog');
+
+async function createAccounts(session: WriteSession, changes: AccountChange[]): Promise<void> {
+  const [last] = await session.orm.select({ sortOrder: max(accounts.sortOrder) }).from(accounts);
+  const now = session.createTimestamp();
+  const records = changes.map(({ account, openingBalanceChange, firstDate }, index): RecordInput => {
+    const { id, name, kind, currency, isPlaceholder } = account;
+    return {
+      recordType: 'account',
+      id,
+      deletedAt: isPlaceholder ? now : null,
+      data: {
+        name,
+        kind,
+        currency,
+        openingBalance: openingBalanceChange,
+        status: 'active',
+        sortOrder: (last?.sortOrder ?? -1) + 1 + index,
+        // The opening balance dates from the first row, so the next statement adds to the balance.
+        createdAt: firstDate ? toDate(firstDate).toISOString() : now,
+      },
+    };
+  });
+  await writeRecords(session, records);
+}
+
+async function editOpeningBalance(session: WriteSession, change: AccountChange): Promise<OpeningBalanceEdit> {
+  const account = await requireRecord(session, 'account', change.account.id, 'accountId');
+  const value = account.openingBalance + change.openingBalanceChange;
+  await saveRecord(session, 'account', account.id, { ...account, openingBalance: value });
+  return { accountId: account.id, previousValue: account.openingBalance, value };
+}
+
+function toCategoryRecord({ id, name, type }: PlannedCategory): RecordInput {
+  const { icon } = DEFAULT_CATEGORIES[type === 'income' ? 'otherIncome' : 'other'];
+  const data = { name, type, icon, keywords: [], isDefault: false, status: 'active' as const };
+  return { recordType: 'category', id, deletedAt: null, data };
+}
+
+/** The record schemas drop the fields that belong to the plan. */
+function toDatedRecord(planned: PlannedTransaction | PlannedValuation, createdAt: Timestamp): RecordInput {
+  const metadata = { id: planned.id, deletedAt: null };
+  return 'value' in planned
+    ? { ...metadata, recordType: 'valuation', data: { ...planned, createdAt } }
+    : { ...metadata, recordType: 'transaction', data: { ...planned, createdAt } };
+}
+
+/** Writes changes. Aborting control.signal throws, which rolls back the session's transaction. */
+export async function commitImport(
+  session: WriteSession,
+  changes: ImportChanges,
+  file: { name: string; isNewestFirst: boolean },
+  control: TaskControl = {},
+): Promise<ImportSummary> {
+  const newAccounts = changes.accounts.filter(({ account }) => !account.existing);
+  await createAccounts(session, newAccounts);
+  const openingBalanceEdits: OpeningBalanceEdit[] = [];
+  for (const change of changes.accounts.filter(({ account }) => account.existing)) {
+    openingBalanceEdits.push(await editOpeningBalance(session, change));
+  }
+  await writeRecords(session, changes.categories.map(toCategoryRecord));
+
+  // createdAt orders the records of one day, so the oldest is written first.
+  const records = [...changes.transactions, ...changes.valuations];
+  if (file.isNewestFirst) records.reverse();
+  for (let offset = 0; offset < records.length; offset += CHUNK_ITEM_COUNT) {
+    if (offset > 0) await reportProgress(control, offset / records.length);
+    const chunk = records.slice(offset, offset + CHUNK_ITEM_COUNT);
+    await writeRecords(session, chunk.map((record) => toDatedRecord(record, session.createTimestamp())));
+  }
+
+  const accountIds = newAccounts.filter(({ account }) => !account.isPlaceholder).map(({ account }) => account.id);
+  const summary: ImportSummary = {
+    fileName: file.name,
+    importedAt: session.getNow().toISOString(),
+    transactionCount: changes.transactions.length,
+    valuationCount: changes.valuations.length,
+    accountCount: accountIds.length,
+  };
+  await lastImportEntry.set(session, summary);
+  await undoLogEntry.set(session, {
+    transactionIds: changes.transactions.map(({ id }) => id),
+    valuationIds: changes.valuations.map(({ id }) => id),
+    accountIds,
+    categoryIds: changes.categories.map(({ id }) => id),
+    openingBalanceEdits,
+  });
+  return summary;
+}
+
+/** Reverts the last import. It keeps an account, category or balance that the user built on since. */
+export async function undoImport(session: WriteSession): Promise<void> {
+  const log = await undoLogEntry.get(session);
+  if (!log) return;
+  await setRecordsDeleted(session, 'transaction', isIdAmong(log.transactionIds), true);
+  await setRecordsDeleted(session, 'valuation', isIdAmong(log.valuationIds), true);
+  for (const { accountId, previousValue, value } of log.openingBalanceEdits) {
+    const account = await findUndeletedRecord(session, 'account', accountId);
+    if (account?.openingBalance !== value) continue;
+    await saveRecord(session, 'account', accountId, { ...account, openingBalance: previousValue });
+  }
+  for (const id of log.accountIds) {
+    if (!(await hasAccountRecords(session, id))) await deleteRecord(session, 'account', id);
+  }
+  for (const id of log.categoryIds) {
+    const { transactionCount, recurringRuleCount } = await getCategoryUsage(session, id);
+    if (transactionCount + recurringRuleCount === 0) await deleteRecord(session, 'category', id);
+  }
+  await lastImportEntry.set(session, null);
+  await undoLogEntry.set(session, null);
+}

@@ -1,0 +1,58 @@
+import { createSubtaskControl, type TaskControl } from './chunks';
+import { detectAmountFormat } from './detectAmountFormat';
+import { detectColumns } from './detectColumns';
+import { detectDateOrder } from './detectDateOrder';
+import { findHeaderLanguage } from './headers';
+import { findLayout } from './layouts';
+import { readRows } from './readRows';
+import type { ColumnMapping, Mapping, MappingOverrides, MappingQuestion, Reading, Table } from './types';
+
+/** Returns whether the mapping has the columns without which no row can be read. */
+export function isMappingComplete({ content, columns, valueColumns }: ColumnMapping): boolean {
+  const amountColumn =
+    content === 'valuations' ? valueColumns[0] : (columns.amount ?? columns.debit ?? columns.credit);
+  return columns.date !== undefined && amountColumn !== undefined;
+}
+
+/** Detects whatever overrides leaves open, then reads the rows. */
+export async function interpretTable(
+  table: Table,
+  overrides: MappingOverrides = {},
+  control: TaskControl = {},
+): Promise<Reading> {
+  const { columnMapping, isGuess } = overrides.columnMapping
+    ? { columnMapping: overrides.columnMapping, isGuess: false }
+    : detectColumns(table);
+  const language = findHeaderLanguage(table.header);
+  const layoutFormat = findLayout(table.header)?.format;
+  const dateOrder = await detectDateOrder(
+    table.rows,
+    columnMapping.columns.date,
+    { language, layoutOrder: layoutFormat?.dateOrder },
+    createSubtaskControl(control, 0, 0.1),
+  );
+  const { decimalMark, isSignFlipped, ...signFormat } = await detectAmountFormat(
+    table,
+    columnMapping,
+    { language, layoutFormat },
+    createSubtaskControl(control, 0.1, 0.35),
+  );
+  const mapping: Mapping = {
+    ...columnMapping,
+    ...signFormat,
+    dateOrder: overrides.dateOrder ?? dateOrder.value,
+    decimalMark: overrides.decimalMark ?? decimalMark.value,
+    isSignFlipped: overrides.isSignFlipped ?? isSignFlipped.value,
+  };
+
+  const isComplete = isMappingComplete(mapping);
+  const questions: MappingQuestion[] = [];
+  if (isGuess || !isComplete) questions.push({ topic: 'columnMapping', line: 1, value: '' });
+  if (!isComplete) return { mapping, questions, rows: [], errors: [] };
+  const detections = { dateOrder, decimalMark, isSignFlipped };
+  for (const topic of ['dateOrder', 'decimalMark', 'isSignFlipped'] as const) {
+    const cell = detections[topic].ambiguousCell;
+    if (cell && overrides[topic] === undefined) questions.push({ topic, line: cell.line, value: cell.value });
+  }
+  return { mapping, questions, ...(await readRows(table, mapping, createSubtaskControl(control, 0.35, 1))) };
+}

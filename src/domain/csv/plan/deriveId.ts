@@ -1,0 +1,22 @@
+import { v5 as createUuidV5, parse as parseUuid } from 'uuid';
+
+import { removeUnstorableCharacters } from '../../text';
+
+/** Changing it would make every file that was imported before look new. */
+const NAMESPACE = parseUuid('e3be7106-c5f0-4000-8000-000000000001');
+
+/** Returns the same UUID for the same parts on every phone. */
+export function deriveId(...parts: (string | number)[]): string {
+  return createUuidV5(removeUnstorableCharacters(parts.join('\n')), NAMESPACE);
+}
+
+/** Returns a deriveId that also counts its calls, so that identical rows get different ids. */
+export function createRowIdDeriver(): (...parts: (string | number)[]) => string {
+  const countByKey = new Map<string, number>();
+  return (...parts) => {
+    const key = parts.join('\n');
+    const index = countByKey.get(key) ?? 0;
+    countByKey.set(key, index + 1);
+    return deriveId(key, index);
+  };
+}

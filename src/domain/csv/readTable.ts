@@ -1,0 +1,97 @@
+import Papa from 'papaparse';
+
+import { MAX_IMPORT_BYTE_COUNT, MAX_IMPORT_ROW_COUNT } from '../../constants/limits';
+import type { TaskControl } from './chunks';
+import { isDateCell } from './dateCells';
+import { decodeText, listLikelyEncodings } from './decode';
+import { FileRefusedError } from './errors';
+import { findHeaderIndex, findNamedHeaderIndex, isTransactionHeader } from './headers';
+import { splitRows } from './splitRows';
+import type { Table, TableRow } from './types';
+
+export const DELIMITERS = ['\t', ';', '|', ','];
+
+export interface TableOptions {
+  encoding?: string;
+  delimiter?: string;
+}
+
+const MAX_TITLE_ROW_COUNT = 100;
+const MAX_COLUMN_COUNT = 200;
+const SAMPLE_LENGTH = 32 * 1024;
+/** How ZIP (Excel, Numbers), PDF and old Excel files and common images start, read as Latin-1. */
+const BINARY_SIGNATURE = /^(PK\x03\x04|%PDF|\xd0\xcf\x11\xe0|\x89PNG|\xff\xd8\xff)/;
+/** In valid CSV such a quote cannot close a field, so it opens one: `a, "b"`. */
+const PADDED_OPENING_QUOTE = /([,;]) +"(?=[^",;\t|\n]|"[,;] +")/g;
+
+function listFirstLines(text: string): string[] {
+  return text.slice(0, SAMPLE_LENGTH).split('\n', MAX_TITLE_ROW_COUNT);
+}
+
+function splitAtAnyDelimiter(line: string): string[] {
+  return line.replaceAll('"', '').split(/[\t;|,]/, MAX_COLUMN_COUNT);
+}
+
+function findHeaderLine(text: string): string | undefined {
+  const lines = listFirstLines(text);
+  return lines[findNamedHeaderIndex(lines.map(splitAtAnyDelimiter))];
+}
+
+/** A short file fits several encodings equally well, and only one of them spells its header. */
+function selectEncoding(bytes: Uint8Array): string {
+  const encodings = listLikelyEncodings(bytes);
+  const sample = bytes.subarray(0, SAMPLE_LENGTH);
+  return encodings.find((name) => findHeaderLine(decodeText(sample, name))) ?? encodings[0] ?? 'UTF-8';
+}
+
+/** Title rows mislead papaparse's guess, so it is shown the header line, else the dated lines. */
+function guessDelimiter(text: string): string {
+  const lines = listFirstLines(text);
+  const datedLines = lines.filter((line) => splitAtAnyDelimiter(line).some(isDateCell));
+  const sample = findHeaderLine(text) ?? (datedLines.length > 0 ? datedLines : lines).slice(-10).join('\n');
+  return Papa.parse(sample, { delimitersToGuess: DELIMITERS, skipEmptyLines: true }).meta.delimiter;
+}
+
+/** Moves the cells under a later, different header to the columns that the first header names. */
+function alignLaterSections(header: string[], rows: TableRow[]): TableRow[] {
+  let sourceIndexes: number[] | undefined;
+  return rows.flatMap((row) => {
+    if (row.cells.some((cell) => /^\d/.test(cell)) || !isTransactionHeader(row.cells)) {
+      const cells = sourceIndexes?.map((index) => row.cells[index] ?? '');
+      return cells ? { ...row, cells } : row;
+    }
+    const names = row.cells.map((cell) => cell.trim());
+    const isRepeated = header.every((name, index) => name === names[index]);
+    sourceIndexes = isRepeated ? undefined : header.map((name) => names.indexOf(name));
+    return [];
+  });
+}
+
+/** Decodes and splits a file, and finds its header. Throws FileRefusedError. */
+export async function readTable(
+  bytes: Uint8Array,
+  options: TableOptions = {},
+  control: TaskControl = {},
+): Promise<Table> {
+  if (bytes.length > MAX_IMPORT_BYTE_COUNT) throw new FileRefusedError('fileTooLarge');
+  if (BINARY_SIGNATURE.test(String.fromCharCode(...bytes.subarray(0, 4)))) {
+    throw new FileRefusedError('notText');
+  }
+  const encoding = options.encoding ?? selectEncoding(bytes);
+  const text = decodeText(bytes, encoding)    .replace(PADDED_OPENING_QUOTE, '$1"');
+  const delimiter = options.delimiter ?? guessDelimiter(text);
+  const maxRowCount = MAX_IMPORT_ROW_COUNT + MAX_TITLE_ROW_COUNT;
+  const allRows = await splitRows(text, delimiter, maxRowCount, control);
+
+  const firstRows = allRows
+    .slice(0, MAX_TITLE_ROW_COUNT)
+    .map(({ cells }) => cells.slice(0, MAX_COLUMN_COUNT));
+  const headerIndex = findHeaderIndex(firstRows);
+  const header = firstRows[headerIndex]?.map((cell) => cell.trim()) ?? [];
+  const dataRows = allRows.slice(headerIndex + 1);
+  const rows = header.length > 0 ? alignLaterSections(header, dataRows) : dataRows;
+  if (rows.length === 0) throw new FileRefusedError('noRows');
+  if (rows.length > MAX_IMPORT_ROW_COUNT) throw new FileRefusedError('tooManyRows');
+  const columnCount = header.length || Math.max(...firstRows.map((cells) => cells.length));
+  return { encoding, delimiter, header, columnCount, rows };
+}

@@ -1,0 +1,149 @@
+import Big from 'big.js';
+
+import type { Currency } from '../currencies';
+import type { LocalDate } from '../dates';
+import { ACCOUNT_KINDS } from '../records';
+import { parseAmountCell, toAmountValue } from './amountCells';
+import { getCell } from './cells';
+import {
+  type Direction,
+  findDirection,
+  findTransferAccountName,
+  isCardPaymentNote,
+  isNotCompletedStatus,
+  isOpeningBalanceLabel,
+  isStatementBalanceLabel,
+  isTransferLabel,
+} from './cellVocabulary';
+import { unescapeFormula } from './exportFormat';
+import { createRowError, InvalidRowError, type RowReader } from './rowReader';
+import type { ColumnRole, FileAccount, ImportRow, TableRow } from './types';
+
+interface SignedAmount {
+  value: Big;
+  currency: Currency | null;
+}
+
+const ZERO = Big(0);
+export const NOTE_SEPARATOR = ' · ';
+
+function readDebitAndCredit(reader: RowReader, row: TableRow): SignedAmount | null {
+  const { columns, isDebitNegative, isCreditNegative } = reader.mapping;
+  const debit = reader.readAmount(row, columns.debit);
+  const credit = reader.readAmount(row, columns.credit);
+  if (!debit && !credit) return null;
+  const outflow = (debit?.value ?? ZERO).times(isDebitNegative ? -1 : 1);
+  const inflow = (credit?.value ?? ZERO).times(isCreditNegative ? -1 : 1);
+  return { value: inflow.minus(outflow), currency: debit?.currency ?? credit?.currency ?? null };
+}
+
+function readSingleAmount(reader: RowReader, row: TableRow, direction: Direction | null): SignedAmount | null {
+  const { columns, isSignFromDirection, isUnmarkedDebit } = reader.mapping;
+  const transferAmount = direction === 'transfer' ? reader.readAmount(row, columns.transferAmount) : null;
+  const amount = transferAmount ?? reader.readAmount(row, columns.amount);
+  if (!amount || amount.hasDirectionMark || amount.value.eq(0)) return amount;
+  if (!isSignFromDirection) return isUnmarkedDebit ? { ...amount, value: amount.value.neg() } : amount;
+  const hasDestination = (columns.toAccount ?? columns.toAmount) !== undefined;
+  if (!direction || (direction === 'transfer' && !hasDestination)) {
+    throw new InvalidRowError(createRowError(row, 'unknownDirection', reader.readText(row, 'direction')));
+  }
+  // In Emberlog's export, a positive transfer came from an account that has been deleted.
+  const isInflow = direction === 'inflow' || (direction === 'transfer' && columns.id !== undefined);
+  return isInflow ? amount : { ...amount, value: amount.value.neg() };
+}
+
+function readSignedAmount(reader: RowReader, row: TableRow, direction: Direction | null): SignedAmount | null {
+  const { columns, isSignFlipped } = reader.mapping;
+  const received = direction === 'inflow' ? reader.readAmount(row, columns.toAmount) : null;
+  if (received?.value.gt(0)) {
+    return { value: received.value, currency: reader.readCurrency(row, 'toCurrency') };
+  }
+  const amount =
+    columns.amount === undefined ? readDebitAndCredit(reader, row) : readSingleAmount(reader, row, direction);
+  if (!amount) return null;
+  const value = isSignFlipped ? amount.value.neg() : amount.value;
+  return {
+    value: value.minus(reader.readAmount(row, columns.fee)?.value ?? ZERO),
+    currency: amount.currency ?? reader.readCurrency(row, 'currency'),
+  };
+}
+
+/** Joins the distinct text cells. An inflow is described by its payer, an outflow by its payee. */
+export function readNote(reader: RowReader, row: TableRow, isInflow: boolean): string {
+  const party = (isInflow && reader.readText(row, 'payer')) || reader.readText(row, 'payee');
+  const parts = [party, reader.readText(row, 'description'), reader.readText(row, 'memo')]
+    .map((part) => part.replace(/\s+/g, ' '))
+    .filter((part) => /[^\s/*-]/.test(part));
+  return [...new Set(parts)].join(NOTE_SEPARATOR);
+}
+
+function readAccount(reader: RowReader, row: TableRow, [nameRole, kindRole]: [ColumnRole, ColumnRole], currency: Currency | null): FileAccount {
+  const kindText = reader.readText(row, kindRole);
+  const kind = ACCOUNT_KINDS.find((accountKind) => accountKind === kindText) ?? null;
+  return { name: reader.readText(row, nameRole), currency, kind };
+}
+
+/** Returns the other side of a transfer, as far as the row describes it. */
+function readOtherSide(reader: RowReader, row: TableRow, direction: Direction | null): Pick<ImportRow, 'otherAccount' | 'otherAmount'> {
+  const name =
+    findTransferAccountName(reader.readText(row, 'payee')) ??
+    findTransferAccountName(reader.readText(row, 'category'));
+  if (name) return { otherAccount: { name, currency: null, kind: null } };
+  if (direction !== 'transfer') return {};
+  const currency = reader.readCurrency(row, 'toCurrency');
+  const otherAccount = readAccount(reader, row, ['toAccount', 'toAccountKind'], currency);
+  if (otherAccount.name === '' && currency === null) return {};
+  const otherAmount = reader.readAmount(row, reader.mapping.columns.toAmount)?.value.abs();
+  return { otherAccount, otherAmount: otherAmount?.toFixed() };
+}
+
+function readExportedFields(reader: RowReader, row: TableRow): Pick<ImportRow, 'note' | 'exported'> {
+  const { columns } = reader.mapping;
+  return {
+    note: unescapeFormula(row.cells[columns.memo ?? -1] ?? ''),
+    exported: {
+      id: reader.readText(row, 'id'),
+      originalAmount: reader.readAmount(row, columns.originalAmount)?.value.toFixed() ?? null,
+      originalCurrency: reader.readCurrency(row, 'originalCurrency'),
+      isOneOff: reader.readText(row, 'oneOff') !== '',
+    },
+  };
+}
+
+/** Returns null for a row that only states a balance or sums the parts of a split. */
+export function readTransactionRow(reader: RowReader, row: TableRow, date: LocalDate): ImportRow | null {
+  const { columns, decimalMark } = reader.mapping;
+  const status = reader.readText(row, 'status');
+  if (isNotCompletedStatus(status)) throw new InvalidRowError(createRowError(row, 'notCompleted', status));
+
+  const isExported = columns.id !== undefined;
+  const category = reader.readText(row, 'category');
+  const title = reader.readText(row, 'payee') || reader.readText(row, 'description');
+  const labels = title === '' ? row.cells.map((cell) => cell.trim()) : [title];
+  if (!isExported && labels.some(isStatementBalanceLabel)) return null;
+  const isOpeningBalance = !isExported && [title, category].some(isOpeningBalanceLabel);
+
+  const direction = findDirection(reader.readText(row, 'direction'));
+  const amount = readSignedAmount(reader, row, direction);
+  if (!amount || amount.value.eq(0)) {
+    if (isOpeningBalance || /[1-9]/.test(reader.readText(row, 'splitAmount'))) return null;
+    throw new InvalidRowError(createRowError(row, amount ? 'zeroAmount' : 'missingAmount'));
+  }
+  const note = readNote(reader, row, amount.value.gt(0));
+  const balanceCell = parseAmountCell(getCell(row, columns.balance));
+  const hasTransferLabel =
+    isTransferLabel(category) || isCardPaymentNote(title) || reader.readText(row, 'transferFlag') === '1';
+  return {
+    line: row.line,
+    type: isOpeningBalance ? 'openingBalance' : 'transaction',
+    date,
+    amount: amount.value.toFixed(),
+    account: readAccount(reader, row, ['account', 'accountKind'], amount.currency),
+    note,
+    category,
+    balance: balanceCell ? toAmountValue(balanceCell, decimalMark).toFixed() : undefined,
+    isTransfer: direction === 'transfer' || (!isExported && hasTransferLabel),
+    ...(isExported && direction !== 'transfer' ? {} : readOtherSide(reader, row, direction)),
+    ...(isExported && readExportedFields(reader, row)),
+  };
+}
