@@ -35,7 +35,8 @@ const QUESTION_MESSAGES: Record<MappingQuestion['topic'], (value: string) => str
   columnMapping: () => 'The header names no date and amount columns. Choose them in the app.',
   dateOrder: (value) => `Ambiguous date order in "${value}". Choose day or month first in the app.`,
   decimalMark: (value) => `Ambiguous decimal mark in "${value}". Choose it in the app.`,
-  isSignFlipped: (value) => `"${value}" can be an inflow or an outflow. Choose the sign in the app.`,
+  isSignFlipped: (value) =>
+    `"${value}" can be an inflow or an outflow. Choose the sign in the app.`,
 };
 
 function formatAmount(amount: string, currency: string | null): string {
@@ -62,7 +63,10 @@ function describeRow(row: ImportRow): object[] {
   }
   const { currency, name } = otherAccount;
   const amount = formatAmount(otherAmount, currency);
-  return [description, { ...description, amount, currency, account: name || null, toAccount: undefined }];
+  return [
+    description,
+    { ...description, amount, currency, account: name || null, toAccount: undefined },
+  ];
 }
 
 async function describeFile(bytes: Uint8Array): Promise<object> {
@@ -80,7 +84,10 @@ async function describeFile(bytes: Uint8Array): Promise<object> {
       valuations: mapping.content === 'valuations' ? descriptions : [],
       errors: [
         ...questions.filter((question) => !isWarning(question)).map(describeQuestion),
-        ...errors.map(({ line, code, value }) => ({ line, message: `${ROW_ERROR_MESSAGES[code]}: "${value}".` })),
+        ...errors.map(({ line, code, value }) => ({
+          line,
+          message: `${ROW_ERROR_MESSAGES[code]}: "${value}".`,
+        })),
       ],
       warnings: questions.filter(isWarning).map(describeQuestion),
     };

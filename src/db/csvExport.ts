@@ -8,7 +8,10 @@ import { createExportFormatter, EXPORT_HEADER } from '../domain/csv/exportFormat
 import type { Category } from '../domain/records';
 
 /** Returns every visible transaction as CSV text, newest first. */
-export async function exportCsv(session: Session, getCategoryName: (category: Category) => string): Promise<string> {
+export async function exportCsv(
+  session: Session,
+  getCategoryName: (category: Category) => string,
+): Promise<string> {
   const categories = await listCategories(session);
   const formatLines = createExportFormatter(
     await listAccounts(session),

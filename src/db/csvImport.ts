@@ -11,7 +11,11 @@ import type { WriteSession } from './session';
 import { DEFAULT_CATEGORIES } from '../domain/categories';
 import { CHUNK_ITEM_COUNT, reportProgress, type TaskControl } from '../domain/csv/chunks';
 import type { AccountChange, ImportChanges } from '../domain/csv/plan/selectChanges';
-import type { PlannedCategory, PlannedTransaction, PlannedValuation } from '../domain/csv/plan/types';
+import type {
+  PlannedCategory,
+  PlannedTransaction,
+  PlannedValuation,
+} from '../domain/csv/plan/types';
 import { type Timestamp, toDate } from '../domain/dates';
 import type { MinorUnits } from '../domain/money';
 
@@ -45,28 +49,33 @@ const undoLogEntry = defineMetadataEntry<UndoLog>('lastImportUndoLog');
 async function createAccounts(session: WriteSession, changes: AccountChange[]): Promise<void> {
   const [last] = await session.orm.select({ sortOrder: max(accounts.sortOrder) }).from(accounts);
   const now = session.createTimestamp();
-  const records = changes.map(({ account, openingBalanceChange, firstDate }, index): RecordInput => {
-    const { id, name, kind, currency, isPlaceholder } = account;
-    return {
-      recordType: 'account',
-      id,
-      deletedAt: isPlaceholder ? now : null,
-      data: {
-        name,
-        kind,
-        currency,
-        openingBalance: openingBalanceChange,
-        status: 'active',
-        sortOrder: (last?.sortOrder ?? -1) + 1 + index,
-        // The opening balance dates from the first row, so the next statement adds to the balance.
-        createdAt: firstDate ? toDate(firstDate).toISOString() : now,
-      },
-    };
-  });
+  const records = changes.map(
+    ({ account, openingBalanceChange, firstDate }, index): RecordInput => {
+      const { id, name, kind, currency, isPlaceholder } = account;
+      return {
+        recordType: 'account',
+        id,
+        deletedAt: isPlaceholder ? now : null,
+        data: {
+          name,
+          kind,
+          currency,
+          openingBalance: openingBalanceChange,
+          status: 'active',
+          sortOrder: (last?.sortOrder ?? -1) + 1 + index,
+          // The opening balance dates from the first row, so the next statement adds to the balance.
+          createdAt: firstDate ? toDate(firstDate).toISOString() : now,
+        },
+      };
+    },
+  );
   await writeRecords(session, records);
 }
 
-async function editOpeningBalance(session: WriteSession, change: AccountChange): Promise<OpeningBalanceEdit> {
+async function editOpeningBalance(
+  session: WriteSession,
+  change: AccountChange,
+): Promise<OpeningBalanceEdit> {
   const account = await requireRecord(session, 'account', change.account.id, 'accountId');
   const value = account.openingBalance + change.openingBalanceChange;
   await saveRecord(session, 'account', account.id, { ...account, openingBalance: value });
@@ -80,7 +89,10 @@ function toCategoryRecord({ id, name, type }: PlannedCategory): RecordInput {
 }
 
 /** The record schemas drop the fields that belong to the plan. */
-function toDatedRecord(planned: PlannedTransaction | PlannedValuation, createdAt: Timestamp): RecordInput {
+function toDatedRecord(
+  planned: PlannedTransaction | PlannedValuation,
+  createdAt: Timestamp,
+): RecordInput {
   const metadata = { id: planned.id, deletedAt: null };
   return 'value' in planned
     ? { ...metadata, recordType: 'valuation', data: { ...planned, createdAt } }
@@ -108,10 +120,15 @@ export async function commitImport(
   for (let offset = 0; offset < records.length; offset += CHUNK_ITEM_COUNT) {
     if (offset > 0) await reportProgress(control, offset / records.length);
     const chunk = records.slice(offset, offset + CHUNK_ITEM_COUNT);
-    await writeRecords(session, chunk.map((record) => toDatedRecord(record, session.createTimestamp())));
+    await writeRecords(
+      session,
+      chunk.map((record) => toDatedRecord(record, session.createTimestamp())),
+    );
   }
 
-  const accountIds = newAccounts.filter(({ account }) => !account.isPlaceholder).map(({ account }) => account.id);
+  const accountIds = newAccounts
+    .filter(({ account }) => !account.isPlaceholder)
+    .map(({ account }) => account.id);
   const summary: ImportSummary = {
     fileName: file.name,
     importedAt: session.getNow().toISOString(),

@@ -7,10 +7,20 @@ import { getRecordColumns } from './recordTables';
 import { accounts, postings, transactions, valuations } from './schema';
 import type { Session } from './session';
 import { IS_VISIBLE_TRANSACTION } from './transactionFilter';
-import { CHUNK_ITEM_COUNT, createSubtaskControl, reportProgress, type TaskControl } from '../domain/csv/chunks';
+import {
+  CHUNK_ITEM_COUNT,
+  createSubtaskControl,
+  reportProgress,
+  type TaskControl,
+} from '../domain/csv/chunks';
 import { createPlan } from '../domain/csv/plan/createPlan';
 import { matchTransactions, MAX_MATCH_DAY_DISTANCE } from '../domain/csv/plan/matchTransactions';
-import type { ExistingPosting, ImportPlan, PlanContext, PlannedRecord } from '../domain/csv/plan/types';
+import type {
+  ExistingPosting,
+  ImportPlan,
+  PlanContext,
+  PlannedRecord,
+} from '../domain/csv/plan/types';
 import type { Reading } from '../domain/csv/types';
 import { shiftDays } from '../domain/dates';
 
@@ -32,7 +42,9 @@ async function markStoredRecords(
     if (offset > 0) await reportProgress(control, offset / records.length);
     const chunk = records.slice(offset, offset + CHUNK_ITEM_COUNT);
     const isStored = and(isIdAmong(chunk.map(({ id }) => id)), isVisible);
-    const rows = await database.read(async ({ orm }) => orm.select({ id: table.id }).from(table).where(isStored));
+    const rows = await database.read(async ({ orm }) =>
+      orm.select({ id: table.id }).from(table).where(isStored),
+    );
     const storedIds = new Set(rows.map(({ id }) => id));
     for (const record of chunk) record.isStored = storedIds.has(record.id);
   }
@@ -40,19 +52,33 @@ async function markStoredRecords(
 
 /** Returns the postings that a transaction of plan which is not stored could match. */
 async function listNearbyPostings(session: Session, plan: ImportPlan): Promise<ExistingPosting[]> {
-  const dates = [...new Set(plan.transactions.filter(({ isStored }) => !isStored).map(({ date }) => date))].sort();
+  const dates = [
+    ...new Set(plan.transactions.filter(({ isStored }) => !isStored).map(({ date }) => date)),
+  ].sort();
   const [firstDate, lastDate] = [dates[0], dates.at(-1)];
   const accountIds = plan.assignments.flatMap(({ account }) => account.existing?.id ?? []);
   if (!firstDate || !lastDate || accountIds.length === 0) return [];
   const { transactionId, accountId, counterpartAccountId, date, amount, source } = postings;
   return session.orm
-    .select({ transactionId, accountId, counterpartAccountId, date, amount, source, note: transactions.note })
+    .select({
+      transactionId,
+      accountId,
+      counterpartAccountId,
+      date,
+      amount,
+      source,
+      note: transactions.note,
+    })
     .from(postings)
     .innerJoin(transactions, eq(transactions.id, transactionId))
     .where(
       and(
         inArray(accountId, accountIds),
-        between(date, shiftDays(firstDate, -MAX_MATCH_DAY_DISTANCE), shiftDays(lastDate, MAX_MATCH_DAY_DISTANCE)),
+        between(
+          date,
+          shiftDays(firstDate, -MAX_MATCH_DAY_DISTANCE),
+          shiftDays(lastDate, MAX_MATCH_DAY_DISTANCE),
+        ),
       ),
     );
 }
@@ -61,7 +87,10 @@ async function listNearbyPostings(session: Session, plan: ImportPlan): Promise<E
 async function keepExistingOpeningBalances(session: Session, plan: ImportPlan): Promise<void> {
   for (const accountId of [...plan.openingBalances.keys()]) {
     const existing = plan.accountById.get(accountId)?.existing;
-    if (existing && (existing.openingBalance !== 0 || (await hasAccountRecords(session, accountId)))) {
+    if (
+      existing &&
+      (existing.openingBalance !== 0 || (await hasAccountRecords(session, accountId)))
+    ) {
       plan.openingBalances.delete(accountId);
     }
   }
@@ -75,10 +104,17 @@ export async function planImport(
   control: TaskControl = {},
 ): Promise<ImportPlan> {
   const ledger = await database.read(async (session) => ({
-    accounts: await session.orm.select(getRecordColumns(accounts)).from(accounts).orderBy(accounts.sortOrder),
+    accounts: await session.orm
+      .select(getRecordColumns(accounts))
+      .from(accounts)
+      .orderBy(accounts.sortOrder),
     categories: await listCategories(session),
   }));
-  const plan = await createPlan(reading, { ...options, ...ledger }, createSubtaskControl(control, 0, 0.85));
+  const plan = await createPlan(
+    reading,
+    { ...options, ...ledger },
+    createSubtaskControl(control, 0, 0.85),
+  );
   const lookupControl = createSubtaskControl(control, 0.85, 1);
   await markStoredRecords(database, transactions, plan.transactions, lookupControl);
   await markStoredRecords(database, valuations, plan.valuations, lookupControl);

@@ -15,7 +15,8 @@ export interface AmountCell {
 }
 
 const MAX_CELL_LENGTH = 48;
-const CELL_PARTS = /^([^\d]*?)([.,]?\d(?:[\d.,'’ ]*\d)?(?:e[+-]?\d{1,2})?)(?:[.,]-{0,2}(?=\s*\p{Sc}?$))?([^\d]*)$/iu;
+const CELL_PARTS =
+  /^([^\d]*?)([.,]?\d(?:[\d.,'’ ]*\d)?(?:e[+-]?\d{1,2})?)(?:[.,]-{0,2}(?=\s*\p{Sc}?$))?([^\d]*)$/iu;
 const NEGATIVE_SIGN = /[-−–—‐‑▲△]|\(.*\)/;
 const SIGN_CHARACTERS = /[-−–—‐‑▲△+()'"=]/g;
 const DEBIT_MARK = /^(dr|db|d|s)$/;
@@ -72,7 +73,13 @@ export function parseAmountCell(text: string): AmountCell | null {
 
   const affixes = `${prefix} ${suffix}`.toLowerCase();
   const isNegative = NEGATIVE_SIGN.test(affixes);
-  const cell: AmountCell = { digits, decimalMark, isNegative, hasDirectionMark: false, currency: null };
+  const cell: AmountCell = {
+    digits,
+    decimalMark,
+    isNegative,
+    hasDirectionMark: false,
+    currency: null,
+  };
   for (const word of affixes.replace(SIGN_CHARACTERS, ' ').match(/\S+/g) ?? []) {
     if (DEBIT_MARK.test(word) || CREDIT_MARK.test(word)) {
       cell.hasDirectionMark = true;
@@ -99,6 +106,8 @@ export function isBlankAmount(text: string): boolean {
 export function toAmountValue(cell: AmountCell, columnMark: DecimalMark): Big {
   const mark = cell.decimalMark === 'unknown' ? columnMark : cell.decimalMark;
   const decimalText =
-    mark === ',' ? cell.digits.replaceAll('.', '').replace(',', '.') : cell.digits.replaceAll(',', '');
+    mark === ','
+      ? cell.digits.replaceAll('.', '').replace(',', '.')
+      : cell.digits.replaceAll(',', '');
   return Big(cell.isNegative ? `-${decimalText}` : decimalText);
 }

@@ -25,7 +25,8 @@ const NOT_COMPLETED = createCellPattern(`cancell?ed, declined, denied, failed, r
   refusee?, renvoyee?, en attente, 交易关闭, 已关闭, .*失败, 已撤销, 等待付款, 取消, キャンセル`);
 const OPENING_BALANCE = createCellPattern(`(starting|initial|opening) balances?( '.*')?,
   startsaldo, anfangsbestand, saldo inicial, solde initial, 初始余额, 初期残高`);
-const STATEMENT_BALANCE = createCellPattern(`(beginning|ending|closing|previous) balance( as of .*)?,
+const STATEMENT_BALANCE =
+  createCellPattern(`(beginning|ending|closing|previous) balance( as of .*)?,
   balance( (brought|carried))? forward, (anfangs|end)saldo, (alter |neuer )?kontostand,
   s ?a ?l ?d ?o( (anterior|final|atual|do dia|total disponivel dia))?, (ancien|nouveau) solde,
   solde au .*, 期[初末]余额, (前月)?繰越`);
@@ -37,11 +38,17 @@ const TRANSFER_WORD = /transfer|umbuchung|übertrag|traspaso|virement|转账|振
 
 /** The first match wins, so that a car loan is a loan. */
 const ACCOUNT_KIND_PATTERNS: [AccountKind, RegExp][] = [
-  ['loan', /loan|mortgage|heloc|darlehen|kredit\b|hypothe|hipoteca|prestamo|\bpret\b|financiamento|贷款|房贷|ローン/],
+  [
+    'loan',
+    /loan|mortgage|heloc|darlehen|kredit\b|hypothe|hipoteca|prestamo|\bpret\b|financiamento|贷款|房贷|ローン/,
+  ],
   ['bank', /checking|savings|current|debit|giro|credit (union|agricole|mutuel)/],
   ['credit', /credit|kreditkarte|visa|master ?card|amex|信用卡|花呗|クレジット|カード/],
   ['otherLiability', /debt|liabilit|schulden|deuda|dette|divida|负债|負債/],
-  ['investment', /broker|invest|inversi|401|403b|\b(ira|roth|isa|hsa|etfs?|pea|nisa|ideco)\b|pension|retirement|stocks|crypto|depot|aktien|bourse|股票|基金|证券|証券|投資/],
+  [
+    'investment',
+    /broker|invest|inversi|401|403b|\b(ira|roth|isa|hsa|etfs?|pea|nisa|ideco)\b|pension|retirement|stocks|crypto|depot|aktien|bourse|股票|基金|证券|証券|投資/,
+  ],
   ['otherAsset', /\b(house|home|car|haus|casa|maison)\b|property|real estate|immobili|房产|不動産/],
   ['cash', /\bcash\b|wallet|bargeld|efectivo|especes|dinheiro|现金|現金|財布/],
 ];

@@ -26,7 +26,8 @@ const MONTH_PATTERNS = [
 ];
 
 const TIME_SUFFIX = /[\st,]+(?:at )?(?:[上下]午|午[前後])?\d{1,2}[:h时時]\d{2}.*$/;
-const WEEKDAY = /^[a-z-]+\.?,? (?=\d{1,2}\D+\d{1,2}\D+\d|\d{1,2}\D+[a-z]{3}|[a-z]{3})|\s*\([^\d)]+\)$/;
+const WEEKDAY =
+  /^[a-z-]+\.?,? (?=\d{1,2}\D+\d{1,2}\D+\d|\d{1,2}\D+[a-z]{3}|[a-z]{3})|\s*\([^\d)]+\)$/;
 const NUMERIC_DATE = /^(\d{1,4}) ?[-/.年 ] ?(\d{1,2}) ?[-/.月 ] ?(\d{1,4})[日.]?$/;
 const DAY_AND_MONTH_NAME = /^(\d{1,2})(?:st|nd|rd|th|er)?\W*([a-z]+)\W*(\d{4}|\d{2})$/;
 const MONTH_NAME_AND_DAY = /^([a-z]+)\W*(\d{1,2})(?:st|nd|rd|th)?\W+(\d{4}|\d{2})$/;

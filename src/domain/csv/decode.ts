@@ -27,7 +27,9 @@ export function listLikelyEncodings(bytes: Uint8Array): string[] {
   const sampleStart = firstNonAsciiIndex < SAMPLE_BYTE_COUNT / 2 ? 0 : firstNonAsciiIndex & ~0xff;
   const matches = analyse(bytes.subarray(sampleStart, sampleStart + SAMPLE_BYTE_COUNT));
   // On English text with one accent, the letter statistics of Latin-1 outscore valid UTF-8.
-  if (matches.some(({ name, confidence }) => name === 'UTF-8' && confidence >= VALID_UTF8_CONFIDENCE)) {
+  if (
+    matches.some(({ name, confidence }) => name === 'UTF-8' && confidence >= VALID_UTF8_CONFIDENCE)
+  ) {
     return ['UTF-8'];
   }
   return matches
@@ -37,5 +39,8 @@ export function listLikelyEncodings(bytes: Uint8Array): string[] {
 
 /** Returns text with `\n` line ends, and without NUL and byte order marks. */
 export function decodeText(bytes: Uint8Array, encoding: string): string {
-  return new TextDecoder(encoding).decode(bytes).replace(/\r\n?/g, '\n').replace(/[\0\ufeff]/g, '');
+  return new TextDecoder(encoding)
+    .decode(bytes)
+    .replace(/\r\n?/g, '\n')
+    .replace(/[\0\ufeff]/g, '');
 }

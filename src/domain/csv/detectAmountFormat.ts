@@ -21,7 +21,10 @@ interface AmountEvidence {
   firstAmount?: { line: number; value: string };
 }
 
-export type AmountFormat = Pick<CellFormat, 'isSignFromDirection' | 'isUnmarkedDebit' | 'isDebitNegative' | 'isCreditNegative'> & {
+export type AmountFormat = Pick<
+  CellFormat,
+  'isSignFromDirection' | 'isUnmarkedDebit' | 'isDebitNegative' | 'isCreditNegative'
+> & {
   decimalMark: Detection<DecimalMark>;
   isSignFlipped: Detection<boolean>;
 };
@@ -51,13 +54,18 @@ async function collectEvidence(
   function recordMark(row: TableRow, columnIndex: number | undefined): AmountCell | null {
     const value = getCell(row, columnIndex);
     const cell = value === '' ? null : parseAmountCell(value);
-    if (cell?.decimalMark === '.' || cell?.decimalMark === ',') evidence.markCounts[cell.decimalMark] += 1;
+    if (cell?.decimalMark === '.' || cell?.decimalMark === ',')
+      evidence.markCounts[cell.decimalMark] += 1;
     if (cell?.decimalMark === 'unknown' && !evidence.ambiguous) {
       const currency =
         cell.currency ??
         findCurrency(getCell(row, columns.currency)) ??
         findHeaderCurrency(table.header[columnIndex ?? 0] ?? '');
-      evidence.ambiguous = { line: row.line, value, minorUnitDigits: getMinorUnitDigits(currency ?? '') };
+      evidence.ambiguous = {
+        line: row.line,
+        value,
+        minorUnitDigits: getMinorUnitDigits(currency ?? ''),
+      };
     }
     return cell;
   }
@@ -76,8 +84,12 @@ async function collectEvidence(
     evidence.firstAmount ??= { line: row.line, value: getCell(row, columns.amount) };
     if (cell.hasDirectionMark) evidence.markedSigns.add(cell.isNegative ? 'negative' : 'positive');
     recordSign('all', cell);
-    recordSign(findDirection(getCell(row, columns.direction)) === 'outflow' ? 'outflow' : 'notOutflow', cell);
-    if (isCardPaymentNote(getCell(row, columns.description ?? columns.payee))) recordSign('cardPayment', cell);
+    recordSign(
+      findDirection(getCell(row, columns.direction)) === 'outflow' ? 'outflow' : 'notOutflow',
+      cell,
+    );
+    if (isCardPaymentNote(getCell(row, columns.description ?? columns.payee)))
+      recordSign('cardPayment', cell);
   });
   return evidence;
 }
@@ -122,7 +134,8 @@ export async function detectAmountFormat(
 
   function decideSignFlip(): Detection<boolean> {
     if (isSignFromDirection || evidence.markedSigns.size > 0) return { value: false };
-    if (hints.layoutFormat?.isSignFlipped !== undefined) return { value: hints.layoutFormat.isSignFlipped };
+    if (hints.layoutFormat?.isSignFlipped !== undefined)
+      return { value: hints.layoutFormat.isSignFlipped };
     if (hasPositiveOutflows) return { value: true };
     const isMostlyPositive = all.positive > all.negative;
     if (isMostlyNegative('cardPayment') && all.positive >= all.negative) return { value: true };
@@ -137,7 +150,8 @@ export async function detectAmountFormat(
     isSignFlipped: decideSignFlip(),
     isSignFromDirection,
     // A statement that marks only its credits with `CR` leaves its debits bare.
-    isUnmarkedDebit: evidence.markedSigns.size === 1 && evidence.markedSigns.has('positive') && all.negative === 0,
+    isUnmarkedDebit:
+      evidence.markedSigns.size === 1 && evidence.markedSigns.has('positive') && all.negative === 0,
     isDebitNegative: isMostlyNegative('debit'),
     isCreditNegative: isMostlyNegative('credit'),
   };

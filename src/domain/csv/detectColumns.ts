@@ -6,7 +6,13 @@ import { cleanDateCell, isDateCell, parseDate } from './dateCells';
 import { AMOUNT_ROLES, findHeaderMeanings, type HeaderMeaning } from './headers';
 import { DERIVED_COLUMN_PATTERN } from './headerVocabulary';
 import { findColumnIndex, findLayout } from './layouts';
-import { type ColumnMapping, type ColumnRole, type Columns, DATE_ORDERS, type Table } from './types';
+import {
+  type ColumnMapping,
+  type ColumnRole,
+  type Columns,
+  DATE_ORDERS,
+  type Table,
+} from './types';
 
 interface Column {
   index: number;
@@ -23,13 +29,17 @@ export interface ColumnDetection {
 }
 
 const hasAmounts = (cells: string[]): boolean =>
-  isMostly(cells.filter((cell) => !isBlankAmount(cell)), isAmountCell);
+  isMostly(
+    cells.filter((cell) => !isBlankAmount(cell)),
+    isAmountCell,
+  );
 const hasAmountsOrNothing = (cells: string[]): boolean =>
   cells.every(isBlankAmount) || cells.some(isAmountCell);
 const hasText = (cells: string[]): boolean => cells.some((cell) => /\p{L}/u.test(cell));
 const hasDates = (cells: string[]): boolean =>
   cells.some(
-    (cell) => isDateCell(cell) || DATE_ORDERS.some((order) => parseDate(cleanDateCell(cell), order)),
+    (cell) =>
+      isDateCell(cell) || DATE_ORDERS.some((order) => parseDate(cleanDateCell(cell), order)),
   );
 const hasDirections = (cells: string[]): boolean =>
   isMostly(cells, findDirection) && cells.some((cell) => findDirection(cell) !== 'transfer');
@@ -43,7 +53,8 @@ const CELL_CHECKS: Partial<Record<ColumnRole, (cells: string[]) => boolean>> = {
   balance: hasAmounts,
   direction: (cells) => cells.some(findDirection),
   currency: (cells) => isMostly(cells, findCurrency),
-  account: (cells) => isMostly(cells, (cell) => /\p{L}/u.test(cell) && !/\d{6}|^[A-Z]{2}\d\d /.test(cell)),
+  account: (cells) =>
+    isMostly(cells, (cell) => /\p{L}/u.test(cell) && !/\d{6}|^[A-Z]{2}\d\d /.test(cell)),
   payee: hasText,
   description: hasText,
   // A fee is usually part of the amount already. A layout maps it where it is not.
@@ -110,7 +121,9 @@ function guessNoteColumn(fileColumns: Column[]): number | undefined {
   const textColumns = fileColumns.filter(
     ({ cells }) => hasText(cells) && !isMostly(cells, findCurrency) && !isMostly(cells, isDateCell),
   );
-  const lengths = textColumns.map(({ cells }) => [...new Set(cells)].join('').replace(/\P{L}/gu, '').length);
+  const lengths = textColumns.map(
+    ({ cells }) => [...new Set(cells)].join('').replace(/\P{L}/gu, '').length,
+  );
   return textColumns[lengths.indexOf(Math.max(...lengths))]?.index;
 }
 
@@ -136,7 +149,8 @@ export function detectColumns(table: Table): ColumnDetection {
   const hasNamedDate = columns.date !== undefined;
   columns.date ??= fileColumns.find(({ cells }) => isMostly(cells, isDateCell))?.index;
 
-  const hasNote = (columns.payee ?? columns.description ?? guessNoteColumn(listUnusedColumns())) !== undefined;
+  const hasNote =
+    (columns.payee ?? columns.description ?? guessNoteColumn(listUnusedColumns())) !== undefined;
   const hasNamedAmount = amountCandidates.some(
     ({ language, index }) => language && !/^(value|total)$/i.test(table.header[index] ?? ''),
   );

@@ -68,11 +68,18 @@ export async function detectDateOrder(
     // `15/01/24` also reads as 2015-01-24, which counts only if it makes the period shorter.
     if (other.order === 'yearFirst' && other.dayCount >= best.dayCount) return false;
     if (other.validCount === best.validCount) return best.order !== usualOrder;
-    return other.order !== 'yearFirst' && other.dates.some((date, index) => date && !best.dates[index]);
+    return (
+      other.order !== 'yearFirst' && other.dates.some((date, index) => date && !best.dates[index])
+    );
   });
   const ambiguousText = texts.find((_, index) =>
-    rivals.some(({ dates }) => dates[index] && best.dates[index] && dates[index] !== best.dates[index]),
+    rivals.some(
+      ({ dates }) => dates[index] && best.dates[index] && dates[index] !== best.dates[index],
+    ),
   );
   const row = rowByText.get(ambiguousText ?? '');
-  return { value: best.order, ambiguousCell: row && { line: row.line, value: getCell(row, columnIndex) } };
+  return {
+    value: best.order,
+    ambiguousCell: row && { line: row.line, value: getCell(row, columnIndex) },
+  };
 }

@@ -59,7 +59,11 @@ function assignUniqueNames(accounts: readonly ExportAccount[]): ExportAccount[] 
   });
 }
 
-function describeSides(transaction: Transaction, from?: ExportAccount, to?: ExportAccount): ExportRow {
+function describeSides(
+  transaction: Transaction,
+  from?: ExportAccount,
+  to?: ExportAccount,
+): ExportRow {
   const account = from ?? to;
   if (!account) return {};
   const receivedAmount = transaction.toAmount ?? transaction.amount;
@@ -71,12 +75,13 @@ function describeSides(transaction: Transaction, from?: ExportAccount, to?: Expo
     currency: account.currency,
     account: escapeFormula(account.name),
     accountKind: account.kind,
-    ...(from && to && {
-      toAccount: escapeFormula(to.name),
-      toAmount: toDecimalString(receivedAmount, to.currency),
-      toCurrency: to.currency,
-      toAccountKind: to.kind,
-    }),
+    ...(from &&
+      to && {
+        toAccount: escapeFormula(to.name),
+        toAmount: toDecimalString(receivedAmount, to.currency),
+        toCurrency: to.currency,
+        toAccountKind: to.kind,
+      }),
   };
 }
 
@@ -95,10 +100,11 @@ export function createExportFormatter(
       ...describeSides(transaction, accountById.get(accountId), accountById.get(toAccountId ?? '')),
       category: escapeFormula(categoryNameById.get(categoryId ?? '') ?? ''),
       memo: escapeFormula(transaction.note),
-      ...(originalAmount !== null && originalCurrency !== null && {
-        originalAmount: toDecimalString(originalAmount, originalCurrency),
-        originalCurrency,
-      }),
+      ...(originalAmount !== null &&
+        originalCurrency !== null && {
+          originalAmount: toDecimalString(originalAmount, originalCurrency),
+          originalCurrency,
+        }),
       oneOff: transaction.isOneOff ? 'yes' : '',
       id: transaction.id,
     };

@@ -149,7 +149,10 @@ export const HEADER_NAMES: Record<Language, Partial<Record<ColumnRole, string>>>
 export const HEADER_STEMS: [ColumnRole, RegExp][] = [
   ['date', /date\b|datum|fecha|\bdata\b|日期|时间|時間|日付|日時|日$/],
   ['balance', /balance|saldo|solde|kontostand|余额|餘額|残高/],
-  ['debit', /debit|withdraw|\bout\b|\bsoll\b|belastung|cargo|retiro|saida|支出|借方|出金|引出|支払/],
+  [
+    'debit',
+    /debit|withdraw|\bout\b|\bsoll\b|belastung|cargo|retiro|saida|支出|借方|出金|引出|支払/,
+  ],
   ['credit', /credit|deposit|\bin$|\bhaben\b|gutschrift|abono|entrada|收入|存入|贷方|入金|預/],
   ['amount', /amount|betrag|umsatz|importe|monto|montant|valor|金额|金額|发生额/],
   ['payee', /payee|merchant|empfanger|beneficiar|店名|商户|户名/],

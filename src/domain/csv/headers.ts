@@ -20,7 +20,8 @@ const MAX_NAME_LENGTH = 80;
 const QUALIFIED_NAME_RANK = 50;
 const STEM_RANK = 100;
 const QUALIFIER = /[([].*[)\]]/;
-const TRAILING_UNIT = /(?:\b(?:in|en|em) )?(?<![a-z])([a-z]{3}|euros?|(?:r|us)?\p{Sc}|円|元)[\s)\]"]*$/u;
+const TRAILING_UNIT =
+  /(?:\b(?:in|en|em) )?(?<![a-z])([a-z]{3}|euros?|(?:r|us)?\p{Sc}|円|元)[\s)\]"]*$/u;
 
 /** Folds case, accents, punctuation and German transliteration: `Waehrung` equals `Währung`. */
 export function toHeaderKey(name: string): string {

@@ -5,12 +5,21 @@ import { detectDateOrder } from './detectDateOrder';
 import { findHeaderLanguage } from './headers';
 import { findLayout } from './layouts';
 import { readRows } from './readRows';
-import type { ColumnMapping, Mapping, MappingOverrides, MappingQuestion, Reading, Table } from './types';
+import type {
+  ColumnMapping,
+  Mapping,
+  MappingOverrides,
+  MappingQuestion,
+  Reading,
+  Table,
+} from './types';
 
 /** Returns whether the mapping has the columns without which no row can be read. */
 export function isMappingComplete({ content, columns, valueColumns }: ColumnMapping): boolean {
   const amountColumn =
-    content === 'valuations' ? valueColumns[0] : (columns.amount ?? columns.debit ?? columns.credit);
+    content === 'valuations'
+      ? valueColumns[0]
+      : (columns.amount ?? columns.debit ?? columns.credit);
   return columns.date !== undefined && amountColumn !== undefined;
 }
 
@@ -52,7 +61,12 @@ export async function interpretTable(
   const detections = { dateOrder, decimalMark, isSignFlipped };
   for (const topic of ['dateOrder', 'decimalMark', 'isSignFlipped'] as const) {
     const cell = detections[topic].ambiguousCell;
-    if (cell && overrides[topic] === undefined) questions.push({ topic, line: cell.line, value: cell.value });
+    if (cell && overrides[topic] === undefined)
+      questions.push({ topic, line: cell.line, value: cell.value });
   }
-  return { mapping, questions, ...(await readRows(table, mapping, createSubtaskControl(control, 0.35, 1))) };
+  return {
+    mapping,
+    questions,
+    ...(await readRows(table, mapping, createSubtaskControl(control, 0.35, 1))),
+  };
 }

@@ -43,7 +43,10 @@ const LAYOUTS: Record<string, Layout> = {
     },
     format: { decimalMark: '.' },
   },
-  monefy: { signature: ['account', 'converted amount'], format: { ...DAY_FIRST, isSignFlipped: false } },
+  monefy: {
+    signature: ['account', 'converted amount'],
+    format: { ...DAY_FIRST, isSignFlipped: false },
+  },
   revolut: {
     signature: ['Product|Producto|Produkt|Produit|Produto|产品|商品', FEE_NAMES],
     columns: { fee: FEE_NAMES },
@@ -66,7 +69,10 @@ const LAYOUTS: Record<string, Layout> = {
   chaseCard: { signature: ['Transaction Date', 'Post Date', 'Type'], format: MONTH_FIRST },
   chaseChecking: { signature: ['Posting Date', 'Check or Slip #'], format: MONTH_FIRST },
   bankOfAmerica: { signature: ['Running Bal.'], format: MONTH_FIRST },
-  discover: { signature: ['Trans. Date', 'Post Date'], format: { ...MONTH_FIRST, isSignFlipped: true } },
+  discover: {
+    signature: ['Trans. Date', 'Post Date'],
+    format: { ...MONTH_FIRST, isSignFlipped: true },
+  },
   americanExpress: {
     signature: ['Card Member|Appears On Your Statement As|Karteninhaber'],
     format: { isSignFlipped: true },

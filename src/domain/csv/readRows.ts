@@ -26,7 +26,9 @@ export async function readRows(
   const amountColumns = [columns.amount, columns.debit, columns.credit, ...valueColumns];
   // `Balance` names no account, whereas `Brokerage` does.
   const accountNames = table.header.map((name) =>
-    valueColumns.length === 1 && findHeaderMeanings(name).some(({ language }) => language) ? '' : name,
+    valueColumns.length === 1 && findHeaderMeanings(name).some(({ language }) => language)
+      ? ''
+      : name,
   );
   const rows: ImportRow[] = [];
   const errors: RowError[] = [];
@@ -74,7 +76,8 @@ export async function readRows(
     if (!/^\d/.test(dateCell) && isSummaryLabel(firstCell)) return;
     if (!hasAmount && dateCell === '') {
       const text = readNote(reader, row, false);
-      if (continuableRow && text !== '') continuableRow.note = `${continuableRow.note} ${text}`.trim();
+      if (continuableRow && text !== '')
+        continuableRow.note = `${continuableRow.note} ${text}`.trim();
     } else if (hasAmount || hasDateLikeCell) {
       errors.push(createRowError(row, dateCell === '' ? 'missingDate' : 'invalidDate', dateCell));
       continuableRow = undefined;
@@ -87,7 +90,10 @@ export async function readRows(
     continuableRow = undefined;
     if (!date || row.hasUnclosedQuote) {
       errors.push(createRowError(row, 'unclosedQuote'));
-    } else if (table.header.length > 0 && row.cells.slice(table.columnCount).some((cell) => cell.trim())) {
+    } else if (
+      table.header.length > 0 &&
+      row.cells.slice(table.columnCount).some((cell) => cell.trim())
+    ) {
       // An unquoted delimiter has moved the cells after it to the wrong columns.
       errors.push(createRowError(row, 'extraCells'));
     } else if (mapping.content === 'valuations') {

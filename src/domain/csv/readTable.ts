@@ -1,6 +1,5 @@
 import Papa from 'papaparse';
 
-import { MAX_IMPORT_BYTE_COUNT, MAX_IMPORT_ROW_COUNT } from '../../constants/limits';
 import type { TaskControl } from './chunks';
 import { isDateCell } from './dateCells';
 import { decodeText, listLikelyEncodings } from './decode';
@@ -8,6 +7,7 @@ import { FileRefusedError } from './errors';
 import { findHeaderIndex, findNamedHeaderIndex, isTransactionHeader } from './headers';
 import { splitRows } from './splitRows';
 import type { Table, TableRow } from './types';
+import { MAX_IMPORT_BYTE_COUNT, MAX_IMPORT_ROW_COUNT } from '../../constants/limits';
 
 export const DELIMITERS = ['\t', ';', '|', ','];
 
@@ -41,14 +41,17 @@ function findHeaderLine(text: string): string | undefined {
 function selectEncoding(bytes: Uint8Array): string {
   const encodings = listLikelyEncodings(bytes);
   const sample = bytes.subarray(0, SAMPLE_LENGTH);
-  return encodings.find((name) => findHeaderLine(decodeText(sample, name))) ?? encodings[0] ?? 'UTF-8';
+  return (
+    encodings.find((name) => findHeaderLine(decodeText(sample, name))) ?? encodings[0] ?? 'UTF-8'
+  );
 }
 
 /** Title rows mislead papaparse's guess, so it is shown the header line, else the dated lines. */
 function guessDelimiter(text: string): string {
   const lines = listFirstLines(text);
   const datedLines = lines.filter((line) => splitAtAnyDelimiter(line).some(isDateCell));
-  const sample = findHeaderLine(text) ?? (datedLines.length > 0 ? datedLines : lines).slice(-10).join('\n');
+  const sample =
+    findHeaderLine(text) ?? (datedLines.length > 0 ? datedLines : lines).slice(-10).join('\n');
   return Papa.parse(sample, { delimitersToGuess: DELIMITERS, skipEmptyLines: true }).meta.delimiter;
 }
 
@@ -78,7 +81,7 @@ export async function readTable(
     throw new FileRefusedError('notText');
   }
   const encoding = options.encoding ?? selectEncoding(bytes);
-  const text = decodeText(bytes, encoding)    .replace(PADDED_OPENING_QUOTE, '$1"');
+  const text = decodeText(bytes, encoding).replace(PADDED_OPENING_QUOTE, '$1"');
   const delimiter = options.delimiter ?? guessDelimiter(text);
   const maxRowCount = MAX_IMPORT_ROW_COUNT + MAX_TITLE_ROW_COUNT;
   const allRows = await splitRows(text, delimiter, maxRowCount, control);

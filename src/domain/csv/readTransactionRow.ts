@@ -37,29 +37,43 @@ function readDebitAndCredit(reader: RowReader, row: TableRow): SignedAmount | nu
   return { value: inflow.minus(outflow), currency: debit?.currency ?? credit?.currency ?? null };
 }
 
-function readSingleAmount(reader: RowReader, row: TableRow, direction: Direction | null): SignedAmount | null {
+function readSingleAmount(
+  reader: RowReader,
+  row: TableRow,
+  direction: Direction | null,
+): SignedAmount | null {
   const { columns, isSignFromDirection, isUnmarkedDebit } = reader.mapping;
-  const transferAmount = direction === 'transfer' ? reader.readAmount(row, columns.transferAmount) : null;
+  const transferAmount =
+    direction === 'transfer' ? reader.readAmount(row, columns.transferAmount) : null;
   const amount = transferAmount ?? reader.readAmount(row, columns.amount);
   if (!amount || amount.hasDirectionMark || amount.value.eq(0)) return amount;
-  if (!isSignFromDirection) return isUnmarkedDebit ? { ...amount, value: amount.value.neg() } : amount;
+  if (!isSignFromDirection)
+    return isUnmarkedDebit ? { ...amount, value: amount.value.neg() } : amount;
   const hasDestination = (columns.toAccount ?? columns.toAmount) !== undefined;
   if (!direction || (direction === 'transfer' && !hasDestination)) {
-    throw new InvalidRowError(createRowError(row, 'unknownDirection', reader.readText(row, 'direction')));
+    throw new InvalidRowError(
+      createRowError(row, 'unknownDirection', reader.readText(row, 'direction')),
+    );
   }
   // In Emberlog's export, a positive transfer came from an account that has been deleted.
   const isInflow = direction === 'inflow' || (direction === 'transfer' && columns.id !== undefined);
   return isInflow ? amount : { ...amount, value: amount.value.neg() };
 }
 
-function readSignedAmount(reader: RowReader, row: TableRow, direction: Direction | null): SignedAmount | null {
+function readSignedAmount(
+  reader: RowReader,
+  row: TableRow,
+  direction: Direction | null,
+): SignedAmount | null {
   const { columns, isSignFlipped } = reader.mapping;
   const received = direction === 'inflow' ? reader.readAmount(row, columns.toAmount) : null;
   if (received?.value.gt(0)) {
     return { value: received.value, currency: reader.readCurrency(row, 'toCurrency') };
   }
   const amount =
-    columns.amount === undefined ? readDebitAndCredit(reader, row) : readSingleAmount(reader, row, direction);
+    columns.amount === undefined
+      ? readDebitAndCredit(reader, row)
+      : readSingleAmount(reader, row, direction);
   if (!amount) return null;
   const value = isSignFlipped ? amount.value.neg() : amount.value;
   return {
@@ -77,14 +91,23 @@ export function readNote(reader: RowReader, row: TableRow, isInflow: boolean): s
   return [...new Set(parts)].join(NOTE_SEPARATOR);
 }
 
-function readAccount(reader: RowReader, row: TableRow, [nameRole, kindRole]: [ColumnRole, ColumnRole], currency: Currency | null): FileAccount {
+function readAccount(
+  reader: RowReader,
+  row: TableRow,
+  [nameRole, kindRole]: [ColumnRole, ColumnRole],
+  currency: Currency | null,
+): FileAccount {
   const kindText = reader.readText(row, kindRole);
   const kind = ACCOUNT_KINDS.find((accountKind) => accountKind === kindText) ?? null;
   return { name: reader.readText(row, nameRole), currency, kind };
 }
 
 /** Returns the other side of a transfer, as far as the row describes it. */
-function readOtherSide(reader: RowReader, row: TableRow, direction: Direction | null): Pick<ImportRow, 'otherAccount' | 'otherAmount'> {
+function readOtherSide(
+  reader: RowReader,
+  row: TableRow,
+  direction: Direction | null,
+): Pick<ImportRow, 'otherAccount' | 'otherAmount'> {
   const name =
     findTransferAccountName(reader.readText(row, 'payee')) ??
     findTransferAccountName(reader.readText(row, 'category'));
@@ -97,7 +120,10 @@ function readOtherSide(reader: RowReader, row: TableRow, direction: Direction | 
   return { otherAccount, otherAmount: otherAmount?.toFixed() };
 }
 
-function readExportedFields(reader: RowReader, row: TableRow): Pick<ImportRow, 'note' | 'exported'> {
+function readExportedFields(
+  reader: RowReader,
+  row: TableRow,
+): Pick<ImportRow, 'note' | 'exported'> {
   const { columns } = reader.mapping;
   return {
     note: unescapeFormula(row.cells[columns.memo ?? -1] ?? ''),
@@ -111,10 +137,15 @@ function readExportedFields(reader: RowReader, row: TableRow): Pick<ImportRow, '
 }
 
 /** Returns null for a row that only states a balance or sums the parts of a split. */
-export function readTransactionRow(reader: RowReader, row: TableRow, date: LocalDate): ImportRow | null {
+export function readTransactionRow(
+  reader: RowReader,
+  row: TableRow,
+  date: LocalDate,
+): ImportRow | null {
   const { columns, decimalMark } = reader.mapping;
   const status = reader.readText(row, 'status');
-  if (isNotCompletedStatus(status)) throw new InvalidRowError(createRowError(row, 'notCompleted', status));
+  if (isNotCompletedStatus(status))
+    throw new InvalidRowError(createRowError(row, 'notCompleted', status));
 
   const isExported = columns.id !== undefined;
   const category = reader.readText(row, 'category');
@@ -132,7 +163,9 @@ export function readTransactionRow(reader: RowReader, row: TableRow, date: Local
   const note = readNote(reader, row, amount.value.gt(0));
   const balanceCell = parseAmountCell(getCell(row, columns.balance));
   const hasTransferLabel =
-    isTransferLabel(category) || isCardPaymentNote(title) || reader.readText(row, 'transferFlag') === '1';
+    isTransferLabel(category) ||
+    isCardPaymentNote(title) ||
+    reader.readText(row, 'transferFlag') === '1';
   return {
     line: row.line,
     type: isOpeningBalance ? 'openingBalance' : 'transaction',

@@ -25,7 +25,8 @@ function parseChunk(chunk: string, delimiter: string): ParsedRow[] {
 
 function countLines(cells: string[]): number {
   return cells.reduce(
-    (lineCount, cell) => (cell.includes('\n') ? lineCount + cell.split('\n').length - 1 : lineCount),
+    (lineCount, cell) =>
+      cell.includes('\n') ? lineCount + cell.split('\n').length - 1 : lineCount,
     1,
   );
 }

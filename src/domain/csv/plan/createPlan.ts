@@ -3,7 +3,13 @@ import { pairTransfers } from './pairTransfers';
 import { createTransactionPlanner, createValuationPlanner } from './planRecords';
 import { createAccountResolver, createPlaceholderAccount } from './resolveAccounts';
 import { createCategoryResolver } from './resolveCategories';
-import type { ImportPlan, PlanContext, PlannedTransaction, PlannedValuation, ResolvedRow } from './types';
+import type {
+  ImportPlan,
+  PlanContext,
+  PlannedTransaction,
+  PlannedValuation,
+  ResolvedRow,
+} from './types';
 import { MAX_ACCOUNT_NAME_LENGTH, MAX_NOTE_LENGTH } from '../../../constants/limits';
 import { getMaxAmount, toMinorUnits } from '../../money';
 import { truncateText } from '../../text';
@@ -31,12 +37,19 @@ export async function createPlan(
     const account = resolveAccount(row.account);
     const amount = toMinorUnits(row.amount, account.currency);
     const otherAccount = row.otherAccount && resolveAccount(row.otherAccount);
-    const otherAmount = otherAccount && row.otherAmount ? toMinorUnits(row.otherAmount, otherAccount.currency) : undefined;
+    const otherAmount =
+      otherAccount && row.otherAmount
+        ? toMinorUnits(row.otherAmount, otherAccount.currency)
+        : undefined;
     const isTooLarge =
       Math.abs(amount) > getMaxAmount(account.currency) ||
       (otherAmount ?? 0) > getMaxAmount(otherAccount?.currency ?? '');
     if (row.type === 'transaction' && (amount === 0 || isTooLarge)) {
-      errors.push({ line: row.line, code: isTooLarge ? 'amountTooLarge' : 'zeroAmount', value: row.amount });
+      errors.push({
+        line: row.line,
+        code: isTooLarge ? 'amountTooLarge' : 'zeroAmount',
+        value: row.amount,
+      });
       return;
     }
     if (hasLongText(row)) shortenedRowCount += 1;
@@ -52,14 +65,19 @@ export async function createPlan(
   const recordControl = createSubtaskControl(control, 0.2, 1);
   const transactions: PlannedTransaction[] = [];
   const planTransaction = createTransactionPlanner(categories);
-  await forEachInChunks(transactionRows, recordControl, (row) => transactions.push(planTransaction(row)));
+  await forEachInChunks(transactionRows, recordControl, (row) =>
+    transactions.push(planTransaction(row)),
+  );
 
   const valuationRows = resolvedRows.filter(({ row }) => row.type === 'valuation');
   const valuations: PlannedValuation[] = [];
   const planValuation = createValuationPlanner(valuationRows);
   await forEachInChunks(valuationRows, recordControl, (row) => valuations.push(planValuation(row)));
 
-  const accounts = assignments.flatMap(({ account }) => [account, createPlaceholderAccount(account.currency)]);
+  const accounts = assignments.flatMap(({ account }) => [
+    account,
+    createPlaceholderAccount(account.currency),
+  ]);
   const [firstRow, lastRow] = [rows[0], rows.at(-1)];
   return {
     assignments,
@@ -67,7 +85,8 @@ export async function createPlan(
     categories: categories.newCategories,
     transactions,
     valuations,
-    isNewestFirst: firstRow?.exported !== undefined || (firstRow?.date ?? '') > (lastRow?.date ?? ''),
+    isNewestFirst:
+      firstRow?.exported !== undefined || (firstRow?.date ?? '') > (lastRow?.date ?? ''),
     openingBalances: findOpeningBalances(resolvedRows),
     errors: errors.sort((first, second) => first.line - second.line),
     shortenedRowCount,

@@ -8,7 +8,12 @@ const MAX_COMPARISON_COUNT = 50;
 export interface DayIndex<Item> {
   add(key: string, date: LocalDate, item: Item): void;
   /** Removes and returns an accepted item that is exactly dayDistance days from date. */
-  take(key: string, date: LocalDate, dayDistance: number, isAccepted: (item: Item) => boolean): Item | undefined;
+  take(
+    key: string,
+    date: LocalDate,
+    dayDistance: number,
+    isAccepted: (item: Item) => boolean,
+  ): Item | undefined;
 }
 
 function toDayNumber(date: LocalDate): number {

@@ -10,7 +10,8 @@ function inferFromRunningBalance(rows: ResolvedRow[]): MinorUnits | undefined {
     if (oldest?.row.balance === undefined || newest?.row.balance === undefined) return undefined;
     const { currency } = oldest.account;
     const openingBalance = toMinorUnits(oldest.row.balance, currency) - oldest.amount;
-    if (openingBalance + total === toMinorUnits(newest.row.balance, currency)) return openingBalance;
+    if (openingBalance + total === toMinorUnits(newest.row.balance, currency))
+      return openingBalance;
   }
   return undefined;
 }
@@ -43,11 +44,15 @@ export function sumEarlierTransactions(
   accountById: ReadonlyMap<string, PlannedAccount>,
 ): Map<string, MinorUnits> {
   const openingDateById = new Map(
-    [...accountById].map(([id, { existing }]) => [id, existing ? toLocalDate(new Date(existing.createdAt)) : '']),
+    [...accountById].map(([id, { existing }]) => [
+      id,
+      existing ? toLocalDate(new Date(existing.createdAt)) : '',
+    ]),
   );
   const sums = new Map<string, MinorUnits>();
   const addAmount = (accountId: string, date: string, amount: MinorUnits): void => {
-    if (date < (openingDateById.get(accountId) ?? '')) sums.set(accountId, (sums.get(accountId) ?? 0) + amount);
+    if (date < (openingDateById.get(accountId) ?? ''))
+      sums.set(accountId, (sums.get(accountId) ?? 0) + amount);
   };
   for (const { type, date, amount, accountId, toAccountId, toAmount } of transactions) {
     addAmount(accountId, date, type === 'income' ? amount : -amount);

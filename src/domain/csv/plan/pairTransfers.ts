@@ -33,7 +33,10 @@ export async function pairTransfers(
     if (row.exported || resolved.otherAmount !== undefined) return;
     const [payee = ''] = row.note.split(NOTE_SEPARATOR);
     const isMarked =
-      row.isTransfer || resolved.otherAccount || hasTransferWord(payee) || (payee !== '' && accountNames.has(payee));
+      row.isTransfer ||
+      resolved.otherAccount ||
+      hasTransferWord(payee) ||
+      (payee !== '' && accountNames.has(payee));
     if (isMarked) markedRows.add(resolved);
     else if (row.category !== '') return;
     if (amount < 0) outflows.push(resolved);
@@ -44,7 +47,9 @@ export async function pairTransfers(
 
   const inflowByOutflow = new Map<ResolvedRow, ResolvedRow>();
   const pairedInflows = new Set<ResolvedRow>();
-  const pairOutflows = (takeInflow: (outflow: ResolvedRow) => ResolvedRow | undefined): Promise<void> =>
+  const pairOutflows = (
+    takeInflow: (outflow: ResolvedRow) => ResolvedRow | undefined,
+  ): Promise<void> =>
     forEachInChunks(outflows, control, (outflow) => {
       const inflow = inflowByOutflow.has(outflow) ? undefined : takeInflow(outflow);
       if (!inflow) return;

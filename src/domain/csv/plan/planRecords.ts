@@ -20,7 +20,12 @@ function describeSides({ row, account, amount, otherAccount, otherAmount }: Reso
   const ownSide = { accountId: account.id, currency: account.currency, amount: Math.abs(amount) };
   const otherSideAmount = otherAmount || (isSameCurrency ? ownSide.amount : 0);
   if (!other || other.id === account.id || otherSideAmount === 0) {
-    return { ...ownSide, type: amount < 0 ? 'expense' : 'income', toAccountId: null, toAmount: null };
+    return {
+      ...ownSide,
+      type: amount < 0 ? 'expense' : 'income',
+      toAccountId: null,
+      toAmount: null,
+    };
   }
   const otherSide = { accountId: other.id, currency: other.currency, amount: otherSideAmount };
   const [from, to] = amount < 0 ? [ownSide, otherSide] : [otherSide, ownSide];
@@ -28,7 +33,9 @@ function describeSides({ row, account, amount, otherAccount, otherAmount }: Reso
   return { ...from, type: 'transfer', toAccountId: to.accountId, toAmount };
 }
 
-function describeOriginalAmount({ exported }: ImportRow): Pick<PlannedTransaction, 'originalAmount' | 'originalCurrency'> {
+function describeOriginalAmount({
+  exported,
+}: ImportRow): Pick<PlannedTransaction, 'originalAmount' | 'originalCurrency'> {
   const currency = exported?.originalCurrency;
   const amount = currency ? toMinorUnits(exported.originalAmount ?? '0', currency) : 0;
   return currency && amount > 0 && amount <= getMaxAmount(currency)
@@ -36,7 +43,9 @@ function describeOriginalAmount({ exported }: ImportRow): Pick<PlannedTransactio
     : { originalAmount: null, originalCurrency: null };
 }
 
-export function createTransactionPlanner(categories: CategoryResolver): (resolved: ResolvedRow) => PlannedTransaction {
+export function createTransactionPlanner(
+  categories: CategoryResolver,
+): (resolved: ResolvedRow) => PlannedTransaction {
   const deriveRowId = createRowIdDeriver();
   const usedExportedIds = new Set<string>();
 
@@ -69,7 +78,9 @@ export function createTransactionPlanner(categories: CategoryResolver): (resolve
 }
 
 /** A spreadsheet often lists debt as a positive number. Then the account's values are negated. */
-export function createValuationPlanner(rows: readonly ResolvedRow[]): (resolved: ResolvedRow) => PlannedValuation {
+export function createValuationPlanner(
+  rows: readonly ResolvedRow[],
+): (resolved: ResolvedRow) => PlannedValuation {
   const deriveRowId = createRowIdDeriver();
   const signSumById = new Map<string, number>();
   for (const { account, amount } of rows) {

@@ -34,14 +34,18 @@ function listCurrenciesByName(rows: readonly ImportRow[]): Map<string, Set<Curre
   const currenciesByName = new Map<string, Set<Currency>>();
   for (const { account, otherAccount } of rows) {
     for (const { name, currency } of otherAccount ? [account, otherAccount] : [account]) {
-      if (currency) currenciesByName.set(name, (currenciesByName.get(name) ?? new Set()).add(currency));
+      if (currency)
+        currenciesByName.set(name, (currenciesByName.get(name) ?? new Set()).add(currency));
     }
   }
   return currenciesByName;
 }
 
 /** Assigns each account that rows name to an account of the ledger, or to a new one. */
-export function createAccountResolver(rows: readonly ImportRow[], context: PlanContext): AccountResolver {
+export function createAccountResolver(
+  rows: readonly ImportRow[],
+  context: PlanContext,
+): AccountResolver {
   const ledgerAccounts = context.accounts.filter(({ deletedAt }) => deletedAt === null);
   const currenciesByName = listCurrenciesByName(rows);
   const hasValuations = rows[0]?.type === 'valuation';
@@ -49,7 +53,9 @@ export function createAccountResolver(rows: readonly ImportRow[], context: PlanC
   const accountByKey = new Map<string, PlannedAccount>();
 
   function findByName(name: string, candidates: Account[]): Account | undefined {
-    const matches = candidates.filter((account) => normalizeText(account.name) === normalizeText(name));
+    const matches = candidates.filter(
+      (account) => normalizeText(account.name) === normalizeText(name),
+    );
     return matches.find((account) => account.name === name) ?? matches[0];
   }
 
@@ -77,9 +83,13 @@ export function createAccountResolver(rows: readonly ImportRow[], context: PlanC
   }
 
   function planAccount(key: string, { name, currency, kind }: FileAccount): PlannedAccount {
-    const candidates = ledgerAccounts.filter((account) => !currency || account.currency === currency);
+    const candidates = ledgerAccounts.filter(
+      (account) => !currency || account.currency === currency,
+    );
     const choice = context.accountChoices[key];
-    const chosen = candidates.find(({ id }) => choice && 'accountId' in choice && id === choice.accountId);
+    const chosen = candidates.find(
+      ({ id }) => choice && 'accountId' in choice && id === choice.accountId,
+    );
     if (chosen) return toPlannedAccount(chosen);
 
     const baseName = shortenName(name || context.defaultAccountName);
@@ -91,7 +101,8 @@ export function createAccountResolver(rows: readonly ImportRow[], context: PlanC
       (name === '' ? findForStatement(candidates) : undefined);
     if (existing && !newChoice) return toPlannedAccount(existing);
 
-    const isNameShared = (currenciesByName.get(name)?.size ?? 0) > 1 || findByName(baseName, ledgerAccounts);
+    const isNameShared =
+      (currenciesByName.get(name)?.size ?? 0) > 1 || findByName(baseName, ledgerAccounts);
     const statementKind = context.isCardStatement ? 'credit' : 'bank';
     const newAccount = {
       name: newChoice?.name ?? (currency && isNameShared ? suffixedName : baseName),
@@ -110,7 +121,8 @@ export function createAccountResolver(rows: readonly ImportRow[], context: PlanC
       const key = `${name}\n${currency ?? ''}`;
       let account = accountByKey.get(key);
       if (!account) {
-        if (assignments.length === MAX_FILE_ACCOUNT_COUNT) throw new FileRefusedError('tooManyAccounts');
+        if (assignments.length === MAX_FILE_ACCOUNT_COUNT)
+          throw new FileRefusedError('tooManyAccounts');
         account = planAccount(key, { ...fileAccount, currency });
         accountByKey.set(key, account);
         assignments.push({ key, fileName: name, fileCurrency: currency, account });

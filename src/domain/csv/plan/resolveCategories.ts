@@ -29,7 +29,9 @@ export function createCategoryResolver(context: PlanContext): CategoryResolver {
     [...context.categories]
       .sort((first, second) => Number(first.name !== null) - Number(second.name !== null))
       .flatMap((category) =>
-        context.listCategoryNames(category).map((name) => [toKey(name, category.type), category.id] as const),
+        context
+          .listCategoryNames(category)
+          .map((name) => [toKey(name, category.type), category.id] as const),
       ),
   );
   const categorizeNote = memoize(context.categorizeNote);
@@ -37,7 +39,9 @@ export function createCategoryResolver(context: PlanContext): CategoryResolver {
   const resolveExportedName = memoize((fullName, type) => {
     const name = truncateText(fullName, MAX_CATEGORY_NAME_LENGTH).trim();
     const id = idByKey.get(toKey(name, type)) ?? deriveId('category', toKey(name, type));
-    const isKnown = [...context.categories, ...newCategories].some((category) => category.id === id);
+    const isKnown = [...context.categories, ...newCategories].some(
+      (category) => category.id === id,
+    );
     if (!isKnown) newCategories.push({ id, name, type });
     return id;
   });

@@ -1,5 +1,11 @@
 import { sumEarlierTransactions } from './openingBalances';
-import type { ImportPlan, PlannedAccount, PlannedCategory, PlannedTransaction, PlannedValuation } from './types';
+import type {
+  ImportPlan,
+  PlannedAccount,
+  PlannedCategory,
+  PlannedTransaction,
+  PlannedValuation,
+} from './types';
 import type { LocalDate } from '../../dates';
 import type { MinorUnits } from '../../money';
 
@@ -35,7 +41,8 @@ export function selectChanges(plan: ImportPlan, decisions: ImportDecisions): Imp
 
   const firstDateById = new Map<string, LocalDate>();
   const recordDate = (accountId: string | null, date: LocalDate): void => {
-    if (accountId && date <= (firstDateById.get(accountId) ?? date)) firstDateById.set(accountId, date);
+    if (accountId && date <= (firstDateById.get(accountId) ?? date))
+      firstDateById.set(accountId, date);
   };
   for (const { accountId, toAccountId, date } of transactions) {
     recordDate(accountId, date);
@@ -51,7 +58,10 @@ export function selectChanges(plan: ImportPlan, decisions: ImportDecisions): Imp
       const openingBalanceChange = plan.openingBalances.get(account.id) ?? offset;
       return { account, openingBalanceChange, firstDate: firstDateById.get(account.id) };
     })
-    .filter(({ account, openingBalanceChange, firstDate }) => openingBalanceChange !== 0 || (!account.existing && firstDate));
+    .filter(
+      ({ account, openingBalanceChange, firstDate }) =>
+        openingBalanceChange !== 0 || (!account.existing && firstDate),
+    );
 
   const categoryIds = new Set(transactions.map(({ categoryId }) => categoryId));
   return {

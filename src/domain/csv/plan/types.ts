@@ -2,7 +2,14 @@ import type { Currency } from '../../currencies';
 import type { LocalDate } from '../../dates';
 import type { MinorUnits } from '../../money';
 import type { PhraseParser } from '../../parser/types';
-import type { Account, AccountData, Category, CategoryType, TransactionData, TransactionSource } from '../../records';
+import type {
+  Account,
+  AccountData,
+  Category,
+  CategoryType,
+  TransactionData,
+  TransactionSource,
+} from '../../records';
 import type { RowError } from '../errors';
 import type { ImportRow } from '../types';
 
