@@ -10,7 +10,8 @@ import { createTestDatabase } from '../../tests/support/testDatabase';
 import { shiftDays } from '../domain/dates';
 import { TRANSACTION_TYPES } from '../domain/records';
 
-const readExport = (database) => database.read((session) => exportCsv(session, getTestCategoryName));
+const readExport = (database) =>
+  database.read((session) => exportCsv(session, getTestCategoryName));
 
 /** Replaces ids that an import assigns anew with what they stand for. */
 async function describeLedger(database) {
@@ -24,7 +25,9 @@ async function describeLedger(database) {
     ...transaction,
     accountId: describeAccount(transaction.accountId),
     toAccountId: describeAccount(transaction.toAccountId),
-    categoryId: categories.filter(({ id }) => id === transaction.categoryId).map(getTestCategoryName),
+    categoryId: categories
+      .filter(({ id }) => id === transaction.categoryId)
+      .map(getTestCategoryName),
     source: null,
     createdAt: null,
     updatedAt: null,
@@ -44,12 +47,15 @@ test('writes a byte order mark, ISO dates, dot decimals and both sides of a tran
   ]);
 });
 
-test.each(['=1+1', '+1', '-1', '@SUM(A1)'])('keeps the note %s as text in a spreadsheet', async (note) => {
-  const database = await createTestDatabase();
-  await addTransaction(database, { accountId: (await addAccount(database)).id, note });
+test.each(['=1+1', '+1', '-1', '@SUM(A1)'])(
+  'keeps the note %s as text in a spreadsheet',
+  async (note) => {
+    const database = await createTestDatabase();
+    await addTransaction(database, { accountId: (await addAccount(database)).id, note });
 
-  expect(await readExport(database)).toContain(`,'${note},`);
-});
+    expect(await readExport(database)).toContain(`,'${note},`);
+  },
+);
 
 test('importing an export into its own ledger adds nothing', async () => {
   const database = await createTestDatabase();
@@ -66,7 +72,10 @@ test('accounts that share a name stay apart', async () => {
 
   await importCsv(emptyDatabase, await readExport(database));
 
-  expect(await emptyDatabase.read(listAccounts)).toMatchObject([{ name: 'Cash' }, { name: 'Cash (2)' }]);
+  expect(await emptyDatabase.read(listAccounts)).toMatchObject([
+    { name: 'Cash' },
+    { name: 'Cash (2)' },
+  ]);
 });
 
 const ACCOUNTS = [
@@ -76,7 +85,23 @@ const ACCOUNTS = [
   { name: 'Dinar', kind: 'loan', currency: 'KWD' },
   { name: 'Closed', currency: 'USD' },
 ];
-const NOTE_PARTS = [',', ', ', '"', '\n', '🍜', ';', '\t', "'", '=', '-', ' ', 'é', 'Total', 'Starting Balance', '日'];
+const NOTE_PARTS = [
+  ',',
+  ', ',
+  '"',
+  '\n',
+  '🍜',
+  ';',
+  '\t',
+  "'",
+  '=',
+  '-',
+  ' ',
+  'é',
+  'Total',
+  'Starting Balance',
+  '日',
+];
 
 const transactionArbitrary = fc.record({
   type: fc.constantFrom(...TRANSACTION_TYPES),
@@ -94,15 +119,25 @@ async function createLedger(inputs) {
   const database = await createTestDatabase();
   const accounts = [];
   for (const account of ACCOUNTS) accounts.push(await addAccount(database, account));
-  const category = await database.write((session) => createCategory(session, { name: 'Transfer', type: 'expense', icon: 'paw' }));
+  const category = await database.write((session) =>
+    createCategory(session, { name: 'Transfer', type: 'expense', icon: 'paw' }),
+  );
   for (const { accountIndexes, hasCustomCategory, hasOriginalAmount, ...input } of inputs) {
     const [accountId, toAccountId] = accountIndexes.map((index) => accounts[index].id);
     const categoryId = hasCustomCategory && input.type === 'expense' ? category.id : null;
     const original = hasOriginalAmount && { originalAmount: 4000, originalCurrency: 'EUR' };
     // A transfer with the deleted account keeps only the amount of its surviving side.
-    const hasHiddenSide = accountIndexes.includes(4) && accountIndexes.some((index) => index === 2 || index === 3);
+    const hasHiddenSide =
+      accountIndexes.includes(4) && accountIndexes.some((index) => index === 2 || index === 3);
     const type = hasHiddenSide ? 'income' : input.type;
-    await addTransaction(database, { ...input, ...original, type, accountId, toAccountId, categoryId: hasHiddenSide ? null : categoryId });
+    await addTransaction(database, {
+      ...input,
+      ...original,
+      type,
+      accountId,
+      toAccountId,
+      categoryId: hasHiddenSide ? null : categoryId,
+    });
   }
   await addTransaction(database, { accountId: accounts[0].id });
   await database.write((session) => deleteAccount(session, accounts[4].id));
@@ -110,12 +145,15 @@ async function createLedger(inputs) {
 }
 
 test('export then import into an empty ledger reproduces every transaction, in order', async () => {
-  const property = fc.asyncProperty(fc.array(transactionArbitrary, { maxLength: 12 }), async (inputs) => {
-    const [database, emptyDatabase] = [await createLedger(inputs), await createTestDatabase()];
+  const property = fc.asyncProperty(
+    fc.array(transactionArbitrary, { maxLength: 12 }),
+    async (inputs) => {
+      const [database, emptyDatabase] = [await createLedger(inputs), await createTestDatabase()];
 
-    await importCsv(emptyDatabase, await readExport(database));
+      await importCsv(emptyDatabase, await readExport(database));
 
-    expect(await describeLedger(emptyDatabase)).toEqual(await describeLedger(database));
-  });
+      expect(await describeLedger(emptyDatabase)).toEqual(await describeLedger(database));
+    },
+  );
   await fc.assert(property, { seed: 7, numRuns: 100 });
 });

@@ -4,7 +4,12 @@ import { getAccountBalances } from './balances';
 import { lastImportEntry, undoImport } from './csvImport';
 import { loadCsvFixture } from '../../tests/fixtures/csv';
 import { importCsv, planCsv, readAllTransactions } from '../../tests/support/csvImport';
-import { addAccount, addTransaction, addTransfer, readBalance } from '../../tests/support/factories';
+import {
+  addAccount,
+  addTransaction,
+  addTransfer,
+  readBalance,
+} from '../../tests/support/factories';
 import { createTestDatabase, TEST_TODAY } from '../../tests/support/testDatabase';
 import { DEFAULT_CATEGORIES } from '../domain/categories';
 import { TaskCanceledError } from '../domain/csv/chunks';
@@ -45,9 +50,15 @@ describe('accounts and transfers', () => {
   });
 
   test('equal and opposite amounts alone are not a transfer', async () => {
-    await importCsv(database, 'Date,Account,Payee,Amount\n2026-06-01,A,Shop,-50\n2026-06-01,B,Kim,50');
+    await importCsv(
+      database,
+      'Date,Account,Payee,Amount\n2026-06-01,A,Shop,-50\n2026-06-01,B,Kim,50',
+    );
 
-    expect((await readAllTransactions(database)).map(({ type }) => type)).toEqual(['income', 'expense']);
+    expect((await readAllTransactions(database)).map(({ type }) => type)).toEqual([
+      'income',
+      'expense',
+    ]);
   });
 
   test('a statement goes to the account that the user chose', async () => {
@@ -145,7 +156,9 @@ describe('duplicates', () => {
   });
 
   test('a logged transfer matches the row of either account', async () => {
-    await addTransfer(database, await addAccount(database), await addChecking(), { date: '2026-06-10' });
+    await addTransfer(database, await addAccount(database), await addChecking(), {
+      date: '2026-06-10',
+    });
 
     const summary = await importCsv(database, createStatement('2026-06-11,DEPOSIT,15'));
 
@@ -166,13 +179,16 @@ describe('balances', () => {
   test.each([
     [true, 100_000],
     [false, 98_500],
-  ])('with shouldKeepBalances %s, rows before the opening balance give %i', async (shouldKeepBalances, expected) => {
-    const { id } = await addChecking({ openingBalance: 100_000 });
+  ])(
+    'with shouldKeepBalances %s, rows before the opening balance give %i',
+    async (shouldKeepBalances, expected) => {
+      const { id } = await addChecking({ openingBalance: 100_000 });
 
-    await importCsv(database, LUNCH, { shouldKeepBalances });
+      await importCsv(database, LUNCH, { shouldKeepBalances });
 
-    expect(await readBalance(database, id)).toBe(expected);
-  });
+      expect(await readBalance(database, id)).toBe(expected);
+    },
+  );
 
   test('a new account ends at the running balance of its statement', async () => {
     await importCsv(database, loadCsvFixture('chase-checking'));
@@ -209,22 +225,27 @@ test('a long note is shortened and counted', async () => {
 test('canceling in the middle leaves nothing behind', async () => {
   const file = createStatement(...Array(2500).fill('2026-06-10,Tea,-3'));
 
-  await expect(importCsv(database, file, { signal: AbortSignal.abort() })).rejects.toThrow(TaskCanceledError);
+  await expect(importCsv(database, file, { signal: AbortSignal.abort() })).rejects.toThrow(
+    TaskCanceledError,
+  );
 
   expect(await readAllTransactions(database)).toEqual([]);
   expect(await database.read(listAccounts)).toEqual([]);
 });
 
 describe('undo', () => {
-  test.each(['ynab', 'net-worth-spreadsheet'])('removes everything that the %s file added', async (name) => {
-    await importCsv(database, loadCsvFixture(name));
+  test.each(['ynab', 'net-worth-spreadsheet'])(
+    'removes everything that the %s file added',
+    async (name) => {
+      await importCsv(database, loadCsvFixture(name));
 
-    await database.write(undoImport);
+      await database.write(undoImport);
 
-    expect(await readAllTransactions(database)).toEqual([]);
-    expect(await database.read(listAccounts)).toEqual([]);
-    expect(await database.read(lastImportEntry.get)).toBeNull();
-  });
+      expect(await readAllTransactions(database)).toEqual([]);
+      expect(await database.read(listAccounts)).toEqual([]);
+      expect(await database.read(lastImportEntry.get)).toBeNull();
+    },
+  );
 
   test('restores the opening balance', async () => {
     await addChecking({ openingBalance: 100_000 });

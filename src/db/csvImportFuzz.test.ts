@@ -7,7 +7,23 @@ import { createTestDatabase } from '../../tests/support/testDatabase';
 import { FileRefusedError } from '../domain/csv/errors';
 
 const FUZZ_OPTIONS = { seed: 8, numRuns: Number(process.env.FUZZ_RUN_COUNT ?? 300) };
-const FRAGMENTS = ['"', ',', ';', '\n', '\r', '\0', '-', '.', ' ', '9999999999', '1e99', '0.001', 'JPY', '🍜', 'x'.repeat(300)];
+const FRAGMENTS = [
+  '"',
+  ',',
+  ';',
+  '\n',
+  '\r',
+  '\0',
+  '-',
+  '.',
+  ' ',
+  '9999999999',
+  '1e99',
+  '0.001',
+  'JPY',
+  '🍜',
+  'x'.repeat(300),
+];
 
 const mutationArbitrary = fc.record({
   offset: fc.nat(2000),
@@ -20,11 +36,18 @@ const mutationArbitrary = fc.record({
 
 function applyMutation(bytes, { offset, deletedCount, insertedBytes }) {
   const index = offset % (bytes.length + 1);
-  return Buffer.concat([bytes.subarray(0, index), insertedBytes, bytes.subarray(index + deletedCount)]);
+  return Buffer.concat([
+    bytes.subarray(0, index),
+    insertedBytes,
+    bytes.subarray(index + deletedCount),
+  ]);
 }
 
 const damagedFixtureArbitrary = fc
-  .tuple(fc.constantFrom(...Object.keys(expectedByFixture)), fc.array(mutationArbitrary, { maxLength: 6 }))
+  .tuple(
+    fc.constantFrom(...Object.keys(expectedByFixture)),
+    fc.array(mutationArbitrary, { maxLength: 6 }),
+  )
   .map(([name, mutations]) => mutations.reduce(applyMutation, loadCsvFixture(name)));
 
 test.each([
@@ -35,7 +58,11 @@ test.each([
     const database = await createTestDatabase();
     try {
       await importCsv(database, bytes);
-      expect(await importCsv(database, bytes)).toMatchObject({ transactionCount: 0, valuationCount: 0, accountCount: 0 });
+      expect(await importCsv(database, bytes)).toMatchObject({
+        transactionCount: 0,
+        valuationCount: 0,
+        accountCount: 0,
+      });
     } catch (error) {
       if (!(error instanceof FileRefusedError)) throw error;
     } finally {

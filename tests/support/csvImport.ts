@@ -14,7 +14,11 @@ export function getTestCategoryName(category: Category) {
   return category.name ?? findDefaultCategoryKey(category.id) ?? '';
 }
 
-export async function planCsv(database: Database, file: CsvFile, options: Partial<PlanOptions> = {}) {
+export async function planCsv(
+  database: Database,
+  file: CsvFile,
+  options: Partial<PlanOptions> = {},
+) {
   return planImport(database, await readCsv(file), {
     listCategoryNames: (category) => [getTestCategoryName(category)],
     categorizeNote: (_, type) => getFallbackCategoryId(type),
@@ -32,7 +36,11 @@ export async function importCsv(
   options: Partial<PlanOptions & ImportDecisions> & { signal?: AbortSignal } = {},
 ) {
   const plan = await planCsv(database, file, options);
-  const changes = selectChanges(plan, { rejectedMatchIds: new Set(), shouldKeepBalances: true, ...options });
+  const changes = selectChanges(plan, {
+    rejectedMatchIds: new Set(),
+    shouldKeepBalances: true,
+    ...options,
+  });
   const fileInfo = { name: 'statement.csv', isNewestFirst: plan.isNewestFirst };
   return database.write((session) => commitImport(session, changes, fileInfo, options));
 }

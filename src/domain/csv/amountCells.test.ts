@@ -20,12 +20,19 @@ test.each([
   expect(toAmountValue(parseAmountCell(text), '.').toFixed()).toBe(expected);
 });
 
-test.each(['pending', 'about 12', '31.01.2026', '2026-01-31', '1,2,3', '12 50', '5%', '1.5k', '#N/A'])(
-  'rejects %j',
-  (text) => {
-    expect(parseAmountCell(text)).toBeNull();
-  },
-);
+test.each([
+  'pending',
+  'about 12',
+  '31.01.2026',
+  '2026-01-31',
+  '1,2,3',
+  '12 50',
+  '5%',
+  '1.5k',
+  '#N/A',
+])('rejects %j', (text) => {
+  expect(parseAmountCell(text)).toBeNull();
+});
 
 test.each([
   ['.', '1.234'],

@@ -25,6 +25,9 @@ test.each(['31/02/2026', '04/03', '2026-13-01', '1.1.1800', 'offen', ''])('rejec
   expect(parseDate(cleanDateCell(text), 'dayFirst')).toBeNull();
 });
 
-test.each(['2028-02', 'Feb 2028', '02/2028', '2028年2月'])('reads the month %j as its last day', (text) => {
-  expect(parseMonthEnd(cleanDateCell(text))).toBe('2028-02-29');
-});
+test.each(['2028-02', 'Feb 2028', '02/2028', '2028年2月'])(
+  'reads the month %j as its last day',
+  (text) => {
+    expect(parseMonthEnd(cleanDateCell(text))).toBe('2028-02-29');
+  },
+);

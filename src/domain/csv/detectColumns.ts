@@ -55,8 +55,8 @@ const CELL_CHECKS: Partial<Record<ColumnRole, (cells: string[]) => boolean>> = {
   currency: (cells) => isMostly(cells, findCurrency),
   account: (cells) =>
     isMostly(cells, (cell) => /\p{L}/u.test(cell) && !/\d{6}|^[A-Z]{2}\d\d /.test(cell)),
-  payee: hasText,
-  description: hasText,
+  payee: (cells) => cells.length > 0,
+  description: (cells) => cells.length > 0,
   // A fee is usually part of the amount already. A layout maps it where it is not.
   fee: () => false,
 };

@@ -25,7 +25,9 @@ describe('date order', () => {
   });
 
   test("follows the user's answer", async () => {
-    const reading = await readCsv(joinLines(HEADER, '01/02/2026,A,-1'), { dateOrder: 'monthFirst' });
+    const reading = await readCsv(joinLines(HEADER, '01/02/2026,A,-1'), {
+      dateOrder: 'monthFirst',
+    });
 
     expect(reading).toMatchObject({ questions: [], rows: [{ date: '2026-01-02' }] });
   });
@@ -71,7 +73,10 @@ describe('amounts', () => {
   test('are negated when the user flips the signs', async () => {
     const text = joinLines(HEADER, '2026-03-04,A,4.50', '2026-03-05,B,-20');
 
-    expect(listField(await readCsv(text, { isSignFlipped: true }), 'amount')).toEqual(['-4.5', '20']);
+    expect(listField(await readCsv(text, { isSignFlipped: true }), 'amount')).toEqual([
+      '-4.5',
+      '20',
+    ]);
   });
 });
 
@@ -115,7 +120,11 @@ test('columns with unknown names are proposed for confirmation', async () => {
 });
 
 test('a manual mapping replaces the detected columns', async () => {
-  const columnMapping = { content: 'transactions', columns: { date: 1, debit: 2 }, valueColumns: [] };
+  const columnMapping = {
+    content: 'transactions',
+    columns: { date: 1, debit: 2 },
+    valueColumns: [],
+  };
 
   const reading = await readCsv('7,2026-03-04,12,99', { columnMapping });
 

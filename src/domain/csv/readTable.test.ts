@@ -54,5 +54,7 @@ test.each([
 test('stops when it is canceled', async () => {
   const bytes = Buffer.from(HEADER + '2026-03-04,A,1\n'.repeat(20_000));
 
-  await expect(readTable(bytes, {}, { signal: AbortSignal.abort() })).rejects.toThrow(TaskCanceledError);
+  await expect(readTable(bytes, {}, { signal: AbortSignal.abort() })).rejects.toThrow(
+    TaskCanceledError,
+  );
 });

@@ -21,8 +21,6 @@ const MAX_COLUMN_COUNT = 200;
 const SAMPLE_LENGTH = 32 * 1024;
 /** How ZIP (Excel, Numbers), PDF and old Excel files and common images start, read as Latin-1. */
 const BINARY_SIGNATURE = /^(PK\x03\x04|%PDF|\xd0\xcf\x11\xe0|\x89PNG|\xff\xd8\xff)/;
-/** In valid CSV such a quote cannot close a field, so it opens one: `a, "b"`. */
-const PADDED_OPENING_QUOTE = /([,;]) +"(?=[^",;\t|\n]|"[,;] +")/g;
 
 function listFirstLines(text: string): string[] {
   return text.slice(0, SAMPLE_LENGTH).split('\n', MAX_TITLE_ROW_COUNT);
@@ -55,6 +53,12 @@ function guessDelimiter(text: string): string {
   return Papa.parse(sample, { delimitersToGuess: DELIMITERS, skipEmptyLines: true }).meta.delimiter;
 }
 
+/** In a file written as `a, "b"`, papaparse would take the quotes for part of the text. */
+function removePadding(text: string): string {
+  const isPadded = /[,;] /.test(findHeaderLine(text) ?? '');
+  return isPadded ? text.replace(/([,;]) +"(?![,;\n])/g, '$1"') : text;
+}
+
 /** Moves the cells under a later, different header to the columns that the first header names. */
 function alignLaterSections(header: string[], rows: TableRow[]): TableRow[] {
   let sourceIndexes: number[] | undefined;
@@ -81,10 +85,10 @@ export async function readTable(
     throw new FileRefusedError('notText');
   }
   const encoding = options.encoding ?? selectEncoding(bytes);
-  const text = decodeText(bytes, encoding).replace(PADDED_OPENING_QUOTE, '$1"');
+  const text = decodeText(bytes, encoding);
   const delimiter = options.delimiter ?? guessDelimiter(text);
   const maxRowCount = MAX_IMPORT_ROW_COUNT + MAX_TITLE_ROW_COUNT;
-  const allRows = await splitRows(text, delimiter, maxRowCount, control);
+  const allRows = await splitRows(removePadding(text), delimiter, maxRowCount, control);
 
   const firstRows = allRows
     .slice(0, MAX_TITLE_ROW_COUNT)
