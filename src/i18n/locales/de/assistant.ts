@@ -1,3 +1,5 @@
 import type { Messages } from '../../messages';
 
-export const assistant: Messages['assistant'] = {};
+export const assistant: Messages['assistant'] = {
+  open: 'Assistent öffnen',
+};

@@ -1,1 +1,3 @@
-export const assistant = {} as const;
+export const assistant = {
+  open: 'Open the assistant',
+} as const;
