@@ -1,13 +1,16 @@
-from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
+import asyncio
+from collections.abc import AsyncIterator, Callable
+from contextlib import AbstractAsyncContextManager, asynccontextmanager
 
 import psycopg
-from sqlalchemy.ext.asyncio import async_sessionmaker, create_async_engine
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
+from sqlalchemy.ext.asyncio import create_async_engine
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 DRIVER_URL = "postgresql+psycopg://"
+POOL_TIMEOUT_SECONDS = 15
 
-SessionFactory = async_sessionmaker[AsyncSession]
+SessionFactory = Callable[[], AbstractAsyncContextManager[AsyncSession]]
 
 
 async def open_connection(database_url: str) -> psycopg.AsyncConnection:
@@ -35,7 +38,24 @@ async def open_session_factory(
         # Parameters hold email addresses and records, which must stay out of logs.
         hide_parameters=True,
     )
+    # SQLAlchemy's pool lets a new request overtake waiting ones, which starves some under load.
+    # A semaphore admits them in order of arrival.
+    semaphore = asyncio.Semaphore(pool_size)
+
+    @asynccontextmanager
+    async def create_session() -> AsyncIterator[AsyncSession]:
+        try:
+            async with asyncio.timeout(POOL_TIMEOUT_SECONDS):
+                await semaphore.acquire()
+        except TimeoutError:
+            raise PoolTimeoutError from None
+        try:
+            async with AsyncSession(engine, expire_on_commit=False) as session:
+                yield session
+        finally:
+            semaphore.release()
+
     try:
-        yield async_sessionmaker(engine, class_=AsyncSession, expire_on_commit=False)
+        yield create_session
     finally:
         await engine.dispose()

@@ -13,8 +13,9 @@ from app.rates.refresh import refresh_rates
 async def delete_expired_rows(create_session: SessionFactory) -> None:
     now = datetime.now(UTC)
     for model in (SignInCode, UserSession, RateLimitCounter):
-        async with create_session.begin() as database:
+        async with create_session() as database:
             await database.exec(delete(model).where(col(model.expires_at) <= now))
+            await database.commit()
 
 
 def start_scheduler(

@@ -1,4 +1,5 @@
 import asyncio
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -14,12 +15,17 @@ from app.jobs import start_scheduler
 from app.rates.provider import RateProvider
 from app.sync.notifications import ChangeListener
 
+# A push allocates tens of thousands of short-lived objects. At Python's default threshold, garbage
+# collection takes over a third of its CPU time.
+GARBAGE_COLLECTION_THRESHOLD = 50_000
+
 
 def create_app(
     settings: Settings, *, mailer: Mailer, rate_provider: RateProvider, record_events: EventRecorder
 ) -> FastAPI:
     @asynccontextmanager
     async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
+        gc.set_threshold(GARBAGE_COLLECTION_THRESHOLD)
         database_url = settings.database_url
         async with open_session_factory(
             database_url, settings.database_pool_size

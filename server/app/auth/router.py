@@ -20,11 +20,11 @@ router = APIRouter(tags=["auth"])
         ErrorCode.MAIL_UNAVAILABLE,
     ),
 )
-async def request_code(
-    body: CodeRequest, context: Context, database: Database, client_address: ClientAddress
-) -> None:
+async def request_code(body: CodeRequest, context: Context, client_address: ClientAddress) -> None:
     """Mails a six-digit code, whether or not the address has an account."""
-    code = await issue_code(database, context.settings, body.email, client_address)
+    # The connection is released before the mail is sent, which can take seconds.
+    async with context.create_session() as database:
+        code = await issue_code(database, context.settings, body.email, client_address)
     await context.mailer.send_code(body.email, code, body.language)
 
 

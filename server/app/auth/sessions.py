@@ -8,7 +8,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from app.auth.models import UserSession
 from app.config import Settings
 from app.errors import UnauthorizedError
-from app.sync.notifications import notify_user
+from app.sync.notifications import Channel, notify_user
 
 TOKEN_ALGORITHM = "HS256"
 
@@ -42,5 +42,5 @@ async def authenticate_token(database: AsyncSession, settings: Settings, token: 
 
 async def end_session(database: AsyncSession, session: UserSession) -> None:
     await database.exec(delete(UserSession).where(col(UserSession.id) == session.id))
-    await notify_user(database, session.user_id)
+    await notify_user(database, Channel.SESSIONS_ENDED, session.user_id)
     await database.commit()

@@ -10,7 +10,7 @@ from app.config import Settings
 from app.digests import compute_digest
 from app.errors import UnauthorizedError
 from app.rate_limits.models import RateLimitCounter
-from app.sync.notifications import notify_user
+from app.sync.notifications import Channel, notify_user
 
 
 async def ensure_user(database: AsyncSession, email: str) -> UUID:
@@ -44,7 +44,7 @@ async def delete_user(database: AsyncSession, settings: Settings, user_id: UUID)
     )
     await database.exec(delete(SignInCode).where(col(SignInCode.email_digest) == digest))
     await database.delete(user)
-    await notify_user(database, user_id)
+    await notify_user(database, Channel.SESSIONS_ENDED, user_id)
     await database.commit()
 
 
@@ -55,7 +55,7 @@ async def reassign_user_ids(database: AsyncSession) -> int:
     """
     user_ids = (await database.exec(select(User.id))).all()
     for user_id in user_ids:
-        await notify_user(database, user_id)
+        await notify_user(database, Channel.SESSIONS_ENDED, user_id)
     await database.exec(delete(UserSession))
     await database.exec(delete(SignInCode))
     await database.exec(update(User).values(id=func.gen_random_uuid()))

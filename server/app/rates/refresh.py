@@ -27,8 +27,9 @@ async def store_table(database: AsyncSession, period: str, table: UsdRates) -> N
 
 async def refresh_latest(create_session: SessionFactory, provider: RateProvider) -> None:
     table = await provider.fetch_latest()
-    async with create_session.begin() as database:
+    async with create_session() as database:
         await store_table(database, LATEST_PERIOD, table)
+        await database.commit()
 
 
 async def find_history_start(database: AsyncSession) -> date:
@@ -50,9 +51,10 @@ async def extend_history(create_session: SessionFactory, provider: RateProvider)
     while start_date <= end_date:
         year_end_date = min(date(start_date.year, 12, 31), end_date)
         tables = await provider.fetch_monthly(start_date, year_end_date)
-        async with create_session.begin() as database:
+        async with create_session() as database:
             for table in tables:
                 await store_table(database, f"{table.date:%Y-%m}", table)
+            await database.commit()
         start_date = year_end_date + timedelta(days=1)
 
 

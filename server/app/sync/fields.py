@@ -10,9 +10,10 @@ MAX_AMOUNT = 999_999_999_990
 MAX_BALANCE = 999_999_999_990_000
 MAX_SAFE_INTEGER = 2**53 - 1
 
+CANONICAL_TIMESTAMP_LENGTH = len("2027-01-13T09:00:00.000Z")
 TIMESTAMP_PATTERN = (
     r"^[0-9]{4}-[0-9]{2}-[0-9]{2}"
-    r"T[0-9]{2}:[0-9]{2}:[0-9]{2}(\.[0-9]{1,9})?"
+    r"T([01][0-9]|2[0-3]):[0-5][0-9]:[0-5][0-9](\.[0-9]{1,9})?"
     r"(Z|[+-][0-9]{2}:[0-9]{2})$"
 )
 
@@ -25,8 +26,11 @@ def convert_to_utc(instant: datetime) -> datetime:
 
 
 def normalize_timestamp(text: str) -> str:
-    instant = convert_to_utc(datetime.fromisoformat(text))
-    return instant.isoformat(timespec="milliseconds").replace("+00:00", "Z")
+    instant = datetime.fromisoformat(text)
+    # The app sends the canonical form, and formatting it again would slow every push.
+    if len(text) == CANONICAL_TIMESTAMP_LENGTH and text.endswith("Z"):
+        return text
+    return convert_to_utc(instant).isoformat(timespec="milliseconds").replace("+00:00", "Z")
 
 
 def check_date_exists(text: str) -> str:

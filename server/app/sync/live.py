@@ -1,6 +1,7 @@
 import asyncio
 from contextlib import suppress
 from datetime import UTC, datetime
+from uuid import UUID
 
 from fastapi import WebSocket, WebSocketDisconnect, status
 from pydantic import ValidationError
@@ -10,6 +11,7 @@ from app.auth.models import UserSession
 from app.auth.sessions import authenticate_token
 from app.context import AppContext
 from app.errors import UnauthorizedError
+from app.sync.notifications import Channel
 from app.sync.schemas import LiveAuthentication
 
 AUTHENTICATION_TIMEOUT_SECONDS = 10
@@ -37,18 +39,23 @@ async def load_session(context: AppContext, token: str) -> UserSession:
         return await authenticate_token(database, context.settings, token)
 
 
-async def send_changes(websocket: WebSocket, context: AppContext, token: str) -> None:
-    session = await load_session(context, token)
-    with context.change_listener.subscribe(session.user_id) as signal:
+async def send_changes(websocket: WebSocket, context: AppContext, user_id: UUID) -> None:
+    with context.change_listener.subscribe(Channel.RECORDS_CHANGED, user_id) as signal:
         while True:
-            # Sign-out and account deletion set the signal too, so the session is checked each time.
             signal.clear()
-            await load_session(context, token)
             await websocket.send_json(CHANGE_MESSAGE)
+            await signal.wait()
+
+
+async def wait_for_session_end(context: AppContext, user_id: UUID, token: str) -> None:
+    """Raises UnauthorizedError once the token is revoked or expires."""
+    with context.change_listener.subscribe(Channel.SESSIONS_ENDED, user_id) as signal:
+        while True:
+            signal.clear()
+            session = await load_session(context, token)
+            remaining_seconds = (session.expires_at - datetime.now(UTC)).total_seconds()
             with suppress(TimeoutError):
-                async with asyncio.timeout(
-                    (session.expires_at - datetime.now(UTC)).total_seconds()
-                ):
+                async with asyncio.timeout(remaining_seconds):
                     await signal.wait()
 
 
@@ -63,8 +70,10 @@ async def serve_live_socket(websocket: WebSocket, context: AppContext) -> None:
     close_code = None
     try:
         token = await receive_token(websocket)
+        session = await load_session(context, token)
         async with asyncio.TaskGroup() as tasks:
-            tasks.create_task(send_changes(websocket, context, token))
+            tasks.create_task(send_changes(websocket, context, session.user_id))
+            tasks.create_task(wait_for_session_end(context, session.user_id, token))
             tasks.create_task(wait_for_disconnect(websocket))
     except* TimeoutError:
         close_code = CLOSE_CODE_AUTHENTICATION_TIMEOUT

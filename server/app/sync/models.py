@@ -2,8 +2,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Index
-from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy import JSON, Index
 from sqlmodel import Field, SQLModel
 
 from app.auth.models import create_user_id_column
@@ -20,5 +19,5 @@ class StoredRecord(SQLModel, table=True):
     updated_at: datetime
     # The server's clock, unique and increasing for each user, which orders pulls.
     synced_at: datetime
-    # The whole validated record, as a pull returns it.
-    payload: dict[str, Any] = Field(sa_type=JSONB)
+    # The whole validated record, as a pull returns it. JSONB would convert it both ways.
+    payload: dict[str, Any] = Field(sa_type=JSON)

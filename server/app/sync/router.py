@@ -11,8 +11,6 @@ from app.sync.live import serve_live_socket
 from app.sync.schemas import MAX_BATCH_SIZE, PullResponse, PushRequest, PushResponse
 from app.sync.service import read_page_json, store_records
 
-# Holds any 250 valid records, the size of the app's batches.
-MAX_PUSH_BYTE_COUNT = 5 * 1024 * 1024
 EPOCH = datetime.fromtimestamp(0, UTC)
 
 router = APIRouter(tags=["sync"])
@@ -20,7 +18,6 @@ router = APIRouter(tags=["sync"])
 
 @router.put(
     "/sync",
-    max_body_size=MAX_PUSH_BYTE_COUNT,
     responses=describe_errors(
         ErrorCode.UNAUTHORIZED,
         ErrorCode.BODY_TOO_LARGE,
