@@ -23,3 +23,6 @@ export const MAX_RECORDING_DURATION_MS = 60_000;
 
 export const MAX_IMPORT_BYTE_COUNT = 50 * 1024 * 1024;
 export const MAX_IMPORT_ROW_COUNT = 250_000;
+
+/** The most occurrences that one recurring rule creates at once: ten years of a weekly rule. */
+export const MAX_CATCH_UP_COUNT = 522;

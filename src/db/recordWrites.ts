@@ -132,6 +132,21 @@ export function insertRecordsIfAbsent(
   });
 }
 
+/**
+ * Overwrites records that the app corrects by itself. Each updatedAt advances by only 1 ms, so the
+ * correction replaces the stored version on every phone, and loses to any later edit on any phone.
+ */
+export async function reviseRecords(
+  session: WriteSession,
+  records: readonly RecordInput[],
+): Promise<void> {
+  await upsertRecords(session, records, {
+    onConflict: 'supersede',
+    syncState: 'dirty',
+    updatedAt: EPOCH_TIMESTAMP,
+  });
+}
+
 /** Stores pulled records as clean, unless the local version is newer. Returns the number stored. */
 export function applyRemoteRecords(
   session: WriteSession,
