@@ -10,8 +10,13 @@ import { createTestDatabase } from '../../tests/support/testDatabase';
 import { shiftDays } from '../domain/dates';
 import { TRANSACTION_TYPES } from '../domain/records';
 
-const readExport = (database) =>
-  database.read((session) => exportCsv(session, getTestCategoryName));
+async function readExport(database) {
+  const chunks = [];
+  await database.read((session) =>
+    exportCsv(session, getTestCategoryName, (text) => chunks.push(text)),
+  );
+  return chunks.join('');
+}
 
 /** Replaces ids that an import assigns anew with what they stand for. */
 async function describeLedger(database) {

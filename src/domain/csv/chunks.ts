@@ -10,10 +10,14 @@ export class TaskCanceledError extends Error {
   override name = 'TaskCanceledError';
 }
 
+export function yieldToInterface(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, 0));
+}
+
 /** Lets the interface draw, then throws TaskCanceledError if control.signal was aborted. */
 export async function reportProgress(control: TaskControl, fraction: number): Promise<void> {
   control.onProgress?.(fraction);
-  await new Promise((resolve) => setTimeout(resolve, 0));
+  await yieldToInterface();
   if (control.signal?.aborted) throw new TaskCanceledError('The task was canceled.');
 }
 
