@@ -1,4 +1,7 @@
 import { registerApp } from './src/registerApp';
 import { createDeviceServices } from './src/services/deviceServices';
 
-registerApp(createDeviceServices());
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL was not set when the app was bundled');
+
+registerApp(createDeviceServices(apiUrl));

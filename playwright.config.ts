@@ -4,6 +4,7 @@ import path from 'node:path';
 import { defineConfig } from '@playwright/test';
 
 const previewPort = Number(process.env.PREVIEW_PORT ?? 8090);
+const previewUrl = `http://localhost:${previewPort}`;
 
 function findChromium(): string {
   const executablePath = (process.env.PATH ?? '')
@@ -24,7 +25,12 @@ export default defineConfig({
   workers: 2,
   reporter: 'list',
   use: {
-    baseURL: `http://localhost:${previewPort}`,
+    baseURL: previewUrl,
+    // The preview uses the in-memory server, unless a test sets the address of a real one.
+    storageState: {
+      cookies: [],
+      origins: [{ origin: previewUrl, localStorage: [{ name: 'apiUrl', value: 'fake' }] }],
+    },
     viewport: { width: 390, height: 844 },
     locale: 'en-US',
     actionTimeout: 20_000,

@@ -1,5 +1,6 @@
 import { browserFiles } from './files';
 import { installBrowserPolyfills } from './polyfills';
+import { createBrowserServerServices } from './server';
 import type { Services } from '../../src/services/types';
 import { FakeDatePicker } from '../fakes/FakeDatePicker';
 import { createFakeDeviceLocale } from '../fakes/locale';
@@ -9,6 +10,7 @@ export function createBrowserServices(deviceServices: Services): Services {
   installBrowserPolyfills();
   return {
     ...deviceServices,
+    ...createBrowserServerServices(deviceServices),
     getDeviceLocales: () => navigator.languages.map(createFakeDeviceLocale),
     setNativeColorScheme: () => {},
     DatePicker: FakeDatePicker,

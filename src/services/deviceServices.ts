@@ -2,12 +2,15 @@ import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 import { Appearance } from 'react-native';
 
+import { createHttpApi } from './api/httpApi';
 import { NativeDatePicker } from './DatePicker';
 import { deviceFiles } from './files';
+import { createDeviceNetworkMonitor } from './network';
 import { openSqliteConnection } from './sqlite';
+import { secureTokenStore } from './tokenStore';
 import type { Services } from './types';
 
-export function createDeviceServices(): Services {
+export function createDeviceServices(apiUrl: string): Services {
   return {
     openSqliteConnection,
     createId: randomUUID,
@@ -15,5 +18,8 @@ export function createDeviceServices(): Services {
     setNativeColorScheme: (scheme) => Appearance.setColorScheme(scheme),
     DatePicker: NativeDatePicker,
     files: deviceFiles,
+    api: createHttpApi(apiUrl),
+    network: createDeviceNetworkMonitor(),
+    tokenStore: secureTokenStore,
   };
 }

@@ -1,7 +1,10 @@
 import type { ComponentType } from 'react';
 
+import type { Api } from './api/types';
 import type { DatePickerProps } from './DatePicker';
 import type { FileService } from './files';
+import type { NetworkMonitor } from './network';
+import type { TokenStore } from './tokenStore';
 import type { SqliteConnection } from '../db/connection';
 import type { DeviceLocale } from '../i18n/locale';
 
@@ -14,4 +17,7 @@ export interface Services {
   setNativeColorScheme(scheme: 'light' | 'dark' | 'unspecified'): void;
   DatePicker: ComponentType<DatePickerProps>;
   files: FileService;
+  api: Api;
+  network: NetworkMonitor;
+  tokenStore: TokenStore;
 }

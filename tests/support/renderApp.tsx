@@ -4,10 +4,12 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 
 import { createTestDatabase, TEST_TODAY } from './testDatabase';
+import { createFakeApi } from '../../dev/fakes/api';
 import { FakeDatePicker } from '../../dev/fakes/FakeDatePicker';
 import { createFakeFileService } from '../../dev/fakes/files';
 import { createFakeDeviceLocale } from '../../dev/fakes/locale';
 import { openNodeSqliteConnection } from '../../dev/fakes/nodeSqlite';
+import { createFakeTokenStore } from '../../dev/fakes/tokenStore';
 import { ServicesContext } from '../../src/contexts/services';
 import { toDate } from '../../src/domain/dates';
 import { closeDialog } from '../../src/stores/dialog';
@@ -36,6 +38,7 @@ export async function createPhone({ locale = 'en-US', settings = {}, services = 
     connection,
     regionCurrency: deviceLocale.currencyCode,
   });
+  const api = createFakeApi();
   return {
     connection,
     database,
@@ -46,6 +49,9 @@ export async function createPhone({ locale = 'en-US', settings = {}, services = 
       setNativeColorScheme: jest.fn(),
       DatePicker: FakeDatePicker,
       files: createFakeFileService(),
+      api,
+      network: api,
+      tokenStore: createFakeTokenStore(),
       ...services,
     },
   };
