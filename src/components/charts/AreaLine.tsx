@@ -1,0 +1,52 @@
+import { memo, type ReactNode } from 'react';
+import { LineChart } from 'react-native-gifted-charts';
+
+import type { PlottedPoint } from './chartGeometry';
+import { useTheme } from '../../contexts/theme';
+
+/** The room that LineChart leaves above a point at its full height. */
+export const LINE_TOP_PADDING = 10;
+
+interface AreaLineProps {
+  points: readonly PlottedPoint[];
+  width: number;
+  height: number;
+}
+
+/** Memoized, so that a finger moving over the chart does not rebuild its path. */
+export const AreaLine = memo(function AreaLine({
+  points,
+  width,
+  height,
+}: AreaLineProps): ReactNode {
+  const { onGradient } = useTheme().colors;
+  const data = points.map(({ x, y }, index) => ({
+    value: y,
+    spacing: (points[index + 1]?.x ?? x) - x,
+  }));
+  return (
+    <LineChart
+      data={data}
+      width={width}
+      height={height}
+      maxValue={height}
+      initialSpacing={0}
+      endSpacing={0}
+      areaChart
+      color={onGradient}
+      thickness={2.5}
+      startFillColor={onGradient}
+      endFillColor={onGradient}
+      startOpacity={0.3}
+      endOpacity={0}
+      disableScroll
+      hideDataPoints
+      hideAxesAndRules
+      yAxisLabelWidth={0}
+      yAxisThickness={0}
+      xAxisThickness={0}
+      xAxisLabelsHeight={0}
+      yAxisExtraHeight={0}
+    />
+  );
+});
