@@ -18,8 +18,18 @@ def connect_as_administrator(database_url: str) -> psycopg.Connection:
     return psycopg.connect(database_url, dbname="postgres", autocommit=True, connect_timeout=5)
 
 
+def get_database_name(database_url: str) -> str:
+    return str(conninfo_to_dict(database_url).get("dbname", ""))
+
+
+def drop_database(database_url: str) -> None:
+    name = sql.Identifier(get_database_name(database_url))
+    with connect_as_administrator(database_url) as connection:
+        connection.execute(sql.SQL("DROP DATABASE IF EXISTS {} (FORCE)").format(name))
+
+
 def ensure_database(database_url: str) -> None:
-    name = str(conninfo_to_dict(database_url).get("dbname", ""))
+    name = get_database_name(database_url)
     with connect_as_administrator(database_url) as connection:
         is_present = connection.execute("SELECT 1 FROM pg_database WHERE datname = %s", [name])
         if name and not is_present.rowcount:
@@ -44,5 +54,4 @@ def create_temporary_database(database_url: str) -> Iterator[str]:
     try:
         yield temporary_url
     finally:
-        with connect_as_administrator(database_url) as connection:
-            connection.execute(sql.SQL("DROP DATABASE {} (FORCE)").format(sql.Identifier(name)))
+        drop_database(temporary_url)

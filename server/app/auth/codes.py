@@ -26,6 +26,8 @@ async def issue_code(
         RateLimit("codes_per_email", email_digest, settings.codes_per_email_per_hour, HOUR),
     ):
         await consume_rate_limit(database, limit)
+    # Releases the counters before locking the code, which redeem_code and delete_user lock first.
+    await database.commit()
 
     code = f"{secrets.randbelow(1_000_000):06}"
     values = {

@@ -46,8 +46,6 @@ class SmtpMailer:
             async with asyncio.timeout(SEND_TIMEOUT_SECONDS):
                 await aiosmtplib.send(
                     create_code_message(settings.smtp_sender, email, code, language),
-                    # The To header decodes "=?...?=" in an address, so it cannot be the envelope.
-                    recipients=[email],
                     hostname=settings.smtp_host,
                     port=settings.smtp_port,
                     username=settings.smtp_username,

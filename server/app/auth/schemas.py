@@ -6,8 +6,17 @@ from pydantic import AfterValidator, EmailStr, Field
 from app.schemas import RequestModel, ResponseModel
 
 Language = Literal["en", "es", "de", "fr", "pt", "zh", "ja"]
-# EmailStr lowercases only the domain.
-Email = Annotated[EmailStr, AfterValidator(str.lower)]
+
+
+def normalize_email(email: str) -> str:
+    # Mail software decodes "=?utf-8?q?ada?=@..." and would deliver the code to "ada@...".
+    if "=?" in email:
+        raise ValueError("email must not contain an RFC 2047 encoded word")
+    # EmailStr lowercases only the domain.
+    return email.lower()
+
+
+Email = Annotated[EmailStr, AfterValidator(normalize_email)]
 
 
 class CodeRequest(RequestModel):

@@ -13,6 +13,10 @@ from app.sync.notifications import Channel, notify_user
 TOKEN_ALGORITHM = "HS256"
 
 
+def load_token_key(settings: Settings) -> jwt.Key:
+    return jwt.Key.load(settings.secret_key.get_secret_value(), algorithm=TOKEN_ALGORITHM)
+
+
 async def start_session(database: AsyncSession, settings: Settings, user_id: UUID) -> str:
     """Commits a new session and returns its token."""
     expires_at = datetime.now(UTC) + timedelta(days=settings.session_lifetime_days)
@@ -20,14 +24,14 @@ async def start_session(database: AsyncSession, settings: Settings, user_id: UUI
     database.add(session)
     await database.commit()
     claims = {"sub": str(user_id), "jti": str(session.id), "exp": expires_at}
-    return jwt.encode(claims, settings.secret_key.get_secret_value(), TOKEN_ALGORITHM)
+    return jwt.encode(claims, load_token_key(settings), TOKEN_ALGORITHM)
 
 
 async def authenticate_token(database: AsyncSession, settings: Settings, token: str) -> UserSession:
     try:
         claims = jwt.decode(
             token,
-            settings.secret_key.get_secret_value(),
+            load_token_key(settings),
             algorithms=[TOKEN_ALGORITHM],
             options={"require": ["exp", "jti"]},
         )

@@ -37,13 +37,16 @@ async def lock_user(database: AsyncSession, user_id: UUID) -> User:
 
 async def delete_user(database: AsyncSession, settings: Settings, user_id: UUID) -> None:
     """Deletes the user with their sessions, records, pending code and rate limit counters."""
-    user = await lock_user(database, user_id)
-    digest = compute_digest(settings, user.email)
+    email = (await database.exec(select(User.email).where(User.id == user_id))).one_or_none()
+    if email is None:
+        raise UnauthorizedError
+    digest = compute_digest(settings, email)
+    # The same lock order as a sign-in, so that the two cannot deadlock.
+    await database.exec(delete(SignInCode).where(col(SignInCode.email_digest) == digest))
     await database.exec(
         delete(RateLimitCounter).where(col(RateLimitCounter.subject_digest) == digest)
     )
-    await database.exec(delete(SignInCode).where(col(SignInCode.email_digest) == digest))
-    await database.delete(user)
+    await database.exec(delete(User).where(col(User.id) == user_id))
     await notify_user(database, Channel.SESSIONS_ENDED, user_id)
     await database.commit()
 
