@@ -13,6 +13,7 @@ import { createFakeTokenStore } from '../../dev/fakes/tokenStore';
 import { ServicesContext } from '../../src/contexts/services';
 import { toDate } from '../../src/domain/dates';
 import { closeDialog } from '../../src/stores/dialog';
+import { useLogMonth } from '../../src/stores/log';
 import { DEFAULT_SETTINGS, useSettings } from '../../src/stores/settings';
 import { hideToast } from '../../src/stores/toast';
 
@@ -25,6 +26,7 @@ export async function createPhone({ locale = 'en-US', settings = {}, services = 
   await AsyncStorage.clear();
   closeDialog(null);
   hideToast();
+  useLogMonth.setState({ month: null });
   useSettings.setState({
     ...DEFAULT_SETTINGS,
     isWelcomeDone: true,

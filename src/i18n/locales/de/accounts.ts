@@ -1,3 +1,90 @@
 import type { Messages } from '../../messages';
 
-export const accounts: Messages['accounts'] = {};
+export const accounts: Messages['accounts'] = {
+  accountCount: {
+    one: '{{count}} Konto',
+    other: '{{count}} Konten',
+  },
+  addAccount: 'Neues Konto',
+  search: 'Konten suchen',
+  showArchived: 'Archivierte zeigen',
+  default: 'Standard',
+  archived: 'Archiviert',
+  valuedOn: 'Bewertet: {{date}}',
+  owed: 'geschuldet',
+  inCredit: 'im Plus',
+  rateUnavailable: 'kein Wechselkurs',
+  incomplete: 'unvollständig',
+  emptyTitle: 'Noch keine Konten',
+  emptyMessage: 'Erfasse Bargeld, Bankkonten, Anlagen und Schulden an einem Ort.',
+  createFirst: 'Erstes Konto anlegen',
+  noMatchTitle: 'Keine Konten gefunden',
+  noMatchMessage: 'Versuche einen anderen Namen oder zeige archivierte Konten.',
+  detail: {
+    balance: 'Kontostand',
+    marketValue: 'Marktwert',
+    amountOwed: 'Offener Betrag',
+    inCredit: 'Guthaben',
+    valuedSince: '{{value}} am {{date}}, seitdem {{change}}',
+    editAccount: 'Konto bearbeiten',
+    transfer: 'Umbuchen',
+    updateValue: 'Wert ändern',
+    correctBalance: 'Saldo anpassen',
+    archive: 'Archivieren',
+    unarchive: 'Reaktivieren',
+    archivedNotice: 'Archiviert. Zählt weiter zu deinem Vermögen.',
+    emptyTitle: 'Keine Einträge in diesem Konto',
+  },
+  archive: {
+    title: '{{name}} archivieren?',
+    message:
+      'Der Saldo von {{balance}} zählt weiter zu deinem Vermögen. Für neue Einträge wird es nicht mehr angeboten.',
+  },
+  delete: {
+    title: '{{name}} löschen?',
+    message: 'Es zählt dann nicht mehr zu deinem Vermögen.',
+    confirm: 'Konto löschen',
+    entriesTitle: {
+      one: 'Auch {{count}} Eintrag löschen?',
+      other: 'Auch {{count}} Einträge löschen?',
+    },
+    entriesMessage:
+      'Sie verschwinden mit {{name}}. Deine anderen Konten behalten ihre Salden. Archiviere es, um den Verlauf zu behalten.',
+    confirmEntries: 'Konto und Einträge löschen',
+    archiveInstead: 'Stattdessen archivieren',
+    done: 'Konto gelöscht',
+  },
+  editor: {
+    newTitle: 'Neues Konto',
+    name: 'Name',
+    namePlaceholder: 'Girokonto, Visa, Depot…',
+    nameRequired: 'Gib einen Namen ein.',
+    kind: 'Art',
+    openingBalance: 'Anfangssaldo',
+    openingDebt: 'Anfangsschuld',
+    notSet: 'Nicht gesetzt',
+    lockedHint:
+      'Dieses Konto hat einen Verlauf. Die Währung steht fest, und es bleibt Vermögen oder Schuld.',
+  },
+  valuations: {
+    title: 'Erfasste Werte',
+    editTitle: 'Wert bearbeiten',
+    correctionHint: 'Eine Korrektur ist weder Einnahme noch Ausgabe.',
+    delete: 'Wert löschen',
+    deleted: 'Wert gelöscht',
+    showMore: 'Mehr anzeigen',
+  },
+  checkIn: {
+    title: 'Kassensturz',
+    overline: 'Einmal im Monat',
+    progress: '{{checked}} von {{total}} geprüft',
+    hint: 'Hake richtige Salden ab und tippe auf einen, um ihn zu ändern.',
+    lastChecked: 'Geprüft: {{date}}',
+    neverChecked: 'Noch nie geprüft',
+    confirm: '{{name}} stimmt',
+    saved: {
+      one: '{{count}} Konto aktualisiert',
+      other: '{{count}} Konten aktualisiert',
+    },
+  },
+};

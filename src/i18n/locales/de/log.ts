@@ -1,3 +1,37 @@
 import type { Messages } from '../../messages';
 
-export const log: Messages['log'] = {};
+export const log: Messages['log'] = {
+  addEntry: 'Eintrag hinzufügen',
+  previousMonth: 'Vorheriger Monat',
+  nextMonth: 'Nächster Monat',
+  previousYear: 'Vorheriges Jahr',
+  nextYear: 'Nächstes Jahr',
+  chooseMonth: 'Zu einem Monat springen',
+  thisMonth: 'Dieser Monat',
+  leftOverThisMonth: 'Übrig in diesem Monat',
+  leftOver: 'Übrig',
+  income: 'Einnahmen',
+  expenses: 'Ausgaben',
+  transfers: 'Umbuchungen',
+  upcoming: 'Bevorstehend · {{date}}',
+  incompleteTotal: 'Summe unvollständig. Noch kein Wechselkurs für: {{accounts}}',
+  transferTo: 'An {{account}}',
+  transferFrom: 'Von {{account}}',
+  empty: {
+    title: 'Noch keine Einträge.',
+    message: 'Tippe aufs Mikro oder schreib „Mittagessen 15“.',
+    expenseExample: 'Mittagessen 15',
+    incomeExample: 'Gehalt 3000',
+    monthTitle: 'Nichts im {{month}}',
+  },
+  search: {
+    title: 'Suche',
+    overline: 'Gesamter Verlauf',
+    field: 'Notizen durchsuchen',
+    clearFilter: 'Filter entfernen: {{filter}}',
+    startTitle: 'Jeden Eintrag finden',
+    startMessage: 'Gib ein Wort aus der Notiz ein oder wähle einen Filter.',
+    emptyTitle: 'Keine Treffer',
+    emptyMessage: 'Versuche ein anderes Wort oder entferne einen Filter.',
+  },
+};

@@ -1,1 +1,25 @@
-export const editor = {} as const;
+export const editor = {
+  newTitle: 'New entry',
+  editTitle: 'Edit entry',
+  deleteEntry: 'Delete entry',
+  entryDeleted: 'Entry deleted',
+  choose: 'Choose',
+  notePlaceholder: 'Optional',
+  amountReceived: 'Amount received',
+  originalAmount: 'Originally {{amount}}',
+  repeat: 'Repeat',
+  never: 'Never',
+  oneOff: 'One-off',
+  oneOffHint: 'Left out of your independence plan',
+  noAccountTitle: 'Add an account first',
+  noAccountMessage: 'Every entry belongs to an account, such as Cash.',
+  errors: {
+    accountRequired: 'Choose an account.',
+    sameAccount: 'Choose two different accounts.',
+    toAmountRequired: 'Enter the amount received.',
+    tooLong: {
+      one: 'Use at most {{count}} character.',
+      other: 'Use at most {{count}} characters.',
+    },
+  },
+} as const;

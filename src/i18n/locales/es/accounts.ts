@@ -1,3 +1,90 @@
 import type { Messages } from '../../messages';
 
-export const accounts: Messages['accounts'] = {};
+export const accounts: Messages['accounts'] = {
+  accountCount: {
+    one: '{{count}} cuenta',
+    other: '{{count}} cuentas',
+  },
+  addAccount: 'Añadir cuenta',
+  search: 'Buscar cuentas',
+  showArchived: 'Ver archivadas',
+  default: 'Predeterminada',
+  archived: 'Archivada',
+  valuedOn: 'Valorada: {{date}}',
+  owed: 'de deuda',
+  inCredit: 'a favor',
+  rateUnavailable: 'tipo de cambio no disponible',
+  incomplete: 'incompleto',
+  emptyTitle: 'Aún no hay cuentas',
+  emptyMessage: 'Añade tu efectivo, bancos, inversiones y deudas para verlo todo junto.',
+  createFirst: 'Crear tu primera cuenta',
+  noMatchTitle: 'No hay cuentas que mostrar',
+  noMatchMessage: 'Prueba otro nombre o muestra las archivadas.',
+  detail: {
+    balance: 'Saldo',
+    marketValue: 'Valor de mercado',
+    amountOwed: 'Deuda',
+    inCredit: 'Saldo a favor',
+    valuedSince: '{{value}} el {{date}} y {{change}} desde entonces',
+    editAccount: 'Editar cuenta',
+    transfer: 'Traspasar',
+    updateValue: 'Actualizar valor',
+    correctBalance: 'Corregir saldo',
+    archive: 'Archivar',
+    unarchive: 'Desarchivar',
+    archivedNotice: 'Archivada. Sigue contando en tu patrimonio.',
+    emptyTitle: 'Sin movimientos en esta cuenta',
+  },
+  archive: {
+    title: '¿Archivar {{name}}?',
+    message:
+      'Su saldo de {{balance}} sigue contando en tu patrimonio. No se ofrecerá para nuevos movimientos.',
+  },
+  delete: {
+    title: '¿Eliminar {{name}}?',
+    message: 'Dejará de contar en tu patrimonio.',
+    confirm: 'Eliminar cuenta',
+    entriesTitle: {
+      one: '¿Eliminar también {{count}} movimiento?',
+      other: '¿Eliminar también {{count}} movimientos?',
+    },
+    entriesMessage:
+      'Se irán con {{name}}. Tus otras cuentas conservan sus saldos. Para guardar el historial, archívala.',
+    confirmEntries: 'Eliminar cuenta y movimientos',
+    archiveInstead: 'Mejor archivar',
+    done: 'Cuenta eliminada',
+  },
+  editor: {
+    newTitle: 'Nueva cuenta',
+    name: 'Nombre',
+    namePlaceholder: 'Cuenta corriente, Visa, Fondos…',
+    nameRequired: 'Escribe un nombre.',
+    kind: 'Tipo',
+    openingBalance: 'Saldo inicial',
+    openingDebt: 'Deuda inicial',
+    notSet: 'Sin definir',
+    lockedHint:
+      'Esta cuenta tiene historial: su moneda es fija y sigue siendo un activo o una deuda.',
+  },
+  valuations: {
+    title: 'Valores registrados',
+    editTitle: 'Editar valor',
+    correctionHint: 'Una corrección no es ingreso ni gasto.',
+    delete: 'Eliminar valor',
+    deleted: 'Valor eliminado',
+    showMore: 'Ver más',
+  },
+  checkIn: {
+    title: 'Revisión',
+    overline: 'Una vez al mes',
+    progress: '{{checked}} de {{total}} revisadas',
+    hint: 'Marca cada saldo correcto y toca uno para cambiarlo.',
+    lastChecked: 'Revisada: {{date}}',
+    neverChecked: 'Nunca revisada',
+    confirm: '{{name}} es correcta',
+    saved: {
+      one: '{{count}} cuenta actualizada',
+      other: '{{count}} cuentas actualizadas',
+    },
+  },
+};

@@ -1,3 +1,37 @@
 import type { Messages } from '../../messages';
 
-export const log: Messages['log'] = {};
+export const log: Messages['log'] = {
+  addEntry: 'Añadir movimiento',
+  previousMonth: 'Mes anterior',
+  nextMonth: 'Mes siguiente',
+  previousYear: 'Año anterior',
+  nextYear: 'Año siguiente',
+  chooseMonth: 'Ir a un mes',
+  thisMonth: 'Este mes',
+  leftOverThisMonth: 'Te queda este mes',
+  leftOver: 'Te quedó',
+  income: 'Ingresos',
+  expenses: 'Gastos',
+  transfers: 'Traspasos',
+  upcoming: 'Próximamente · {{date}}',
+  incompleteTotal: 'Total incompleto. Aún sin tipo de cambio: {{accounts}}',
+  transferTo: 'A {{account}}',
+  transferFrom: 'Desde {{account}}',
+  empty: {
+    title: 'Aún no hay movimientos.',
+    message: 'Toca el micro o escribe «Comida 15».',
+    expenseExample: 'Comida 15',
+    incomeExample: 'Nómina 2000',
+    monthTitle: 'Nada en {{month}}',
+  },
+  search: {
+    title: 'Buscar',
+    overline: 'Todo el historial',
+    field: 'Buscar en las notas',
+    clearFilter: 'Quitar filtro: {{filter}}',
+    startTitle: 'Encuentra cualquier movimiento',
+    startMessage: 'Escribe una palabra de su nota o elige un filtro.',
+    emptyTitle: 'Sin resultados',
+    emptyMessage: 'Prueba otra palabra o quita un filtro.',
+  },
+};

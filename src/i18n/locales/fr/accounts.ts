@@ -1,3 +1,90 @@
 import type { Messages } from '../../messages';
 
-export const accounts: Messages['accounts'] = {};
+export const accounts: Messages['accounts'] = {
+  accountCount: {
+    one: '{{count}} compte',
+    other: '{{count}} comptes',
+  },
+  addAccount: 'Ajouter un compte',
+  search: 'Rechercher',
+  showArchived: 'Voir les archivés',
+  default: 'Par défaut',
+  archived: 'Archivé',
+  valuedOn: 'Valorisé : {{date}}',
+  owed: 'dû',
+  inCredit: 'en crédit',
+  rateUnavailable: 'taux indisponible',
+  incomplete: 'incomplet',
+  emptyTitle: 'Aucun compte',
+  emptyMessage: 'Ajoutez espèces, comptes, placements et dettes pour tout voir au même endroit.',
+  createFirst: 'Créer votre premier compte',
+  noMatchTitle: 'Aucun compte à afficher',
+  noMatchMessage: 'Essayez un autre nom ou affichez les comptes archivés.',
+  detail: {
+    balance: 'Solde',
+    marketValue: 'Valeur de marché',
+    amountOwed: 'Montant dû',
+    inCredit: 'En crédit',
+    valuedSince: '{{value}} le {{date}}, puis {{change}} depuis',
+    editAccount: 'Modifier le compte',
+    transfer: 'Virer',
+    updateValue: 'Actualiser la valeur',
+    correctBalance: 'Corriger le solde',
+    archive: 'Archiver',
+    unarchive: 'Désarchiver',
+    archivedNotice: 'Archivé. Il compte toujours dans votre patrimoine.',
+    emptyTitle: 'Aucune opération sur ce compte',
+  },
+  archive: {
+    title: 'Archiver {{name}} ?',
+    message:
+      'Son solde de {{balance}} compte toujours dans votre patrimoine. Il ne sera plus proposé pour les nouvelles opérations.',
+  },
+  delete: {
+    title: 'Supprimer {{name}} ?',
+    message: 'Il ne comptera plus dans votre patrimoine.',
+    confirm: 'Supprimer le compte',
+    entriesTitle: {
+      one: 'Supprimer aussi {{count}} opération ?',
+      other: 'Supprimer aussi {{count}} opérations ?',
+    },
+    entriesMessage:
+      'Elles disparaîtront avec {{name}}. Vos autres comptes gardent leur solde. Pour garder l’historique, archivez-le.',
+    confirmEntries: 'Supprimer compte et opérations',
+    archiveInstead: 'Archiver plutôt',
+    done: 'Compte supprimé',
+  },
+  editor: {
+    newTitle: 'Nouveau compte',
+    name: 'Nom',
+    namePlaceholder: 'Compte courant, Visa, PEA…',
+    nameRequired: 'Saisissez un nom.',
+    kind: 'Type',
+    openingBalance: 'Solde initial',
+    openingDebt: 'Dette initiale',
+    notSet: 'Non définie',
+    lockedHint:
+      'Ce compte a un historique : sa devise est fixe, et il reste un actif ou une dette.',
+  },
+  valuations: {
+    title: 'Valeurs enregistrées',
+    editTitle: 'Modifier la valeur',
+    correctionHint: 'Une correction n’est ni un revenu ni une dépense.',
+    delete: 'Supprimer la valeur',
+    deleted: 'Valeur supprimée',
+    showMore: 'Voir plus',
+  },
+  checkIn: {
+    title: 'Point mensuel',
+    overline: 'Une fois par mois',
+    progress: '{{checked}} sur {{total}} vérifiés',
+    hint: 'Cochez chaque solde exact, touchez-en un pour le modifier.',
+    lastChecked: 'Vérifié : {{date}}',
+    neverChecked: 'Jamais vérifié',
+    confirm: '{{name}} est exact',
+    saved: {
+      one: '{{count}} compte mis à jour',
+      other: '{{count}} comptes mis à jour',
+    },
+  },
+};

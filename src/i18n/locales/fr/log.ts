@@ -1,3 +1,37 @@
 import type { Messages } from '../../messages';
 
-export const log: Messages['log'] = {};
+export const log: Messages['log'] = {
+  addEntry: 'Ajouter une opération',
+  previousMonth: 'Mois précédent',
+  nextMonth: 'Mois suivant',
+  previousYear: 'Année précédente',
+  nextYear: 'Année suivante',
+  chooseMonth: 'Aller à un mois',
+  thisMonth: 'Ce mois-ci',
+  leftOverThisMonth: 'Reste ce mois-ci',
+  leftOver: 'Reste',
+  income: 'Revenus',
+  expenses: 'Dépenses',
+  transfers: 'Virements',
+  upcoming: 'À venir · {{date}}',
+  incompleteTotal: 'Total incomplet. Pas encore de taux de change pour : {{accounts}}',
+  transferTo: 'Vers {{account}}',
+  transferFrom: 'Depuis {{account}}',
+  empty: {
+    title: 'Aucune opération.',
+    message: 'Touchez le micro ou écrivez « Déjeuner 15 ».',
+    expenseExample: 'Déjeuner 15',
+    incomeExample: 'Salaire 2500',
+    monthTitle: 'Rien en {{month}}',
+  },
+  search: {
+    title: 'Recherche',
+    overline: 'Tout l’historique',
+    field: 'Rechercher dans les notes',
+    clearFilter: 'Retirer le filtre : {{filter}}',
+    startTitle: 'Retrouvez une opération',
+    startMessage: 'Saisissez un mot de sa note ou choisissez un filtre.',
+    emptyTitle: 'Aucun résultat',
+    emptyMessage: 'Essayez un autre mot ou retirez un filtre.',
+  },
+};

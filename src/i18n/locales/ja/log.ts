@@ -1,3 +1,37 @@
 import type { Messages } from '../../messages';
 
-export const log: Messages['log'] = {};
+export const log: Messages['log'] = {
+  addEntry: '記録を追加',
+  previousMonth: '前の月',
+  nextMonth: '次の月',
+  previousYear: '前の年',
+  nextYear: '次の年',
+  chooseMonth: '月を選ぶ',
+  thisMonth: '今月',
+  leftOverThisMonth: '今月の収支',
+  leftOver: '収支',
+  income: '収入',
+  expenses: '支出',
+  transfers: '振替',
+  upcoming: '予定 · {{date}}',
+  incompleteTotal: '合計は不完全です。為替レート未取得：{{accounts}}',
+  transferTo: '{{account}}へ',
+  transferFrom: '{{account}}から',
+  empty: {
+    title: 'まだ記録がありません。',
+    message: 'マイクをタップするか「ランチ 900」と入力。',
+    expenseExample: 'ランチ 900',
+    incomeExample: '給料 30万',
+    monthTitle: '{{month}}の記録はありません',
+  },
+  search: {
+    title: '検索',
+    overline: 'すべての履歴',
+    field: 'メモを検索',
+    clearFilter: '絞り込みを解除：{{filter}}',
+    startTitle: '記録を探す',
+    startMessage: 'メモの言葉を入力するか、絞り込みを選んでください。',
+    emptyTitle: '見つかりません',
+    emptyMessage: '別の言葉を試すか、絞り込みを解除してください。',
+  },
+};

@@ -1,3 +1,37 @@
 import type { Messages } from '../../messages';
 
-export const log: Messages['log'] = {};
+export const log: Messages['log'] = {
+  addEntry: 'Adicionar lançamento',
+  previousMonth: 'Mês anterior',
+  nextMonth: 'Próximo mês',
+  previousYear: 'Ano anterior',
+  nextYear: 'Próximo ano',
+  chooseMonth: 'Ir para um mês',
+  thisMonth: 'Este mês',
+  leftOverThisMonth: 'Sobra deste mês',
+  leftOver: 'Sobra',
+  income: 'Receitas',
+  expenses: 'Despesas',
+  transfers: 'Transferências',
+  upcoming: 'Previsto · {{date}}',
+  incompleteTotal: 'Total incompleto. Ainda sem câmbio para: {{accounts}}',
+  transferTo: 'Para {{account}}',
+  transferFrom: 'De {{account}}',
+  empty: {
+    title: 'Nenhum lançamento ainda.',
+    message: 'Toque no microfone ou digite “Almoço 35”.',
+    expenseExample: 'Almoço 35',
+    incomeExample: 'Salário 5000',
+    monthTitle: 'Nada em {{month}}',
+  },
+  search: {
+    title: 'Buscar',
+    overline: 'Todo o histórico',
+    field: 'Buscar nas notas',
+    clearFilter: 'Remover filtro: {{filter}}',
+    startTitle: 'Encontre qualquer lançamento',
+    startMessage: 'Digite uma palavra da nota ou escolha um filtro.',
+    emptyTitle: 'Nenhum resultado',
+    emptyMessage: 'Tente outra palavra ou remova um filtro.',
+  },
+};

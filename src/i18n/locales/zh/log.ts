@@ -1,3 +1,37 @@
 import type { Messages } from '../../messages';
 
-export const log: Messages['log'] = {};
+export const log: Messages['log'] = {
+  addEntry: '添加记录',
+  previousMonth: '上个月',
+  nextMonth: '下个月',
+  previousYear: '上一年',
+  nextYear: '下一年',
+  chooseMonth: '跳转到月份',
+  thisMonth: '本月',
+  leftOverThisMonth: '本月结余',
+  leftOver: '结余',
+  income: '收入',
+  expenses: '支出',
+  transfers: '转账',
+  upcoming: '即将发生 · {{date}}',
+  incompleteTotal: '合计不完整，以下账户暂无汇率：{{accounts}}',
+  transferTo: '转至{{account}}',
+  transferFrom: '来自{{account}}',
+  empty: {
+    title: '还没有记录。',
+    message: '点按麦克风，或输入“午饭 35”。',
+    expenseExample: '午饭 35',
+    incomeExample: '工资 12000',
+    monthTitle: '{{month}}没有记录',
+  },
+  search: {
+    title: '搜索',
+    overline: '全部历史',
+    field: '搜索备注',
+    clearFilter: '清除筛选：{{filter}}',
+    startTitle: '查找任意记录',
+    startMessage: '输入备注中的词，或选择筛选条件。',
+    emptyTitle: '没有结果',
+    emptyMessage: '换个词，或清除筛选条件。',
+  },
+};
