@@ -2,7 +2,7 @@ import { type SQL, sql } from 'drizzle-orm';
 
 import { getAccountBalances, IS_POSTING_BEFORE_VALUATION } from './balances';
 import type { Session } from './session';
-import type { AccountActivity } from '../domain/accountHistory';
+import { type AccountActivity, EMPTY_TOTALS } from '../domain/accountHistory';
 import { DEFAULT_CATEGORIES } from '../domain/categories';
 import {
   getMonth,
@@ -52,34 +52,45 @@ function buildPeriodExpression(date: SQL, { resolution }: HistorySpan): SQL {
   return resolution === 'day' ? date : sql`substr(${date}, 1, 7)`;
 }
 
-/** Whole months come from the monthly totals; only days and the two partial months read postings. */
+/** Selects TotalsRows; the rows of one account and period add up to its totals. */
 function buildTotalsQuery(accountIds: string[], span: HistorySpan): SQL {
   const { startDate, endDate } = span;
-  const isExternalTransfer = sql`type = 'transfer' and counterpart_account_id not in ${accountIds}`;
-  const period = buildPeriodExpression(sql`date`, span);
-  const selectPostingTotals = (firstDate: LocalDate, lastDate: LocalDate): SQL => sql`
-    select account_id, ${period}, total(amount),
-      total(amount) filter (where type = 'transfer'),
-      total(amount) filter (where ${isExternalTransfer}),
-      total(amount) filter (where ${IS_INVESTMENT_INCOME})
+  // An empty category_id marks a transfer, and leads the index of monthly_totals.
+  const isExternalTransfer = sql`category_id = '' and type = 'transfer'
+    and counterpart_account_id not in ${accountIds}`;
+  const selectPostings = (sign: 1 | -1, firstDate: LocalDate, lastDate: LocalDate): SQL => sql`
+    select account_id, ${buildPeriodExpression(sql`date`, span)}, ${sign} * total(amount),
+      ${sign} * total(amount) filter (where type = 'transfer'),
+      ${sign} * total(amount) filter (where ${isExternalTransfer}),
+      ${sign} * total(amount) filter (where ${IS_INVESTMENT_INCOME})
     from postings
     where account_id in ${accountIds} and date between ${firstDate} and ${lastDate}
     group by 1, 2`;
-  if (span.resolution === 'day') return selectPostingTotals(shiftDays(startDate, 1), endDate);
+  if (span.resolution === 'day') return selectPostings(1, shiftDays(startDate, 1), endDate);
 
+  // The totals of every month, less the postings of the first and last month outside the span.
   const [startMonth, endMonth] = [getMonth(startDate), getMonth(endDate)];
-  const selectMonthlyTotal = (condition: SQL): SQL => sql`(
-    select total(amount) from monthly_totals
-    where month = totals.month and account_id = totals.account_id and ${condition})`;
+  const isInSpan = sql`month between ${startMonth} and ${endMonth}`;
   return sql`
-    ${selectPostingTotals(shiftDays(startDate, 1), getMonthEnd(startMonth))}
+    select account_id, month, amount, transfer_amount, 0, 0 from monthly_account_totals
+    where ${isInSpan}
     union all
-    select account_id, month, amount, transfer_amount,
-      ${selectMonthlyTotal(isExternalTransfer)}, ${selectMonthlyTotal(IS_INVESTMENT_INCOME)}
-    from monthly_account_totals as totals
-    where account_id in ${accountIds} and month > ${startMonth} and month < ${endMonth}
+    select account_id, month, 0, 0, amount, 0 from monthly_totals
+    where ${isExternalTransfer} and ${isInSpan}
     union all
-    ${selectPostingTotals(getMonthStart(endMonth), endDate)}`;
+    select account_id, month, 0, 0, 0, amount from monthly_totals
+    where ${IS_INVESTMENT_INCOME} and ${isInSpan}
+    union all ${selectPostings(-1, getMonthStart(startMonth), startDate)}
+    union all ${selectPostings(-1, shiftDays(endDate, 1), getMonthEnd(endMonth))}`;
+}
+
+/** The rows cross the native bridge as one JSON string, which is faster than a value a cell. */
+async function selectTotalsRows(session: Session, query: SQL): Promise<TotalsRow[]> {
+  const columns = sql.raw('account_id, period, amount, transfers, external_transfers, income');
+  const [result] = await session.orm.values<[string]>(sql`
+    with totals (${columns}) as (${query})
+    select json_group_array(json_array(${columns})) from totals`);
+  return JSON.parse(result?.[0] ?? '[]');
 }
 
 function buildValuationsQuery(accountIds: string[], span: HistorySpan): SQL {
@@ -119,10 +130,16 @@ export async function listAccountActivities(
   }
 
   const accountIds = [...activityById.keys()];
-  for (const row of await session.orm.values<TotalsRow>(buildTotalsQuery(accountIds, span))) {
+  for (const row of await selectTotalsRows(session, buildTotalsQuery(accountIds, span))) {
     const [id, period, amount, transferAmount, externalTransferAmount, investmentIncome] = row;
-    const totals = { amount, transferAmount, externalTransferAmount, investmentIncome };
-    activityById.get(id)?.totalsByPeriod.set(period, totals);
+    const totalsByPeriod = activityById.get(id)?.totalsByPeriod;
+    const totals = totalsByPeriod?.get(period) ?? EMPTY_TOTALS;
+    totalsByPeriod?.set(period, {
+      amount: totals.amount + amount,
+      transferAmount: totals.transferAmount + transferAmount,
+      externalTransferAmount: totals.externalTransferAmount + externalTransferAmount,
+      investmentIncome: totals.investmentIncome + investmentIncome,
+    });
   }
   const valuationRows = await session.orm.values<ValuationRow>(
     buildValuationsQuery(accountIds, span),

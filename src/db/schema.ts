@@ -96,6 +96,9 @@ export const transactions = sqliteTable(
     index('transactions_by_recurring_rule')
       .on(table.recurringRuleId, table.date)
       .where(sql`recurring_rule_id is not null`),
+    index('transactions_by_original_currency')
+      .on(table.originalCurrency)
+      .where(sql`original_currency is not null`),
   ],
 );
 
@@ -195,6 +198,7 @@ export const monthlyTotals = sqliteTable(
         table.isOneOff,
       ],
     }),
+    index('monthly_totals_by_category').on(table.categoryId, table.counterpartAccountId),
   ],
 );
 

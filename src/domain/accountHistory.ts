@@ -43,7 +43,7 @@ export interface AccountPoint extends HistoryPoint {
   other: MinorUnits;
 }
 
-const EMPTY_TOTALS: PeriodTotals = {
+export const EMPTY_TOTALS: PeriodTotals = {
   amount: 0,
   transferAmount: 0,
   externalTransferAmount: 0,

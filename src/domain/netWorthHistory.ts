@@ -46,7 +46,7 @@ export function calculateNetWorthHistory(
   rateTables: readonly RateTable[],
 ): NetWorthHistory {
   const periodEnds = listPeriodEnds(span);
-  const totalByDate = new Map([span.startDate, ...periodEnds].map((date) => [date, 0]));
+  const values: MinorUnits[] = [];
   let saved = 0;
   let market = 0;
   let other = 0;
@@ -58,18 +58,22 @@ export function calculateNetWorthHistory(
       currency === baseCurrency
         ? []
         : rateTables.filter((table) => isConvertible(currency, baseCurrency, table));
-    for (const point of calculateAccountPoints(activity, span, periodEnds)) {
-      const table = findPointRateTable(tables, point.date, span.endDate);
-      const convertToBase = (amount: MinorUnits): MinorUnits =>
-        convertAmount(amount, currency, baseCurrency, table) ?? 0;
-      totalByDate.set(point.date, (totalByDate.get(point.date) ?? 0) + convertToBase(point.value));
-      saved += convertToBase(point.saved);
-      market += convertToBase(point.market);
-      other += convertToBase(point.other);
-    }
+    const convertToBase = (amount: MinorUnits, table: RateTable | undefined): MinorUnits =>
+      convertAmount(amount, currency, baseCurrency, table) ?? 0;
+    calculateAccountPoints(activity, span, periodEnds).forEach((point, index) => {
+      const table =
+        tables.length > 0 ? findPointRateTable(tables, point.date, span.endDate) : undefined;
+      values[index] = (values[index] ?? 0) + convertToBase(point.value, table);
+      saved += convertToBase(point.saved, table);
+      market += convertToBase(point.market, table);
+      other += convertToBase(point.other, table);
+    });
   }
 
-  const points = Array.from(totalByDate, ([date, value]) => ({ date, value }));
+  const points = [span.startDate, ...periodEnds].map((date, index) => ({
+    date,
+    value: values[index] ?? 0,
+  }));
   // What remains is rate movement, the spread of transfers between currencies, and rounding.
   const currency = calculateChange(points) - saved - market - other;
   return { points, change: { saved, market, currency, other } };

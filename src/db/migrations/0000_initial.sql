@@ -73,6 +73,7 @@ CREATE TABLE `monthly_totals` (
 	PRIMARY KEY(`month`, `account_id`, `type`, `category_id`, `counterpart_account_id`, `is_one_off`)
 );
 --> statement-breakpoint
+CREATE INDEX `monthly_totals_by_category` ON `monthly_totals` (`category_id`,`counterpart_account_id`);--> statement-breakpoint
 CREATE TABLE `preferences` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updated_at` text NOT NULL,
@@ -140,6 +141,7 @@ CREATE INDEX `transactions_by_account` ON `transactions` (`account_id`,`date`) W
 CREATE INDEX `transactions_by_to_account` ON `transactions` (`to_account_id`,`date`) WHERE deleted_at is null and to_account_id is not null;--> statement-breakpoint
 CREATE INDEX `transactions_by_source` ON `transactions` (`source`,`updated_at`) WHERE deleted_at is null;--> statement-breakpoint
 CREATE INDEX `transactions_by_recurring_rule` ON `transactions` (`recurring_rule_id`,`date`) WHERE recurring_rule_id is not null;--> statement-breakpoint
+CREATE INDEX `transactions_by_original_currency` ON `transactions` (`original_currency`) WHERE original_currency is not null;--> statement-breakpoint
 CREATE TABLE `valuations` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updated_at` text NOT NULL,
