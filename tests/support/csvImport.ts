@@ -26,6 +26,7 @@ export async function planCsv(
     defaultAccountName: 'Statement',
     isCardStatement: false,
     accountChoices: {},
+    previousAccountIds: {},
     ...options,
   });
 }

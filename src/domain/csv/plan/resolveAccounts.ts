@@ -24,6 +24,12 @@ function shortenName(name: string, suffix = ''): string {
   return truncateText(name, MAX_ACCOUNT_NAME_LENGTH - suffix.length).trim() + suffix;
 }
 
+/** Returns the words of a file's name: `chase_2026-03.csv` gives `Chase`. */
+export function deriveAccountName(fileName: string): string {
+  const words = fileName.replace(/\.\w+$/, '').match(/[\p{L}\p{M}]+(\d{1,2}(?!\d))?/gu) ?? [];
+  return words.join(' ').replace(/^./u, (letter) => letter.toUpperCase());
+}
+
 export function createPlaceholderAccount(currency: Currency): PlannedAccount {
   const id = deriveId('placeholderAccount', currency);
   return { id, name: currency, kind: 'bank', currency, existing: null, isPlaceholder: true };
@@ -59,13 +65,17 @@ export function createAccountResolver(
     return matches.find((account) => account.name === name) ?? matches[0];
   }
 
-  /** A statement goes to the account that its file name mentions, else to the first of its kind. */
-  function findForStatement(candidates: Account[]): Account | undefined {
+  /** A statement goes to the account that its file name mentions, else where the last one went. */
+  function findForStatement(
+    candidates: Account[],
+    previous: Account | undefined,
+  ): Account | undefined {
     const activeAccounts = candidates.filter(({ status }) => status === 'active');
     const fileWords = ` ${normalizeText(context.defaultAccountName)} `;
     const kind = context.isCardStatement ? 'credit' : 'bank';
     return (
       activeAccounts.find(({ name }) => fileWords.includes(` ${normalizeText(name)} `)) ??
+      previous ??
       activeAccounts.find((account) => !hasValuations && account.kind === kind)
     );
   }
@@ -95,10 +105,10 @@ export function createAccountResolver(
     const baseName = shortenName(name || context.defaultAccountName);
     const suffixedName = shortenName(baseName, ` ${currency}`);
     const newChoice = choice && !('accountId' in choice) ? choice : undefined;
+    const previous = candidates.find(({ id }) => id === context.previousAccountIds[key]);
+    const namesake = findByName(baseName, candidates) ?? findByName(suffixedName, candidates);
     const existing =
-      findByName(baseName, candidates) ??
-      findByName(suffixedName, candidates) ??
-      (name === '' ? findForStatement(candidates) : undefined);
+      name === '' ? (namesake ?? findForStatement(candidates, previous)) : (previous ?? namesake);
     if (existing && !newChoice) return toPlannedAccount(existing);
 
     const isNameShared =

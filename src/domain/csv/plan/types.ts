@@ -32,6 +32,8 @@ export interface PlanContext {
   isCardStatement: boolean;
   /** By the key of a file's account. */
   accountChoices: Readonly<Record<string, AccountChoice>>;
+  /** By the same key, the account that took the rows of the last file with this header. */
+  previousAccountIds: Readonly<Record<string, string>>;
 }
 
 export interface PlannedAccount extends NewAccount {

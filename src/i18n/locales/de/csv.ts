@@ -76,6 +76,7 @@ export const csv: Messages['csv'] = {
     openingBalance: 'Anfangssaldo {{amount}}',
   },
   rows: {
+    showMore: 'Mehr anzeigen',
     line: 'Zeile {{line}}',
     stored: 'Schon in Emberlog',
     match: 'Passt zu „{{note}}“, {{date}}',
@@ -116,7 +117,6 @@ export const csv: Messages['csv'] = {
     accountName: 'Name',
     createAccount: 'Neues Konto verwenden',
     more: 'Mehr',
-    moreDetail: 'Kategorie, Konto, Kodierung',
     column: 'Spalte {{number}}',
     none: 'Keine',
     choose: 'Auswählen',

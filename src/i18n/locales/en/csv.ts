@@ -72,6 +72,7 @@ export const csv = {
     openingBalance: 'Opening balance {{amount}}',
   },
   rows: {
+    showMore: 'Show more',
     line: 'Line {{line}}',
     stored: 'Already in Emberlog',
     match: 'Matches “{{note}}”, {{date}}',
@@ -111,7 +112,6 @@ export const csv = {
     accountName: 'Name',
     createAccount: 'Use a new account',
     more: 'More',
-    moreDetail: 'Category, account, encoding',
     column: 'Column {{number}}',
     none: 'None',
     choose: 'Choose',

@@ -73,6 +73,7 @@ export const csv: Messages['csv'] = {
     openingBalance: 'Saldo inicial {{amount}}',
   },
   rows: {
+    showMore: 'Ver más',
     line: 'Línea {{line}}',
     stored: 'Ya está en Emberlog',
     match: 'Coincide con «{{note}}», {{date}}',
@@ -112,7 +113,6 @@ export const csv: Messages['csv'] = {
     accountName: 'Nombre',
     createAccount: 'Usar una cuenta nueva',
     more: 'Más',
-    moreDetail: 'Categoría, cuenta, codificación',
     column: 'Columna {{number}}',
     none: 'Ninguna',
     choose: 'Elegir',

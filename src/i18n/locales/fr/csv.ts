@@ -74,6 +74,7 @@ export const csv: Messages['csv'] = {
     openingBalance: 'Solde initial {{amount}}',
   },
   rows: {
+    showMore: 'Afficher plus',
     line: 'Ligne {{line}}',
     stored: 'Déjà dans Emberlog',
     match: 'Correspond à « {{note}} », {{date}}',
@@ -114,7 +115,6 @@ export const csv: Messages['csv'] = {
     accountName: 'Nom',
     createAccount: 'Utiliser un nouveau compte',
     more: 'Plus',
-    moreDetail: 'Catégorie, compte, encodage',
     column: 'Colonne {{number}}',
     none: 'Aucune',
     choose: 'Choisir',

@@ -70,6 +70,7 @@ export const csv: Messages['csv'] = {
     openingBalance: '開始残高 {{amount}}',
   },
   rows: {
+    showMore: 'さらに表示',
     line: '{{line}}行目',
     stored: 'Emberlogに登録済み',
     match: '{{date}}の「{{note}}」と一致',
@@ -109,7 +110,6 @@ export const csv: Messages['csv'] = {
     accountName: '名前',
     createAccount: '新しい口座を使う',
     more: 'その他',
-    moreDetail: 'カテゴリ、口座、文字コード',
     column: '{{number}}列目',
     none: 'なし',
     choose: '選択',

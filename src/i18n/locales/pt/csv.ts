@@ -72,6 +72,7 @@ export const csv: Messages['csv'] = {
     openingBalance: 'Saldo inicial {{amount}}',
   },
   rows: {
+    showMore: 'Ver mais',
     line: 'Linha {{line}}',
     stored: 'Já está no Emberlog',
     match: 'Corresponde a “{{note}}”, {{date}}',
@@ -111,7 +112,6 @@ export const csv: Messages['csv'] = {
     accountName: 'Nome',
     createAccount: 'Usar uma conta nova',
     more: 'Mais',
-    moreDetail: 'Categoria, conta, codificação',
     column: 'Coluna {{number}}',
     none: 'Nenhuma',
     choose: 'Escolher',

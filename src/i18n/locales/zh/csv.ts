@@ -67,6 +67,7 @@ export const csv: Messages['csv'] = {
     openingBalance: '初始余额 {{amount}}',
   },
   rows: {
+    showMore: '显示更多',
     line: '第 {{line}} 行',
     stored: 'Emberlog 中已有',
     match: '与 {{date}} 的“{{note}}”相符',
@@ -105,7 +106,6 @@ export const csv: Messages['csv'] = {
     accountName: '名称',
     createAccount: '使用新账户',
     more: '更多',
-    moreDetail: '分类、账户、编码',
     column: '第 {{number}} 列',
     none: '无',
     choose: '请选择',
