@@ -10,6 +10,7 @@ const ES_MODULE_PACKAGES = [
   'color',
   'make-plural',
   '@exodus/bytes',
+  'uuid',
 ];
 const transformIgnorePatterns = [
   `/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`,
