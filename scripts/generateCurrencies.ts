@@ -24,6 +24,20 @@ function getNarrowSymbol(currency: string): string {
   return format.formatToParts(0).find((part) => part.type === 'currency')?.value ?? currency;
 }
 
+/** Returns the singular and the plural, such as "Qatari riyal, Qatari riyals". */
+function listSpokenNames(currency: string, locale: string): string {
+  const format = new Intl.NumberFormat(locale, {
+    style: 'currency',
+    currency,
+    currencyDisplay: 'name',
+    maximumFractionDigits: 0,
+  });
+  const names = [1, 2].map(
+    (count) => format.formatToParts(count).find((part) => part.type === 'currency')?.value,
+  );
+  return [...new Set(names)].join(', ');
+}
+
 function writeJsonFile(path: string, entries: [string, unknown][]): void {
   writeFileSync(path, `${JSON.stringify(Object.fromEntries(entries))}\n`);
 }
@@ -44,5 +58,9 @@ for (const language of LANGUAGES) {
   writeJsonFile(
     `${outputDirectory}/currencyNames.generated.json`,
     currencies.map(({ code }) => [code, names.of(code)]),
+  );
+  writeJsonFile(
+    `src/domain/parser/grammar/currencies/${language}.generated.json`,
+    currencies.map(({ code }) => [code, listSpokenNames(code, DEFAULT_LOCALES[language])]),
   );
 }

@@ -37,7 +37,7 @@ function parsePhrase(phrase: string, environment: Environment): ParseResult {
   let words = recognizeDates(lexedWords, environment);
   words = recognizeNumbers(words, environment.syntax);
   words = recognizeAccounts(words, environment);
-  words = selectAmounts(words, environment);
+  words = selectAmounts(words);
   if (words.filter(({ amount }) => amount).length > MAX_PHRASE_ITEM_COUNT) {
     return { kind: 'refused', reason: 'tooManyItems' };
   }

@@ -4,7 +4,7 @@ import type { Currency } from '../currencies';
 import type { LocalDate } from '../dates';
 import type { Frequency } from '../records';
 import type { CategoryTerm } from './categories/vocabularyIndex';
-import type { Meaning } from './grammar/types';
+import type { Meaning, WordClass } from './grammar/types';
 import type { Script, Token } from './text/tokenize';
 import type { DateRange, ParserAccount } from './types';
 
@@ -20,7 +20,9 @@ export interface NumberValue {
    */
   form: 'money' | 'plain' | 'weak' | 'count';
   isSpelled: boolean;
-  isAmbiguous?: boolean;
+  /** Two numbers in a row, as "fourteen fifty": 14.50, or 1,450 for a rent. */
+ isSpokenPair?: boolean;
+ isAmbiguous?: boolean;
 }
 
 export interface AccountMention {
@@ -74,6 +76,15 @@ export function isFieldWord(word: Word): boolean {
 /** Returns whether the word says what a transaction was for. */
 export function isContentWord(word: Word | undefined): boolean {
   return word !== undefined && !word.meaning.isFunctionWord && !word.number && !isFieldWord(word);
+}
+
+/** An account is the subject of a transfer. */
+export function isSubjectWord(word: Word): boolean {
+  return isContentWord(word) || word.mention !== undefined;
+}
+
+export function hasWordClass(words: readonly Word[], wordClass: WordClass): boolean {
+  return words.some(({ meaning }) => meaning[wordClass]);
 }
 
 export function isBoundaryWord(word: Word): boolean {

@@ -29,8 +29,11 @@ export function matchTerms(
       const match = matchAt(tokens, tokenIndex, index, syntax);
       if (match && match.tokenCount > (longest?.tokenCount ?? 0)) longest = match;
     }
-    if (longest) matches.push(longest);
-    tokenIndex += longest?.tokenCount ?? 1;
+    const previous = matches.at(-1);
+const overlaps = previous && tokenIndex < previous.tokenIndex + previous.tokenCount;
+if (longest && (!overlaps || longest.tokenCount >= previous.tokenCount)) matches.push(longest);
+// With no spaces, a term can start inside the previous one: 买水, then 水果 in "买水果".
+tokenIndex += tokens[tokenIndex]?.script === 'han' ? 1 : (longest?.tokenCount ?? 1);
   }
   return matches;
 }

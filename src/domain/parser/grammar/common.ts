@@ -3,14 +3,15 @@ import type { GrammarWords } from './types';
 /** Symbols, units and international words that every language shares. */
 export const COMMON_WORDS: GrammarWords = {
   classes: {
-    filler: ':, =, ~, ¿, ¡, ?, /, @',
+    filler: ':, =, ~, ¿, ¡, ?, /, @, x, ×',
     conjunction: '&, +',
     separator: ';, ., !, 、, 。, |',
     destination: '>, →',
     scaleSuffix: 'k',
     counter: `%, °, x, ×, kg, kgs, g, gr, mg, km, cm, mm, ml, cl, l, oz, lb, lbs, gb, tb, mb, kwh,
       pcs, pc, pk, min, mins, h, hr, hrs, pm, kilo, kilos, pack, packs`,
-    label: `#, nr, n°, nº, bus, tram, terminal, gate, level, vol, version, covid, formula, x, ×`,
+    label: `#, nr, n°, nº, terminal, gate, level, version, covid, formula, x, ×`,
+ routeName: 'bus, tram',
     modelName: `iphone, ipad, galaxy, galaxy s, pixel, playstation, ps, xbox, switch, windows, fifa,
       gta, airpods, airpods pro, apple watch, series, redmi, redmi note, xiaomi, oneplus, jordan,
       gopro, quest, omega`,

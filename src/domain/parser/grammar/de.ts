@@ -1,3 +1,4 @@
+import currencyNames from './currencies/de.generated.json';
 import { listNames, listSequence } from './spelling';
 import type { Grammar } from './types';
 
@@ -47,6 +48,7 @@ export const GRAMMAR: Grammar = {
     1_000_000_000: 'milliarde, milliarden, mrd',
   },
   ordinals: listSequence(1, 1, ORDINAL_STEMS.replace(/\S+/g, '$&ten|$&ter')),
+  currencyNames,
   currencies: {
     local: 'tacken, öcken, mäuse',
     $: 'dollar, dollars',
@@ -100,7 +102,7 @@ export const GRAMMAR: Grammar = {
   },
   classes: {
     filler: `äh, ähm, also, bitte, okay, ja, mal, ich, wir, mir, uns, es, hab, habe, haben, hat, hatte, war, waren, ist, sind, bin, wurde, wurden, noch, nur,
-      gerade, eben, so, etwa, ca, circa, ungefähr, rund, insgesamt, zusammen, notiere, trag, trage, eintragen, buche, ausgabe, geholt, gemacht, macht, je, à`,
+      gerade, eben, so, etwa, ca, circa, ungefähr, rund, insgesamt, zusammen, notiere, trag, trage, eintragen, buche, ausgabe, geholt, gemacht, macht, je, à, mich, bekommen, erhalten, gekriegt, eingegangen`,
     article:
       'der, die, das, den, dem, des, ein, eine, einen, einem, einer, nen, ne, mein, meine, meinen, meinem, meiner, unser, unsere, jeden',
     preposition: 'bei, beim, im, am, an, ohne',
@@ -118,7 +120,7 @@ export const GRAMMAR: Grammar = {
     ordinalSuffix: '., ten, ter',
     counter: `uhr, nacht, nächte, stunde, stunden, std, minuten, person, personen, leute, mal, prozent, liter, gramm, meter, kilometer,
       stück, stk, paar, flaschen, dosen, packungen, kisten, kugeln, zoll, er, aktien`,
-    label: 'um, nummer, linie, flug, zimmer, größe, gleis, tisch, ice, rechnung nr',
+    label: 'um, nummer, linie, größe, gleis, ice, rechnung nr',
     modelName: 's, u, re, rb',
     unitPrice: 'pro stück, pro person, das stück',
     agoPrefix: 'vor',
@@ -142,7 +144,7 @@ export const GRAMMAR: Grammar = {
     depositVerb: 'eingezahlt, einzahlen, einzahlung, einbezahlt, bareinzahlung',
     accountNoun: 'konto, karte',
     generic: `rechnung, gebühr, gebühren, ticket, tickets, karte, karten, kosten, beitrag, laden, geschäft, einkauf, abo, bestellung, trinkgeld, reparatur,
-      kinder, service, geld, zeug, sachen, mittel, abrechnung, geldautomat, markt, besuch`,
+      kinder, service, geld, zeug, sachen, mittel, abrechnung, geldautomat, markt, besuch, fahrkarte, fahrschein, fahrt, einzelfahrt`,
     statementNoise:
       'lastschrift, kartenzahlung, überweisung, dauerauftrag, girocard, gmbh, danke, sagt, einkauf, folgelastschrift',
     questionWord: 'wie viel, wieviel, wie viele, wie hoch, wie oft, wofür',
@@ -153,9 +155,12 @@ export const GRAMMAR: Grammar = {
       unterhaltung, reisen, urlaub, bildung, abos, versicherungen, körperpflege, familie, geschenke, steuern, gehalt, lohn`,
     spendingNoun: 'ausgaben, gesamtausgaben',
     incomeNoun: 'einnahmen, einkünfte',
-    balanceNoun: 'kontostand, saldo, stand, schulde, schulden, geld habe ich',
+    balanceNoun: 'kontostand, saldo, stand,  geld habe ich',
     netWorthNoun: 'vermögen, nettovermögen, gesamtvermögen, reinvermögen',
     unsupportedTopic:
       'wie oft, durchschnitt, durchschnittlich, budget, wann, warum, wo, meisten, größte, wofür',
+    routeName: `flug, zimmer, tisch, super`,
+    debtVerb: `schulde, schulden`,
+    billNoun: `rechnung, abrechnung`,
   },
 };

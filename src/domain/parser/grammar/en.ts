@@ -1,3 +1,4 @@
+import currencyNames from './currencies/en.generated.json';
 import { listNames, listSequence } from './spelling';
 import type { Grammar } from './types';
 
@@ -18,7 +19,7 @@ export const GRAMMAR: Grammar = {
     ...listSequence(
       0,
       1,
-      `zero|oh one|a|an two|couple|couple-of three four five six seven eight nine ten
+      `zero|oh one|a|an two|couple|couple-of three four five|fiver six seven eight nine ten|tenner
       eleven twelve thirteen fourteen fifteen sixteen seventeen eighteen nineteen`,
     ),
     ...listSequence(20, 10, 'twenty thirty forty|fourty fifty sixty seventy eighty ninety'),
@@ -40,6 +41,7 @@ export const GRAMMAR: Grammar = {
     ),
     30: 'thirtieth',
   },
+  currencyNames,
   currencies: {
     local: 'buck, bucks',
     $: 'dollar, dollars, dolars, dlrs',
@@ -55,7 +57,10 @@ export const GRAMMAR: Grammar = {
     GHS: 'cedi, cedis',
   },
   subunits: { 100: 'cent, cents, c, p, penny, pennies, pence, paise, paisa, sen, centavos' },
-  relativeDays: {
+  minAmounts: {
+10: 'bill, electric bill, phone bill, water bill, insurance, car insurance, groceries, hotel, flight, dentist, doctor',
+100: 'rent, mortgage, salary, paycheck, got paid, tuition, laptop' },
+ relativeDays: {
     [-2]: 'day before yesterday, night before last, other day',
     [-1]: 'yesterday, yday, yest, ystd, last night, last nite, last evening, yesterdays',
     0: 'today, todays, tonight, tonite, this morning, this afternoon, this evening, just now',
@@ -99,7 +104,7 @@ export const GRAMMAR: Grammar = {
       we've, it, it's, me, was, were, is, are, be, been, had, have, has, did, that, that's, there, which, only, about,
       around, roughly, approx, approximately, maybe, total, in total, add, log, record, enter, note, track, put, put down,
       expense, an expense, entry, transaction, took, went, ate, grabbed, picked up, earlier, again, can you, could you,
-      came to, comes to, came out to, worth, worth of, thanks`,
+      came to, comes to, came out to, worth, worth of, thanks, received, recieved, earned, came in`,
     article: 'a, an, the, my, our, some, every, each',
     preposition: 'at, of, in, near, after, before, during',
     purpose: 'for, on',
@@ -120,7 +125,7 @@ export const GRAMMAR: Grammar = {
       ft, feet, ounce, ounces, grams, dozen, piece, pieces, pair, pairs, bottles, cans, boxes, cups, slices, items,
       shares, sessions, star, bedroom, pounds of, pound of`,
     label:
-      'at, no, number, route, line, flight, train, room, size, pump, table, order, invoice, apt, unit, highway, platform, season, chapter, grade, model',
+      'at, no, number, route, line, size, pump, pier, studio, apt, unit, highway, platform, season, chapter, grade, model',
     unitPrice: 'each, apiece, a piece, ea, per person',
     agoSuffix: 'ago, back',
     datePrefix: 'on, from, for, earlier',
@@ -153,13 +158,16 @@ export const GRAMMAR: Grammar = {
     questionFiller:
       'do, does, am, money, so far, far, all, altogether, left, currently, now, right now, much, up, go, going, over, overall, you, to date, amount',
     categoryName: `food, eating out, dining, dining out, restaurants, groceries, grocery, transport, transportation, housing, utilities, bills, health,
-      healthcare, medical, shopping, entertainment, fun, travel, education, subscriptions, insurance, personal care, family, gifts, taxes, fees, salary, wages, refunds, investments`,
+      healthcare, medical, shopping, entertainment, fun, travel, education, subscriptions, insurance, personal care, family, gifts, taxes, fees, salary, wages, refunds, investments, dividends, interest`,
     spendingNoun: 'spending, spendings, expenses, expenditure, outgoings, total spent',
-    incomeNoun: 'earnings, total income, my income',
-    balanceNoun: 'balance, owe, do i have, have i got, do we have',
+    incomeNoun: `earnings, total income, my income, income`,
+    balanceNoun: 'balance, do i have, have i got, do we have',
     netWorthNoun: 'net worth, networth, am i worth, wealth, total assets',
     unsupportedTopic:
       'how many, average, budget, afford, retire, most, biggest, largest, when, why, where, save, savings rate, compare',
     wageVerb: `got paid, get paid, was paid, been paid`,
+    routeName: `flight, train, room, table, order, invoice`,
+    debtVerb: `owe`,
+    billNoun: `bill, statement`,
   },
 };

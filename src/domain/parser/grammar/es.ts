@@ -1,3 +1,4 @@
+import currencyNames from './currencies/es.generated.json';
 import { listNames, listSequence } from './spelling';
 import type { Grammar } from './types';
 
@@ -36,6 +37,7 @@ export const GRAMMAR: Grammar = {
   },
   scales: { 1000: 'mil, luca, lucas', 1_000_000: 'millón, millones' },
   ordinals: { 1: 'primero' },
+  currencyNames,
   currencies: {
     local: 'pavo, pavos, varos, baros, mangos',
     $: 'dólar, dólares, dls, dlls',
@@ -98,7 +100,7 @@ export const GRAMMAR: Grammar = {
   classes: {
     filler: `eh, pues, bueno, vale, oye, o sea, por favor, yo, me, nos, se, le, les, lo, he, hemos, ha, han, fue, fueron, es, son, era, que, ya,
       solo, como, unos, unas, más o menos, aproximadamente, total, en total, anota, apunta, añade, añadir, agrega, agregar, registra, pon,
-      gasto, un gasto, acabo de, fui, fuimos, tomé, cogí, hice, eché, puse`,
+      gasto, un gasto, acabo de, fui, fuimos, tomé, cogí, hice, eché, puse, recibí, recibido, cobrado, me han ingresado, me ingresaron, me depositaron, me cayó, me llegó`,
     article: 'el, la, los, las, un, una, mi, mis, nuestro, nuestra, cada, todos los',
     preposition: 'sin, hasta, sobre',
     purpose: 'para, por, en, de, del, pa',
@@ -117,7 +119,7 @@ export const GRAMMAR: Grammar = {
     counter: `am, noche, noches, hora, horas, minutos, persona, personas, veces, por ciento, litro, litros, gramos, metros, kilómetros,
       docena, docenas, unidades, uds, piezas, pares, botellas, latas, cajas, paquetes, cuotas, plazos, pulgadas, acciones, de la tarde, de la noche, de la mañana`,
     label:
-      'a las, a la una, número, no, línea, ruta, autobús, camión, colectivo, vuelo, habitación, talla, mesa, pedido, calle, gasolina sin plomo',
+      'a las, a la una, número, no, línea, ruta, talla, calle, sin plomo',
     unitPrice: 'cada uno, cada una, c/u, por persona',
     agoPrefix: 'hace',
     agoSuffix: 'atrás',
@@ -153,10 +155,13 @@ export const GRAMMAR: Grammar = {
       compras, ocio, entretenimiento, viajes, educación, suscripciones, seguros, cuidado personal, familia, regalos, impuestos, sueldo, salario, nómina`,
     spendingNoun: 'gastos',
     incomeNoun: 'ingresos, ganancias',
-    balanceNoun: 'saldo, balance, tengo, tenemos, hay, queda, debo',
+    balanceNoun: 'saldo, balance, tengo, tenemos, hay, queda',
     netWorthNoun: 'patrimonio, patrimonio neto, valor neto',
     unsupportedTopic:
       'cuántas veces, promedio, presupuesto, jubilarme, cuándo, dónde, mayor, ahorrado, en qué',
     wageVerb: `cobré, cobrado, me pagaron, me han pagado`,
+    routeName: `autobús, camión, colectivo, vuelo, habitación, mesa, pedido, gasolina, metro`,
+    debtVerb: `debo`,
+    billNoun: `factura, recibo`,
   },
 };

@@ -1,3 +1,4 @@
+import currencyNames from './currencies/fr.generated.json';
 import { listNames, listSequence } from './spelling';
 import type { Grammar } from './types';
 
@@ -32,6 +33,7 @@ export const GRAMMAR: Grammar = {
     1_000_000_000: 'milliard, milliards',
   },
   ordinals: { 1: 'premier' },
+  currencyNames,
   currencies: {
     local: 'balle, balles, boules',
     $: 'dollar, dollars, piasse, piasses, piastres',
@@ -88,7 +90,7 @@ export const GRAMMAR: Grammar = {
   },
   classes: {
     filler: `euh, ben, bah, alors, bon, donc, voilà, s'il te plaît, stp, svp, je, j, j'ai, ai, on, on a, nous, avons, me, m, m'a, ça, c'est, c'était, est, était, il,
-      que, qu, juste, seulement, environ, à peu près, total, au total, en tout, ajoute, ajouter, note, enregistre, dépense, une dépense, viens de, pris, fait, mis, suis allé, suis allée, eu`,
+      que, qu, juste, seulement, environ, à peu près, total, au total, en tout, ajoute, ajouter, note, enregistre, dépense, une dépense, viens de, pris, fait, mis, suis allé, suis allée, eu, reçu, reçue, reçus, touché, perçu`,
     article: 'le, la, les, l, un, une, des, mon, ma, mes, notre, nos, ce, cette, chaque, tous les',
     preposition: 'chez, sans',
     purpose: 'pour, de, d, du, en',
@@ -105,7 +107,7 @@ export const GRAMMAR: Grammar = {
     counter: `heure, heures, nuit, nuits, minutes, personne, personnes, pers, fois, pour cent, litre, litres, grammes, mètres, kilomètres,
       douzaine, pièces, paire, paires, bouteilles, boîtes, paquets, pouces, actions, étoiles`,
     label:
-      'numéro, no, ligne, vol, chambre, taille, pointure, table, commande, tgv, sp, sans plomb',
+      'numéro, no, ligne, taille, pointure, sp, sans plomb',
     unitPrice: "chacun, chacune, pièce, l'unité, par personne",
     agoPrefix: 'il y a, y a, ya, ça fait',
     datePrefix: 'la, l, de, d, en',
@@ -125,7 +127,7 @@ export const GRAMMAR: Grammar = {
     depositVerb: 'dépôt, déposé, déposer',
     accountNoun: 'compte, carte',
     generic: `facture, frais, ticket, tickets, billet, billets, place, places, entrée, entrées, magasin, service, abonnement, abo, commande, pourboire, réparation, location,
-      enfants, carte, achat, dépôt, distributeur, cotisation, sortie`,
+      enfants, carte, achat, dépôt, distributeur, cotisation, sortie, trajet`,
     statementNoise: 'cb, carte, paiement, prlv, prélèvement, vir, virement, achat, facture',
     questionWord: "combien, quel, quelle, quels, quelles, qu'est-ce que, c'est quoi",
     questionOpener:
@@ -136,9 +138,12 @@ export const GRAMMAR: Grammar = {
       sorties, voyages, éducation, abonnements, assurances, soins, famille, cadeaux, impôts, salaire`,
     spendingNoun: 'dépenses',
     incomeNoun: 'revenus, recettes, gains',
-    balanceNoun: "solde, reste, dois, d'argent",
+    balanceNoun: "solde, reste, d'argent",
     netWorthNoun: 'patrimoine, patrimoine net, valeur nette, fortune, avoir net',
     unsupportedTopic: 'combien de fois, moyenne, budget, quand, pourquoi, où, le plus, économisé',
     wageVerb: `été payé, été payée`,
+    routeName: `vol, chambre, table, commande, tgv, métro`,
+    debtVerb: `dois`,
+    billNoun: `facture, relevé`,
   },
 };

@@ -1,3 +1,4 @@
+import currencyNames from './currencies/ja.generated.json';
 import { listNames, listSequence } from './spelling';
 import type { Grammar } from './types';
 
@@ -22,6 +23,7 @@ export const GRAMMAR: Grammar = {
     10_000: '万, 萬, まん',
     100_000_000: '億, おく',
   },
+  currencyNames,
   currencies: {
     JPY: '円, えん, 圓, 日本円, 円分',
     $: 'ドル',
@@ -82,7 +84,7 @@ export const GRAMMAR: Grammar = {
   },
   classes: {
     filler: `えーと, えっと, あの, あのー, 私, 僕, は, が, を, も, の, です, でした, だった, だ, ね, よ, した, しました, して, する, します, ました, 合計, 全部で, 約, だいたい, くらい,
-      ぐらい, ほど, 記録, 記録して, 追加, 追加して, お願い, ください, 行った, 行って, 行きました, これ, 税込, 税込み`,
+      ぐらい, ほど, 記録, 記録して, 追加, 追加して, お願い, ください, 行った, 行って, 行きました, これ, 税込, 税込み, もらった, もらいました, 入った, 入りました, 振り込まれた, 振り込まれました`,
     preposition: 'まで',
     source: 'から, より',
     destination: 'に, へ',
@@ -124,8 +126,8 @@ export const GRAMMAR: Grammar = {
       '今, 現在, 過去, 直近, か, かな, ある, あります, いる, てる, っけ, 額, 総額, お金, 間',
     categoryName:
       '食費, 外食, 食事, 食料品, 交通費, 住居費, 光熱費, 医療費, 買い物, 娯楽, 娯楽費, 旅行, 教育費, サブスク, 保険, 保険料, 美容, 交際費, 税金, 給料, 給与',
-    spendingNoun: '総支出, 支出額, の支出, の出費',
-    incomeNoun: '総収入, の収入',
+    spendingNoun: `総支出, 支出額, 支出, 出費`,
+    incomeNoun: `総収入, 収入`,
     balanceNoun: '残高, 残り, 残って',
     netWorthNoun: '純資産, 総資産, 資産',
     unsupportedTopic: '何回, 平均, 予算, いつ, なぜ, どこ',

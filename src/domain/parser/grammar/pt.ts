@@ -1,3 +1,4 @@
+import currencyNames from './currencies/pt.generated.json';
 import { listNames, listSequence } from './spelling';
 import type { Grammar } from './types';
 
@@ -42,6 +43,7 @@ export const GRAMMAR: Grammar = {
   },
   scales: { 1000: 'mil', 1_000_000: 'milhão, milhões', 1_000_000_000: 'bilhão, bilhões' },
   ordinals: { 1: 'primeiro' },
+  currencyNames,
   currencies: {
     local: 'conto, contos, pila, pilas, pau, paus, mangos, pratas',
     $: 'dólar, dólares',
@@ -95,7 +97,7 @@ export const GRAMMAR: Grammar = {
   },
   classes: {
     filler: `ah, hum, então, tipo, né, por favor, eu, a gente, nós, me, foi, foram, era, deu, ficou, que, já, só, apenas, uns, umas, cerca de, mais ou menos, total, no total,
-      anota, anote, adiciona, adicionar, registra, registrar, lança, coloca, gasto, despesa, acabei de, fui, fomos, tomei, peguei, fiz, botei, coloquei`,
+      anota, anote, adiciona, adicionar, registra, registrar, lança, coloca, gasto, despesa, acabei de, fui, fomos, tomei, peguei, fiz, botei, coloquei, recebi, recebido, caiu, entrou`,
     article: 'o, a, os, as, um, uma, meu, minha, meus, minhas, nosso, nossa, toda, todo',
     preposition: 'sem, até, nos, nas, dos, das',
     purpose: 'para, pra, pro, por, de, do, da, em, no, na',
@@ -112,7 +114,7 @@ export const GRAMMAR: Grammar = {
     ordinalSuffix: 'o, °',
     counter: `noite, noites, diárias, hora, horas, minutos, pessoa, pessoas, vezes, por cento, litro, litros, quilo, quilos, gramas, metros, dúzia, dúzias,
       unidades, peças, pares, garrafas, latas, caixas, pacotes, parcelas, polegadas, ações, da tarde, da noite, da manhã`,
-    label: 'às, número, linha, ônibus, autocarro, voo, quarto, tamanho, mesa, pedido, parcela',
+    label: 'às, número, linha, tamanho, parcela',
     unitPrice: 'cada, cada um, cada uma, por pessoa',
     agoPrefix: 'há, faz, tem',
     agoSuffix: 'atrás',
@@ -124,7 +126,7 @@ export const GRAMMAR: Grammar = {
     spendVerb:
       'gastei, gastamos, gastou, gastar, comprei, compramos, comprar, custou, custaram, custa, saiu, pedi, dei, mandei, enviei, emprestei',
     payVerb:
-      'paguei, pagamos, pago, paga, pagar, quitei, pagamento da fatura, pagamento do, fatura',
+      'paguei, pagamos, pago, paga, pagar, quitei, pagamento da fatura, pagamento do',
     incomeVerb: `recebi, recebemos, recebido, recebida, recebimento, ganhei, ganhamos, vendi, caiu, entrou, entraram, achei, faturei, rendeu, me pagou, me pagaram,
       pagaram-me, me deu, me deram, me mandou, me transferiu, me enviou`,
     refundVerb:
@@ -147,9 +149,12 @@ export const GRAMMAR: Grammar = {
       viagens, educação, assinaturas, seguros, cuidados pessoais, família, presentes, impostos, salário`,
     spendingNoun: 'gastos, despesas',
     incomeNoun: 'receitas, ganhos',
-    balanceNoun: 'saldo, tenho, temos, devo, sobrou, resta',
+    balanceNoun: 'saldo, tenho, temos, sobrou, resta',
     netWorthNoun: 'patrimônio, patrimônio líquido',
     unsupportedTopic: 'quantas vezes, média, orçamento, aposentar, quando, onde, maior, economizei',
     wageVerb: `me pagaram, pagaram-me`,
+    routeName: `ônibus, autocarro, voo, quarto, mesa, pedido`,
+    debtVerb: `devo`,
+    billNoun: `fatura`,
   },
 };

@@ -27,7 +27,8 @@ export type WordClass =
   | 'scaleSuffix' // "k", "grand": a scale that needs a number before it
   | 'ordinalSuffix'
   | 'counter' // "2 NIGHTS": the number before it is no amount
-  | 'label' // "BUS 42": the number after it may be no amount
+  | 'label' // "SIZE 10": the number after it is no amount when there is another
+  | 'routeName' // "BUS 42": a label that can also be the item, as in "bus 3 taxi 20"
   | 'modelName' // "IPHONE 15": a small number after it is no amount
   | 'unitPrice' // "4 EACH"
   | 'currencyPrefix' // a currency that can precede its number
@@ -51,6 +52,7 @@ export type WordClass =
   | 'transferVerb'
   | 'withdrawalVerb'
   | 'depositVerb'
+  | 'billNoun' // "Visa BILL"
   | 'accountNoun' // "checking ACCOUNT"
   // Categories
   | 'generic' // "fee", "ticket": decides the category only when nothing else does
@@ -63,6 +65,7 @@ export type WordClass =
   | 'spendingNoun'
   | 'incomeNoun'
   | 'balanceNoun'
+  | 'debtVerb' // "owe": a balance noun that never asks for net worth
   | 'netWorthNoun'
   | 'unsupportedTopic'; // "average", "budget"
 
@@ -100,7 +103,9 @@ export interface GrammarWords {
   currencies?: Record<string, WordList>;
   /** Keyed by how many make one major unit. */
   subunits?: Record<number, WordList>;
-  /** Keyed by days from today. */
+  /** Items that cost at least the key, so that "rent fourteen fifty" is 1,450. */
+ minAmounts?: Record<number, WordList>;
+/** Keyed by days from today. */
   relativeDays?: Record<number, WordList>;
   /** From Sunday. */
   weekdays?: readonly WordList[];
@@ -114,6 +119,8 @@ export interface GrammarWords {
 
 export interface Grammar extends GrammarWords {
   syntax: Syntax;
+ /** Each currency's full names, from CLDR. */
+ currencyNames: Record<string, WordList>;
 }
 
 /** Everything that the grammar says about one word. */
@@ -124,6 +131,7 @@ export interface Meaning extends Partial<Record<WordClass, true>> {
   /** Empty for the account's currency. */
   currencies?: readonly string[];
   subunit?: number;
+ minAmount?: number;
   relativeDay?: number;
   weekday?: number;
   month?: number;

@@ -1,7 +1,8 @@
+import currencyNames from './currencies/zh.generated.json';
 import { listNames, listSequence } from './spelling';
 import type { Grammar } from './types';
 
-const WEEKDAYS = '日 一 二 三 四 五 六'.replace(/\S/g, '周$&|星期$&|礼拜$&|週$&');
+const WEEKDAYS = '日 一 二 三 四 五 六'.replace(/\S/g, '周$&|星期$&|礼拜$&|週$&|每周$&');
 
 export const GRAMMAR: Grammar = {
   syntax: {
@@ -28,6 +29,7 @@ export const GRAMMAR: Grammar = {
     10_000: '万, 萬, w',
     100_000_000: '亿, 億',
   },
+  currencyNames,
   currencies: {
     local: '块, 块钱, 塊, 塊錢, 大洋, 蚊, 多块, 多块钱, 来块',
     'CNY TWD HKD MOP SGD': '元, 圆, 圓, 元钱, 元整',
@@ -70,7 +72,7 @@ export const GRAMMAR: Grammar = {
   },
   periodOffsets: { [-2]: '上上', [-1]: '上, 去年', 0: '这, 本, 這, 今年', 1: '下, 明年' },
   frequencies: {
-    weekly: '每周, 每星期, 每个星期, 每礼拜, 每, 每个',
+    weekly: '每周, 每周一, 每周二, 每周三, 每周四, 每周五, 每周六, 每周日, 每星期, 每个星期, 每礼拜, 每, 每个',
     monthly: '每月, 每个月, 每個月, 按月, / 月',
     yearly: '每年, 按年, / 年',
   },
@@ -85,7 +87,7 @@ export const GRAMMAR: Grammar = {
   },
   classes: {
     filler: `嗯, 呃, 那个, 啊, 呀, 吧, 哦, 我, 我们, 了, 的, 是, 一共, 总共, 共, 共计, 合计, 大概, 大约, 差不多, 左右, 刚, 就, 才, 把, 帮我, 请, 记一下, 记一笔, 记账, 记录,
-      一下, 一笔, 钱, 里, 里面, 早上, 上午, 中午, 下午, 晚上, 凌晨`,
+      一下, 一笔, 钱, 里, 里面, 早上, 上午, 中午, 下午, 晚上, 凌晨, 到账, 入账`,
     article: '我的, 每, 每个',
     preposition: '去, 在',
     source: '从, 從, 由',
@@ -124,11 +126,13 @@ export const GRAMMAR: Grammar = {
     questionFiller: '现在, 目前, 总, 呢, 面, 方面, 最近, 过去, 近, 份, 有, 已经',
     categoryName:
       '吃饭, 餐饮, 吃, 饮食, 伙食, 买菜, 食品, 交通, 住房, 水电, 医疗, 健康, 购物, 娱乐, 旅行, 旅游, 教育, 订阅, 保险, 家庭, 礼物, 税费, 工资',
-    spendingNoun: '开销, 开支, 花销, 总支出, 月支出',
-    incomeNoun: '总收入',
-    balanceNoun: '余额, 还剩, 剩, 欠, 有多少, 还有多少',
+    spendingNoun: `开销, 开支, 花销, 总支出, 月支出, 支出, 消费`,
+    incomeNoun: `总收入, 收入`,
+    balanceNoun: '余额, 还剩, 剩, 有多少, 还有多少',
     netWorthNoun: '净资产, 总资产, 资产, 净值, 身家',
     unsupportedTopic: '多少次, 几次, 平均, 预算, 退休, 最多, 什么时候, 为什么, 哪',
     wageVerb: `发工资`,
+    debtVerb: `欠`,
+    billNoun: `账单`,
   },
 };

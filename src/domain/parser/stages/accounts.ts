@@ -10,6 +10,8 @@ import {
   type Word,
 } from '../words';
 
+const MAX_NAME_WORD_COUNT = 5;
+
 /** Merges each reference to an account with its article and preposition: "on my Visa card". */
 export function recognizeAccounts(words: readonly Word[], environment: Environment): Word[] {
   const movesMoney = words.some(({ meaning }) => isMovementVerb(meaning));
@@ -68,7 +70,7 @@ function readAccountName(
   let candidates = listCandidates(words[startIndex], environment);
   if (candidates.length === 0) return undefined;
   let endIndex = startIndex + 1;
-  for (; endIndex < words.length; endIndex++) {
+  for (; endIndex < startIndex + MAX_NAME_WORD_COUNT; endIndex++) {
     const nextCandidates = listCandidates(words[endIndex], environment);
     const sharedCandidates = candidates.filter((account) => nextCandidates.includes(account));
     if (sharedCandidates.length > 0) candidates = sharedCandidates;

@@ -2,7 +2,7 @@ import Big from 'big.js';
 
 import type { Syntax } from '../grammar/types';
 import { getMeaning, isContentWord, isNumeral, type Reading, type Word } from '../words';
-import { type DigitsValue, readDigits } from './digits';
+import { type DigitsValue, parseDigits, readDigits } from './digits';
 
 /** One summand of a number: "two hundred" and "six" in "two hundred and six". */
 interface Summand {
@@ -13,6 +13,7 @@ interface Summand {
   limit: number;
 }
 
+const MAX_WORD_COUNT = 40;
 const MAX_FRACTION_DIGIT_COUNT = 6;
 
 /** Reads a number in digits, words or both: "1.2k", "mil e duzentos", "1万2千", "two point five". */
@@ -35,7 +36,7 @@ export function readCardinal(
   }
   const isKana = words[startIndex]?.script === 'hiragana';
   // In "母に千円", に is a particle and not the kana for two.
-  while (words[index] && (words[index]?.script === 'hiragana') === isKana) {
+  while (index < startIndex + MAX_WORD_COUNT && (words[index]?.script === 'hiragana') === isKana) {
     const nextIndex =
       applyScale(summands, words, index) ??
       applyFraction(summands, words, index, syntax) ??
@@ -117,8 +118,8 @@ function applySummand(
   const isJoined = last !== undefined && (numberJoiner ?? (number === 0 && last.limit > 10));
   const valueIndex = isJoined ? index + 1 : index;
   const word = words[valueIndex];
-  const value = word?.script === 'digits' ? Number(word.text) : word?.meaning.number;
-  if (!word || value === undefined || Number.isNaN(value)) return undefined;
+  const value = word?.script === 'digits' ? parseDigits(word.text, syntax)?.value.toNumber() : word?.meaning.number;
+ if (!word || value === undefined) return undefined;
 
   const next = words[valueIndex + 1];
   if (last) {

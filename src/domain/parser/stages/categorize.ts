@@ -15,8 +15,8 @@ export interface CategoryChoice {
   certainty: 'high' | 'low' | 'none';
 }
 
-/** Capitals throughout, or a reference number: "SQ *BLUE BOTTLE #123". */
-const STATEMENT_PATTERN = /^[^a-z]*[A-Z]{3}[^a-z]*$|[*#]|\d{4}/;
+/** A word in capitals or a reference number marks a bank's text: "SQ *BLUE BOTTLE #123". */
+const STATEMENT_PATTERN = /[A-Z]{4}|[*#]|\d{4}/;
 /** The merchant comes early in a description, and the rest is references. */
 const MAX_DESCRIPTION_LENGTH = 300;
 

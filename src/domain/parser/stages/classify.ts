@@ -1,6 +1,5 @@
 import type { CategoryType } from '../../records';
-import type { Word } from '../words';
-import { hasWordClass } from './transfers';
+import { hasWordClass, type Word } from '../words';
 
 export interface Direction {
   /** What the verbs say. undefined leaves the type to the category. */

@@ -2,6 +2,7 @@ import type { LocalDate } from '../../dates';
 import type { Environment } from '../environment';
 import { getMeaning, mergeWords, NO_MEANING, type Reading, type Word } from '../words';
 import { readCalendarDate } from './calendarDates';
+import { readRecurrence } from './recurrence';
 import { readRelativeDate } from './relativeDates';
 
 const MAX_PREFIX_COUNT = 2;
@@ -10,27 +11,13 @@ const MAX_PREFIX_COUNT = 2;
 export function recognizeDates(words: readonly Word[], environment: Environment): Word[] {
   return mergeWords(words, (index, word) => {
     if (word.meaning === NO_MEANING && word.script !== 'digits') return undefined;
-    const { frequency } = word.meaning;
-    if (frequency) return readRecurrence(words, index, environment);
+    if (word.meaning.frequency) return readRecurrence(words, index, environment);
     const date = readDate(words, index, environment);
     return date && { value: { date: date.value }, endIndex: date.endIndex };
   });
 }
 
-/** In "every Friday", the recurrence is "every" alone, which leaves the weekday as the date. */
-function readRecurrence(
-  words: readonly Word[],
-  index: number,
-  { syntax }: Environment,
-): Reading<Partial<Word>> | undefined {
-  const { frequency, article, weekday } = getMeaning(words, index);
-  if (article && getMeaning(words, index + 1).weekday === undefined) return undefined;
-  // "twice a month" and "3 times a week" are not one entry a period.
-  if (getMeaning(words, index - 1).counter && !syntax.hasLeadingDates) return undefined;
-  return weekday === undefined ? { value: { frequency }, endIndex: index + 1 } : undefined;
-}
-
-export function readDate(
+function readDate(
   words: readonly Word[],
   startIndex: number,
   environment: Environment,
@@ -45,7 +32,7 @@ export function readDate(
   return undefined;
 }
 
-function readBareDate(
+export function readBareDate(
   words: readonly Word[],
   index: number,
   environment: Environment,

@@ -73,7 +73,7 @@ function startsSpacedGroups(words: readonly Word[], index: number, syntax: Synta
   const group = words[index + 1]?.text ?? '';
   if (group.startsWith('0')) return true;
   const previous = getMeaning(words, index - 1);
-  if (!syntax.groupsDigitsWithSpace || previous.label) return false;
+  if (!syntax.groupsDigitsWithSpace || previous.label || previous.routeName) return false;
   if (previous.modelName) return text.length === 1;
   // "dîner pour 4 128" has a party size; "vélo pour 2 500" has none.
   const isPartySize = previous.purpose && text !== '1' && Number(text) <= MAX_PARTY_SIZE;

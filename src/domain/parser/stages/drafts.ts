@@ -2,7 +2,7 @@ import { MAX_AMOUNT } from '../../../constants/limits';
 import { type Currency, getMinorUnitDigits } from '../../currencies';
 import type { Environment } from '../environment';
 import type { DraftField, ParsedDraft, ParserAccount } from '../types';
-import type { NumberValue } from '../words';
+import type { NumberValue, Word } from '../words';
 import { categorizeItem, type CategoryChoice } from './categorize';
 import { classifyDirection } from './classify';
 import { createNote } from './note';
@@ -25,14 +25,12 @@ export function createDraft(item: Item, phrase: string, environment: Environment
   const note = createNote(words, phrase);
   const direction = classifyDirection(words);
   const category = categorizeItem(words, note, direction, environment);
-  const transfer = findTransfer(words, category.certainty !== 'none', environment);
+  const transfer = findTransfer(words, category.certainty !== 'none', accounts);
 
-  const ownAccount = findPaymentAccount(item, category);
-  const sharedAccount = ownAccount ? undefined : item.sharedMention?.account;
-  const account = transfer
-    ? transfer.source
-    : (ownAccount ?? sharedAccount ?? accounts.defaultAccount);
-  const number = words.find(({ amount }) => amount)?.amount;
+  const account = (transfer ? transfer.source : findPaymentAccount(item, category)) ?? accounts.defaultAccount;
+ const destination = transfer?.destination === account ? undefined : transfer?.destination;
+  
+  const number = findAmount(words);
   const currency = resolveCurrency(number, account, context.baseCurrency);
   const amount = number && formatAmount(number, currency);
   const date = item.date ?? context.today;
@@ -42,7 +40,7 @@ export function createDraft(item: Item, phrase: string, environment: Environment
     type:
       !transfer && category.type === 'income' && !direction.type && category.certainty === 'low',
     category: !transfer && category.certainty !== 'high',
-    account: transfer ? transfer.isGuessed : false,
+    account: transfer?.isGuessed ?? false,
     date: date > context.today,
   };
   const doubtfulFields = DRAFT_FIELDS.filter((field) => isDoubtful[field]);
@@ -51,11 +49,9 @@ export function createDraft(item: Item, phrase: string, environment: Environment
     amount: amount ?? null,
     currency,
     categoryId: transfer ? null : category.categoryId,
-    accountId: (account ?? accounts.defaultAccount)?.id ?? null,
+    accountId: account?.id ?? null,
     toAccountId:
-      transfer?.destination && transfer.destination !== (account ?? accounts.defaultAccount)
-        ? transfer.destination.id
-        : null,
+      destination?.id ?? null,
     date,
     note,
     frequency: words.find(({ frequency }) => frequency)?.frequency ?? null,
@@ -64,9 +60,16 @@ export function createDraft(item: Item, phrase: string, environment: Environment
   };
 }
 
+function findAmount(words: readonly Word[]): NumberValue | undefined {
+  const amount = words.find((word) => word.amount)?.amount;
+  if (!amount?.isSpokenPair) return amount;
+  const isTooSmall = words.some(({ meaning }) => amount.value.lt(meaning.minAmount ?? 0));
+  return isTooSmall ? { ...amount, value: amount.value.times(100), isAmbiguous: true } : amount;
+}
+
 /** The bank of "taxi to the bank" does not pay for the taxi. */
-function findPaymentAccount({ words }: Item, category: CategoryChoice): ParserAccount | undefined {
-  const mention = words.find((word) => word.mention)?.mention;
+function findPaymentAccount({ words, sharedMention }: Item, category: CategoryChoice): ParserAccount | undefined {
+  const mention = words.find((word) => word.mention)?.mention ?? sharedMention;
   const isPlace =
     mention?.marker.destination && !mention.marker.instrument && mention.account.kind !== 'credit';
   return category.type === 'expense' && isPlace ? undefined : mention?.account;

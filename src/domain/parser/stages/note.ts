@@ -29,7 +29,7 @@ function splitFragments(words: readonly Word[]): Word[][] {
       fragments.at(-1)?.push(word);
     }
   }
-  return fragments.filter((fragment) => fragment.some(isNoteWord));
+  return fragments.filter((fragment) => fragment.some((word) => isNoteWord(word) && !word.meaning.refundParticle));
 }
 
 function isNoteWord({ meaning, term }: Word): boolean {
@@ -37,11 +37,11 @@ function isNoteWord({ meaning, term }: Word): boolean {
   return !meaning.isFunctionWord || (term?.type === 'income' && !meaning.preposition);
 }
 
-/** A later fragment keeps its preposition: "donated 50 to the Red Cross". */
+/** A preposition stays in "donated 50 TO the Red Cross" and in "给妈妈买礼物". */
 function trimFragment(fragment: Word[], isFirst: boolean): Word[] {
   const startIndex = fragment.findIndex(
     (word) =>
-      isNoteWord(word) || (!isFirst && word.meaning.preposition && !isCjkScript(word.script)),
+      isNoteWord(word) || (isCjkScript(word.script) ? word.script === 'han' && word.meaning.destination : !isFirst && word.meaning.preposition),
   );
   const endIndex = fragment.findLastIndex(isNoteWord) + 1;
   return fragment.slice(startIndex, endIndex);

@@ -2,10 +2,10 @@ import Big from 'big.js';
 
 import { getMinorUnitDigits } from '../../currencies';
 import type { Syntax } from '../grammar/types';
-import { isCjkScript } from '../text/tokenize';
+
 import {
   getMeaning,
-  isContentWord,
+  
   isNumeral,
   mergeWords,
   type NumberValue,
@@ -14,10 +14,12 @@ import {
 } from '../words';
 import { readCardinal } from './cardinals';
 import { readCents, readSubunits } from './cents';
+import { gradeNumber, isCounted } from './gradeNumber';
 
 /** Dictation writes "twelve fifty" as a time. */
 const CLOCK_TIME = /^\d{1,2}:\d\d$/;
-const MAX_MODEL_NUMBER = 30;
+
+const MAX_SPACED_MAJOR_PART = 30;
 
 /** Merges each number with its currency and cents, and grades how much it looks like money. */
 export function recognizeNumbers(words: readonly Word[], syntax: Syntax): Word[] {
@@ -58,12 +60,16 @@ function readNumber(
   }
 
   const hasCurrency = readCurrencySuffix();
+ let isSpokenPair = false;
   const isArticle = getMeaning(words, numberIndex).article && endIndex === numberIndex + 1;
   const hasMinorUnit = !currencies?.[0] || getMinorUnitDigits(currencies[0]) > 0;
   if (hasMinorUnit && !isArticle && !cardinal.value.threeDecimalValue && value.round().eq(value)) {
-    const cents = readCents(words, endIndex, { hasCurrency, isSpelled }, syntax);
+    const previous = words[startIndex - 1];
+const followsTerm = previous?.term?.source === 'word' && !previous.meaning.routeName && !previous.meaning.label && !syntax.hasLeadingDates && value.lt(MAX_SPACED_MAJOR_PART);
+const cents = readCents(words, endIndex, { hasCurrency, isSpelled, followsTerm }, syntax);
     if (cents) {
-      value = value.plus(cents.value);
+      isSpokenPair = !hasCurrency && !getMeaning(words, cents.endIndex - 1).subunit;
+ value = value.plus(cents.value);
       endIndex = cents.endIndex;
       isFormatted = true;
     }
@@ -75,7 +81,7 @@ function readNumber(
   const form = currencies ? 'money' : gradeNumber(words, startIndex, endIndex, value, isFormatted);
   if (!form) return undefined;
   const { threeDecimalValue } = cardinal.value;
-  return { value: { value, threeDecimalValue, currencies, form, isSpelled }, endIndex };
+  return { value: { value, threeDecimalValue, currencies, form, isSpelled, isSpokenPair }, endIndex };
 }
 
 /** Returns the index of the currency that belongs to the number that ends before index. */
@@ -97,46 +103,6 @@ function findCurrencySuffix(words: readonly Word[], index: number): number | und
     next?.script === 'digits' &&
     (!next.hasSpaceBefore || suffix.text === 'r $');
   return leadsNextNumber ? undefined : suffixIndex;
-}
-
-/** Grades a number that has no currency. Returns undefined for a character of an ordinary word. */
-function gradeNumber(
-  words: readonly Word[],
-  startIndex: number,
-  endIndex: number,
-  value: Big,
-  isFormatted: boolean,
-): NumberValue['form'] | undefined {
-  const word = words[startIndex];
-  const previous = words[startIndex - 1];
-  const next = words[endIndex];
-  if (!word) return undefined;
-  if (word.script === 'hiragana' && words.length > endIndex - startIndex) return undefined;
-  if (isCounted(words, endIndex)) return 'count';
-  if (isFormatted) return 'money';
-  if (previous?.meaning.modelName && value.lte(MAX_MODEL_NUMBER)) return 'count';
-
-  if (isCjkScript(word.script)) {
-    const isLoneCharacter = endIndex === startIndex + 1;
-    if (!isLoneCharacter || !isContentWord(next) || next?.hasSpaceBefore) return 'plain';
-    // "打车十咖啡八" has amounts; "千葉" and "万达" have none.
-    return previous?.term && next?.term ? 'plain' : undefined;
-  }
-  if (word.script !== 'digits') return 'plain';
-  const touchesPrevious = previous?.script === 'letters' && previous.end === word.start;
-  const touchesNext = next?.script === 'letters' && !next.hasSpaceBefore && !next.term;
-  const isCode = word.text.startsWith('0') || word.text.length > 9;
-  return (touchesPrevious && !previous.term) || touchesNext || isCode ? 'weak' : 'plain';
-}
-
-function isCounted(words: readonly Word[], index: number): boolean {
-  const word = words[index];
-  if (!word) return false;
-  const { counter, timeUnit, periodOffset, ordinalSuffix } = word.meaning;
-  if (ordinalSuffix && word.text !== '.' && !word.hasSpaceBefore) return true;
-  // A CJK counter touches its number: "1200 本屋" is no count of books.
-  if (isCjkScript(word.script) && word.hasSpaceBefore) return false;
-  return counter ?? (timeUnit !== undefined && periodOffset === undefined);
 }
 
 function readClockTime(words: readonly Word[], index: number): Reading<NumberValue> | undefined {

@@ -10,9 +10,9 @@ import type { Environment } from '../environment';
 import type { TimeUnit } from '../grammar/types';
 import type { DateRange } from '../types';
 import { getMeaning, mergeWords, type Reading, type Word } from '../words';
-import { readMonth, readYear } from './calendarDates';
+import { readMonth, readYear } from './dateParts';
 import { readCardinal } from './cardinals';
-import { readDate } from './dates';
+import { readBareDate } from './dates';
 import { getDateInWeek, readPeriod, shiftDate } from './relativeDates';
 
 type RangeReading = Reading<DateRange> | undefined;
@@ -23,7 +23,9 @@ const MAX_UNIT_COUNT = { day: 3660, week: 520, month: 600, year: 50 };
 export function recognizePeriods(words: readonly Word[], environment: Environment): Word[] {
   const { today } = environment.context;
   return mergeWords(words, (index, word) => {
-    const reading = readRange(words, word.meaning.since ? index + 1 : index, environment);
+    let rangeIndex = word.meaning.since ? index + 1 : index;
+if (getMeaning(words, rangeIndex).dayPrefix && !readPeriod(words, rangeIndex)) rangeIndex++;
+const reading = readRange(words, rangeIndex, environment);
     if (!reading) return undefined;
     const hasSinceSuffix =
       environment.syntax.hasLeadingDates && getMeaning(words, reading.endIndex).since;
@@ -49,31 +51,19 @@ export function getCalendarRange(unit: TimeUnit, date: LocalDate): DateRange {
 }
 
 function readRange(words: readonly Word[], index: number, environment: Environment): RangeReading {
-  const { today } = environment.context;
   const period = readPeriod(words, index);
-  const date = readDate(words, index, environment);
-  // "last month" also reads as the date a month ago, unless a day or weekday follows it.
-  if (
-    period &&
-    (!date || date.endIndex <= period.endIndex + 1) &&
-    getMeaning(words, period.endIndex).weekday === undefined
-  ) {
-    const dateInPeriod = shiftDate(today, period.value.unit, period.value.offset);
-    const month = period.value.unit === 'year' && readMonth(words, period.endIndex, environment);
-    if (month)
-      return createMonthRange(Number(dateInPeriod.slice(0, 4)), month.value, month.endIndex);
-    return { value: getCalendarRange(period.value.unit, dateInPeriod), endIndex: period.endIndex };
-  }
-  const startsPeriodLater = [1, 2].some(
-    (offset) =>
-      date &&
-      index + offset < date.endIndex &&
-      readPeriod(words, index + offset) &&
-      getMeaning(words, index).weekday === undefined,
-  );
-  if (date && !startsPeriodLater)
+  const date = readBareDate(words, index, environment);
+  // "last week" also reads as a date, which wins only when it is longer: "last week Friday".
+  if (date && date.endIndex > (period?.endIndex ?? 0)) {
     return { value: getCalendarRange('day', date.value), endIndex: date.endIndex };
-  return readNamedRange(words, index, environment) ?? readRollingRange(words, index, environment);
+  }
+  if (!period) return readNamedRange(words, index, environment) ?? readRollingRange(words, index, environment);
+
+  const { unit, offset } = period.value;
+  const dateInPeriod = shiftDate(environment.context.today, unit, offset);
+  const month = unit === 'year' && readMonth(words, period.endIndex, environment);
+  if (month) return createMonthRange(Number(dateInPeriod.slice(0, 4)), month.value, month.endIndex);
+  return { value: getCalendarRange(unit, dateInPeriod), endIndex: period.endIndex };
 }
 
 function createMonthRange(year: number, month: number, endIndex: number): RangeReading {

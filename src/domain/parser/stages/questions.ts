@@ -1,15 +1,11 @@
-import type { CategoryType } from '../../records';
-import { normalizeText } from '../../text';
 import type { Environment } from '../environment';
 import type { Meaning } from '../grammar/types';
 import type { Question } from '../types';
-import { isContentWord, type Word } from '../words';
+import { hasWordClass, type Word } from '../words';
 import { recognizeAccounts } from './accounts';
-import { rankWords } from './categorize';
-import { createNote } from './note';
+import { interpretQuestion, isQuestionSubject } from './interpretQuestion';
 import { recognizeNumbers } from './numbers';
-import { getCalendarRange, recognizePeriods } from './periods';
-import { hasWordClass } from './transfers';
+import { recognizePeriods } from './periods';
 
 /** Returns undefined when the phrase records something and asks nothing. */
 export function recognizeQuestion(
@@ -17,132 +13,42 @@ export function recognizeQuestion(
   phrase: string,
   environment: Environment,
 ): Question | undefined {
+  const opening = lexedWords.find(({ meaning }) => !meaning.filler || opensQuestion(meaning));
+  const hasOpener = opening !== undefined && opensQuestion(opening.meaning);
+  const hasQuestionWord = hasOpener || hasWordClass(lexedWords, 'questionWord');
   const hasQuestionMark = lexedWords.some(({ text }) => text === '?' || text === '¿');
-  const firstMeaning = lexedWords.find(
-    ({ meaning }) => !meaning.filler || asksQuestion(meaning),
-  )?.meaning;
-  const opensQuestion = firstMeaning?.questionOpener ?? false;
-  const hasQuestionWord = hasWordClass(lexedWords, 'questionWord');
   const hasTopic = lexedWords.some(({ meaning }) => isTopic(meaning));
-  if (!hasQuestionMark && !opensQuestion && !hasQuestionWord && !hasTopic) return undefined;
+  if (!hasQuestionWord && !hasQuestionMark && !hasTopic) return undefined;
 
-  const words = recognizeAccounts(
-    recognizeNumbers(recognizePeriods(lexedWords, environment), environment.syntax),
-    environment,
-  );
-  const hasAmount = words.some(({ number }) => number && number.form !== 'count');
-  if (!hasAmount) return interpretQuestion(words, phrase, environment);
-  // "lunch 15?" and "いくら丼 1500円" record; "did I spend 50 on gas?" asks.
-  const startsWithQuestionWord = firstMeaning?.questionWord && !environment.syntax.hasLeadingDates;
-  const isQuestion =
-    startsWithQuestionWord || (hasQuestionMark && (opensQuestion || hasQuestionWord));
-  if (isQuestion) return interpretQuestion(words, phrase, environment);
-  // "Savings balance 5000" states a balance, which is no expense.
-  const statesBalance = hasWordClass(words, 'balanceNoun') || hasWordClass(words, 'netWorthNoun');
-  const hasSubject = words.some(
-    (word) => isSubjectWord(word) || word.meaning.spendVerb || word.meaning.transferVerb,
-  );
-  return statesBalance &&
-    !hasSubject &&
-    words.some(({ mention, meaning }) => mention ?? meaning.netWorthNoun)
-    ? { kind: 'unsupported' }
-    : undefined;
-}
+  let words = recognizePeriods(lexedWords, environment);
+  words = recognizeNumbers(words, environment.syntax);
+  words = recognizeAccounts(words, environment);
 
-function asksQuestion(meaning: Meaning): boolean {
-  return meaning.questionWord ?? meaning.questionOpener ?? false;
-}
-
-function isTopic(meaning: Meaning): boolean {
-  return (
-    meaning.netWorthNoun ??
-    meaning.balanceNoun ??
-    meaning.spendingNoun ??
-    meaning.incomeNoun ??
-    false
-  );
-}
-
-function isSubjectWord(word: Word): boolean {
-  const { meaning } = word;
-  const isQuestionGrammar =
-    asksQuestion(meaning) ||
-    isTopic(meaning) ||
-    (meaning.questionFiller ?? meaning.accountNoun ?? meaning.periodOffset ?? meaning.timeUnit) !==
-      undefined ||
-    ((meaning.incomeVerb ?? meaning.counter ?? meaning.dateJoiner) && !word.term);
-  return isContentWord(word) && !isQuestionGrammar;
-}
-
-function interpretQuestion(
-  words: readonly Word[],
-  phrase: string,
-  environment: Environment,
-): Question {
-  if (hasWordClass(words, 'netWorthNoun')) return { kind: 'netWorth' };
-  if (hasWordClass(words, 'unsupportedTopic')) return { kind: 'unsupported' };
-
-  const subjectWords = words.filter(isSubjectWord);
-  const account = words.find(({ mention }) => mention)?.mention?.account;
-  const range = words.find((word) => word.range)?.range;
-  const type = findAskedType(words);
-  const asksBalance = hasWordClass(words, 'balanceNoun');
-  // A total cannot be narrowed to an account, and an unnarrowed one would mislead.
-  if (account)
-    return type && !asksBalance
-      ? { kind: 'unsupported' }
-      : { kind: 'balance', accountId: account.id };
-  if (asksBalance && !type) return { kind: subjectWords.length === 0 ? 'netWorth' : 'unsupported' };
-
-  const match = rankWords(subjectWords, environment).find(
-    ({ term }) => !type || term.type === type || term.type === 'income',
-  );
-  const isAsked =
-    hasWordClass(words, 'questionWord') && words.some(({ meaning }) => meaning.purpose);
-  if (
-    !type &&
-    !match &&
-    !(range && subjectWords.length === 0) &&
-    !(isAsked && subjectWords.length > 0)
-  ) {
-    return { kind: 'unsupported' };
+  if (words.some(({ number }) => number && number.form !== 'count')) {
+    // "did I spend 50 on gas?" asks; "lunch 15?" and "いくら丼 1500円" record.
+    const startsAsking = opening?.meaning.questionWord && !environment.syntax.hasLeadingDates;
+    const isQuestion = startsAsking || (hasQuestionMark && hasQuestionWord);
+    return isQuestion || statesBalance(words) ? { kind: 'unsupported' } : undefined;
   }
-  const subject = createNote(
-    words.filter(
-      (word) =>
-        word.start >= (subjectWords[0]?.start ?? Infinity) &&
-        word.end <= (subjectWords.at(-1)?.end ?? 0),
-    ),
-    phrase,
-  );
-  const isWholeCategory =
-    match !== undefined && namesCategory(subjectWords, subject, match.term.categoryId, environment);
-  return {
-    kind: 'total',
-    type: match?.term.type ?? type ?? 'expense',
-    categoryId: isWholeCategory ? match.term.categoryId : null,
-    searchText: isWholeCategory || subject === '' ? null : subject,
-    range: range ?? getCalendarRange('month', environment.context.today),
-  };
+  // "food expenses this month" asks; "work expenses" is an entry whose amount is still to come.
+  const isEntry =
+    !hasQuestionWord && !hasQuestionMark && words.some(isQuestionSubject) && !words.some(({ range }) => range);
+  return isEntry ? undefined : interpretQuestion(words, phrase, environment);
 }
 
-function findAskedType(words: readonly Word[]): CategoryType | undefined {
-  if (words.some(({ meaning }) => meaning.incomeNoun ?? meaning.incomeVerb ?? meaning.receiveVerb))
-    return 'income';
-  return words.some(({ meaning }) => meaning.spendingNoun ?? meaning.spendVerb)
-    ? 'expense'
-    : undefined;
+function opensQuestion({ questionWord, questionOpener }: Meaning): boolean {
+  return questionWord ?? questionOpener ?? false;
 }
 
-/** Tells "food" and "eating out", which ask about the category, from "coffee". */
-function namesCategory(
-  subjectWords: readonly Word[],
-  subject: string,
-  categoryId: string,
-  { context }: Environment,
-): boolean {
-  if (subjectWords.some(({ meaning }) => meaning.categoryName)) return true;
-  const name = normalizeText(context.categories.find(({ id }) => id === categoryId)?.name ?? '');
-  const text = normalizeText(subject);
-  return name.includes(text) || text.includes(name);
+function isTopic({ netWorthNoun, balanceNoun, spendingNoun, incomeNoun }: Meaning): boolean {
+  return netWorthNoun ?? balanceNoun ?? spendingNoun ?? incomeNoun ?? false;
+}
+
+/** "Savings balance 5000" is no expense of 5,000. */
+function statesBalance(words: readonly Word[]): boolean {
+  const namesBalance =
+    hasWordClass(words, 'netWorthNoun') ||
+    (hasWordClass(words, 'balanceNoun') && words.some(({ mention }) => mention));
+  const movesMoney = hasWordClass(words, 'spendVerb') || hasWordClass(words, 'transferVerb');
+  return namesBalance && !movesMoney && !words.some(isQuestionSubject);
 }

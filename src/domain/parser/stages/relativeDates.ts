@@ -2,7 +2,7 @@ import { getMonth, type LocalDate, shiftDays, shiftMonths, toDate } from '../../
 import type { Environment } from '../environment';
 import type { TimeUnit } from '../grammar/types';
 import { getMeaning, type Reading, type Word } from '../words';
-import { createDateInMonth, readDay } from './calendarDates';
+import { createDateInMonth, readDay } from './dateParts';
 import { readSmallInteger } from './cardinals';
 
 type DateReading = Reading<LocalDate> | undefined;
@@ -104,9 +104,9 @@ function readDateInPeriod(
   const day = unit === 'month' ? readDay(words, detailIndex, environment) : undefined;
   const dateInMonth = day?.isOrdinal && createDateInMonth(getMonth(date), day.value);
   if (dateInMonth) return { value: dateInMonth, endIndex: day.endIndex };
-  // "next month's rent" and "先月の電気代" say what was paid for, and not when.
-  const isAttribute = offset > 0 || getMeaning(words, period.endIndex).dateJoiner;
-  const namesBill = isAttribute && unit !== 'week' && environment.syntax.hasLeadingDates;
+  // "rent for next month" and "先月の電気代" say what was paid for, and not when.
+const marker = getMeaning(words, environment.syntax.hasLeadingDates ? period.endIndex : index - 1);
+const namesBill = unit !== 'week' && (offset > 0 || marker.dateJoiner || (marker.purpose && !marker.instrument));
   return namesBill ? undefined : { value: date, endIndex: period.endIndex };
 }
 

@@ -1,6 +1,6 @@
 import type { LocalDate } from '../../dates';
 import type { Syntax } from '../grammar/types';
-import { type AccountMention, isBoundaryWord, isContentWord, type Word } from '../words';
+import { type AccountMention, getMeaning, isBoundaryWord, isContentWord, type Word } from '../words';
 
 /** The words of one transaction. */
 export interface Item {
@@ -55,8 +55,8 @@ function findCutAfterSubject(gap: readonly Word[], datesLead: boolean, syntax: S
       continue;
     }
     // "lunch 15 at Chipotle taxi 30"
-    const objectIndex = gap.findIndex((other, index) => index > cutIndex && isContentWord(other));
-    if (!word.meaning.preposition || objectIndex < 0 || objectIndex === subjectIndex) break;
+    const objectIndex = cutIndex + (getMeaning(gap, cutIndex + 1).article ? 2 : 1);
+if (!word.meaning.preposition || objectIndex >= subjectIndex) break;
     cutIndex = objectIndex + 1;
   }
   return cutIndex;

@@ -1,18 +1,13 @@
 import { isLiabilityKind } from '../../records';
-import type { Environment } from '../environment';
-import type { WordClass } from '../grammar/types';
+import type { AccountIndex } from '../accountIndex';
 import type { ParserAccount } from '../types';
-import { type AccountMention, isContentWord, type Word } from '../words';
+import { type AccountMention, hasWordClass, isContentWord, type Word } from '../words';
 
 export interface Transfer {
   source: ParserAccount | undefined;
   destination: ParserAccount | undefined;
   /** The phrase left an account to be guessed. */
   isGuessed: boolean;
-}
-
-export function hasWordClass(words: readonly Word[], wordClass: WordClass): boolean {
-  return words.some(({ meaning }) => meaning[wordClass]);
 }
 
 /**
@@ -22,89 +17,74 @@ export function hasWordClass(words: readonly Word[], wordClass: WordClass): bool
 export function findTransfer(
   words: readonly Word[],
   hasCategory: boolean,
-  { accounts }: Environment,
+  accounts: AccountIndex,
 ): Transfer | undefined {
   const mentions = words.flatMap(({ mention }) => mention ?? []);
   const [first] = mentions;
   const second = mentions.find(({ account }) => account !== first?.account);
-  const isTransfer = hasWordClass(words, 'transferVerb');
-  const isWithdrawal = hasWordClass(words, 'withdrawalVerb');
-  const isDeposit = hasWordClass(words, 'depositVerb');
-  if (first && second) return orderAccounts(first, second, isWithdrawal, isDeposit);
+  if (first && second) return orderAccounts(first, second, words);
 
-  function guessOtherAccount(account: ParserAccount | undefined): ParserAccount | undefined {
-    return [accounts.defaultAccount, ...accounts.byHint.bank].find(
-      (other) => other && other !== account && !isLiabilityKind(other.kind),
-    );
-  }
-
-  const cashAccount = accounts.byHint.cash[0];
-  const account = first?.account;
-  const namedBank = account?.kind === 'cash' ? undefined : account;
-  const bank = namedBank ?? accounts.byHint.bank[0];
   const hasSubject = words.some((word) => isContentWord(word) && !isTransferWord(word));
-  if (
-    hasCategory &&
-    hasSubject &&
-    !(isTransfer && first?.marker.destination && !first.marker.instrument)
-  ) {
-    return undefined;
+  const isTransfer = hasWordClass(words, 'transferVerb');
+  // "moved 200 to savings for the holiday" is a transfer whatever its purpose.
+  if (isTransfer && first?.marker.destination && !(hasSubject && first.marker.instrument)) {
+    return guessSource(first.account, accounts);
   }
-  if (isWithdrawal) return { source: bank, destination: cashAccount, isGuessed: !namedBank };
+  if (hasSubject && hasCategory) return undefined;
+  if (hasWordClass(words, 'withdrawalVerb')) return createWithdrawal(first?.account, accounts);
   if (hasWordClass(words, 'incomeVerb') || hasWordClass(words, 'refundVerb')) return undefined;
-  if (isDeposit && account?.kind === 'cash') {
-    return { source: account, destination: bank, isGuessed: true };
-  }
-  if (isDeposit && account && !isLiabilityKind(account.kind)) {
-    const source =
-      account.kind === 'bank' && cashAccount ? cashAccount : guessOtherAccount(account);
-    return { source, destination: account, isGuessed: true };
-  }
-  if (!first || !account) {
-    const isBare = isTransfer && !hasSubject && !hasWordClass(words, 'spendVerb');
-    return isBare
-      ? { source: accounts.defaultAccount, destination: undefined, isGuessed: true }
-      : undefined;
-  }
-
-  const { source, destination, instrument } = first.marker;
-  if (isTransfer && source && !destination) {
-    return hasSubject ? undefined : { source: account, destination: undefined, isGuessed: true };
-  }
-  if (hasSubject && !(isTransfer && destination)) return undefined;
-  const isPayoff =
-    isLiabilityKind(account.kind) &&
-    !instrument &&
-    (hasWordClass(words, 'payVerb') || account.kind === 'loan');
-  if (isPayoff) {
-    const payer =
-      accounts.defaultAccount?.kind === 'bank' ? accounts.defaultAccount : accounts.byHint.bank[0];
-    return { source: payer ?? guessOtherAccount(account), destination: account, isGuessed: true };
-  }
-  const isMove = isTransfer
-    ? !(instrument && account.kind === 'credit')
-    : destination && !instrument;
-  return isMove
-    ? { source: guessOtherAccount(account), destination: account, isGuessed: true }
-    : undefined;
+  if (hasWordClass(words, 'depositVerb') && (first || !hasSubject)) return createDeposit(first?.account, accounts);
+  if (hasSubject) return undefined;
+  if (first) return findOneSidedTransfer(first, words, accounts);
+  const isBare = isTransfer && !hasWordClass(words, 'spendVerb');
+  return isBare ? { source: accounts.defaultAccount, destination: undefined, isGuessed: true } : undefined;
 }
 
 function isTransferWord({ meaning }: Word): boolean {
-  return (
-    meaning.withdrawalVerb ?? meaning.depositVerb ?? meaning.accountNoun ?? meaning.generic ?? false
-  );
+  const { withdrawalVerb, depositVerb, accountNoun, accountHint, balanceNoun, billNoun } = meaning;
+  return (withdrawalVerb ?? depositVerb ?? accountNoun ?? accountHint ?? balanceNoun ?? billNoun) !== undefined;
 }
 
-function orderAccounts(
-  first: AccountMention,
-  second: AccountMention,
-  isWithdrawal: boolean,
-  isDeposit: boolean,
-): Transfer {
-  /** Positive when the account is likelier the source. */
+/** "paid off Visa 650", "200 to savings", "transfer 50 from checking" */
+function findOneSidedTransfer(
+  { account, marker }: AccountMention,
+  words: readonly Word[],
+  accounts: AccountIndex,
+): Transfer | undefined {
+  const isPayment = hasWordClass(words, 'payVerb') || hasWordClass(words, 'billNoun') || account.kind === 'loan';
+  if (isLiabilityKind(account.kind) && isPayment && !marker.instrument) return guessSource(account, accounts);
+  if (hasWordClass(words, 'transferVerb')) {
+    const isSource = marker.source ?? marker.instrument;
+    return isSource ? { source: account, destination: undefined, isGuessed: true } : guessSource(account, accounts);
+  }
+  return marker.destination && !marker.instrument ? guessSource(account, accounts) : undefined;
+}
+
+/** A card or a savings account is rarely fed with cash, so a bank account comes before the default. */
+function guessSource(destination: ParserAccount, { defaultAccount, byHint }: AccountIndex): Transfer {
+  const source = [...byHint.bank, defaultAccount].find((account) => account !== destination);
+  return { source, destination, isGuessed: true };
+}
+
+function createWithdrawal(account: ParserAccount | undefined, { byHint }: AccountIndex): Transfer {
+  const source = account?.kind === 'cash' ? undefined : account;
+  const destination = account?.kind === 'cash' ? account : byHint.cash[0];
+  return { source: source ?? byHint.bank[0], destination, isGuessed: !source || !destination };
+}
+
+function createDeposit(account: ParserAccount | undefined, accounts: AccountIndex): Transfer {
+  const { cash, bank } = accounts.byHint;
+  if (!account || account.kind === 'cash') return { source: account ?? cash[0], destination: bank[0], isGuessed: true };
+  if (account.kind === 'bank' && cash[0]) return { source: cash[0], destination: account, isGuessed: true };
+  return guessSource(account, accounts);
+}
+
+function orderAccounts(first: AccountMention, second: AccountMention, words: readonly Word[]): Transfer {
+  /** Higher when the account is likelier the source. */
   function scoreAsSource({ account, marker }: AccountMention): number {
-    if (account.kind === 'cash' && isWithdrawal) return -4;
-    if (account.kind === 'cash' && isDeposit) return 4;
+    if (account.kind === 'cash' && hasWordClass(words, 'withdrawalVerb')) return -4;
+    if (account.kind === 'cash' && hasWordClass(words, 'depositVerb')) return 4;
+    if (isLiabilityKind(account.kind) && hasWordClass(words, 'payVerb')) return -4;
     if (marker.source) return 3;
     if (marker.destination) return -3;
     if (marker.instrument) return 2;
