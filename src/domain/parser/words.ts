@@ -21,8 +21,8 @@ export interface NumberValue {
   form: 'money' | 'plain' | 'weak' | 'count';
   isSpelled: boolean;
   /** Two numbers in a row, as "fourteen fifty": 14.50, or 1,450 for a rent. */
- isSpokenPair?: boolean;
- isAmbiguous?: boolean;
+  isSpokenPair?: boolean;
+  isAmbiguous?: boolean;
 }
 
 export interface AccountMention {

@@ -30,10 +30,10 @@ export function matchTerms(
       if (match && match.tokenCount > (longest?.tokenCount ?? 0)) longest = match;
     }
     const previous = matches.at(-1);
-const overlaps = previous && tokenIndex < previous.tokenIndex + previous.tokenCount;
-if (longest && (!overlaps || longest.tokenCount >= previous.tokenCount)) matches.push(longest);
-// With no spaces, a term can start inside the previous one: 买水, then 水果 in "买水果".
-tokenIndex += tokens[tokenIndex]?.script === 'han' ? 1 : (longest?.tokenCount ?? 1);
+    const overlaps = previous && tokenIndex < previous.tokenIndex + previous.tokenCount;
+    if (longest && (!overlaps || longest.tokenCount >= previous.tokenCount)) matches.push(longest);
+    // With no spaces, a term can start inside the previous one: 买水, then 水果 in "买水果".
+    tokenIndex += tokens[tokenIndex]?.script === 'han' ? 1 : (longest?.tokenCount ?? 1);
   }
   return matches;
 }

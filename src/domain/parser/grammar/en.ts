@@ -58,16 +58,17 @@ export const GRAMMAR: Grammar = {
   },
   subunits: { 100: 'cent, cents, c, p, penny, pennies, pence, paise, paisa, sen, centavos' },
   minAmounts: {
-10: 'bill, electric bill, phone bill, water bill, insurance, car insurance, groceries, hotel, flight, dentist, doctor',
-100: 'rent, mortgage, salary, paycheck, got paid, tuition, laptop' },
- relativeDays: {
+    10: 'bill, electric bill, phone bill, water bill, insurance, car insurance, groceries, hotel, flight, dentist, doctor',
+    100: 'rent, mortgage, salary, paycheck, got paid, tuition, laptop',
+  },
+  relativeDays: {
     [-2]: 'day before yesterday, night before last, other day',
     [-1]: 'yesterday, yday, yest, ystd, last night, last nite, last evening, yesterdays',
     0: 'today, todays, tonight, tonite, this morning, this afternoon, this evening, just now',
     1: 'tomorrow, tmrw, tmr',
     2: 'day after tomorrow',
   },
-  weekdays: listNames(`sunday|sun|sundays monday|mon|mondays tuesday|tue|tues|tuesdays
+  weekdays: listNames(`sunday|on-sun|sundays monday|mon|mondays tuesday|tue|tues|tuesdays
     wednesday|wed|weds|wednesdays thursday|thu|thur|thurs|thursdays friday|fri|fridays
     saturday|sat|saturdays|weekend`),
   months: listNames(`january|jan february|feb march|mar april|apr may june|jun july|jul august|aug
@@ -100,9 +101,9 @@ export const GRAMMAR: Grammar = {
     loan: 'loan',
   },
   classes: {
-    filler: `um, uh, uhm, er, hmm, ok, okay, so, well, like, just, please, hey, hi, oh, yeah, i, i've, i'm, i'd, we,
+    filler: `um, uh, uhm, hmm, ok, okay, so, well, like, just, please, hey, hi, oh, yeah, i, i've, i'm, i'd, we,
       we've, it, it's, me, was, were, is, are, be, been, had, have, has, did, that, that's, there, which, only, about,
-      around, roughly, approx, approximately, maybe, total, in total, add, log, record, enter, note, track, put, put down,
+      around, roughly, approx, approximately, maybe, total, in total, add, log, record a, record an, enter, note that, put, put down,
       expense, an expense, entry, transaction, took, went, ate, grabbed, picked up, earlier, again, can you, could you,
       came to, comes to, came out to, worth, worth of, thanks, received, recieved, earned, came in`,
     article: 'a, an, the, my, our, some, every, each',
@@ -113,8 +114,8 @@ export const GRAMMAR: Grammar = {
     instrument: 'on, with, using, via, by, in, through, used, charged to',
     conjunction: 'and, plus, n',
     separator: 'then, also, and then, and also, after that, but',
-    plain: `second hand, sun hat, sun cream, sat nav, black friday, cyber monday, sunday roast, 24/7, last minute,
-      pound cake, quarter pounder, day pass, day trip, new year, new years, paid parking, each way`,
+    plain: `second hand,  sat nav, black friday, cyber monday, sunday roast, 24/7, last minute,
+      pound cake, quarter pounder, day pass, day trip, new year, new years, paid parking, each way, 401k, 403b`,
     numberJoiner: 'and',
     decimalPoint: 'point, dot',
     half: 'half, a half, half a',
@@ -154,7 +155,7 @@ export const GRAMMAR: Grammar = {
     questionWord:
       'how much, how many, what did, what have, what do, what is, what was, what are, what were, whats, how did, how am, how is, hows',
     questionOpener:
-      'what, how, where, when, why, which, who, did i, did we, do i, have i, am i, can i, should i, is my, show, show me, tell me, list',
+      'what, how, where, when, why, which, who, did i, did we, do i, have i, am i, can i, should i, is my, show my, show me, tell me',
     questionFiller:
       'do, does, am, money, so far, far, all, altogether, left, currently, now, right now, much, up, go, going, over, overall, you, to date, amount',
     categoryName: `food, eating out, dining, dining out, restaurants, groceries, grocery, transport, transportation, housing, utilities, bills, health,

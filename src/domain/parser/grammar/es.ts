@@ -118,8 +118,7 @@ export const GRAMMAR: Grammar = {
     ordinalSuffix: 'o, ro, er, °',
     counter: `am, noche, noches, hora, horas, minutos, persona, personas, veces, por ciento, litro, litros, gramos, metros, kilómetros,
       docena, docenas, unidades, uds, piezas, pares, botellas, latas, cajas, paquetes, cuotas, plazos, pulgadas, acciones, de la tarde, de la noche, de la mañana`,
-    label:
-      'a las, a la una, número, no, línea, ruta, talla, calle, sin plomo',
+    label: 'a las, a la una, número, no, línea, ruta, talla, calle, sin plomo',
     unitPrice: 'cada uno, cada una, c/u, por persona',
     agoPrefix: 'hace',
     agoSuffix: 'atrás',
@@ -148,7 +147,7 @@ export const GRAMMAR: Grammar = {
     statementNoise:
       'compra, tarjeta, tarj, pago, recibo, adeudo, cargo, transferencia, bizum, movil',
     questionWord: 'cuánto, cuánta, cuántos, cuántas, cuál, cuáles, en qué',
-    questionOpener: 'qué, cómo, dónde, cuándo, muestra, muéstrame, dime, enséñame, ver, puedo',
+    questionOpener: 'qué, cómo, dónde, cuándo, muestra, muéstrame, dime, enséñame, puedo',
     questionFiller:
       'llevo, llevamos, va, van, dinero, plata, actual, ahora, hasta ahora, todo, está, lo que va',
     categoryName: `comida, comer, comer fuera, restaurantes, supermercado, súper, alimentación, transporte, vivienda, suministros, servicios, facturas, salud,

@@ -106,8 +106,7 @@ export const GRAMMAR: Grammar = {
     ordinalSuffix: 'er, ère, ème',
     counter: `heure, heures, nuit, nuits, minutes, personne, personnes, pers, fois, pour cent, litre, litres, grammes, mètres, kilomètres,
       douzaine, pièces, paire, paires, bouteilles, boîtes, paquets, pouces, actions, étoiles`,
-    label:
-      'numéro, no, ligne, taille, pointure, sp, sans plomb',
+    label: 'numéro, no, ligne, taille, pointure, sp, sans plomb',
     unitPrice: "chacun, chacune, pièce, l'unité, par personne",
     agoPrefix: 'il y a, y a, ya, ça fait',
     datePrefix: 'la, l, de, d, en',
@@ -117,7 +116,7 @@ export const GRAMMAR: Grammar = {
     since: 'depuis',
     spendVerb:
       'dépensé, dépenser, dépensés, acheté, acheter, achetés, achat, coûté, coûte, commandé, claqué, donné, envoyé, prêté',
-    payVerb: "payé, payée, payés, payer, réglé, paiement, soldé, j'ai remboursé",
+    payVerb: "payé, payée, payés, payer, réglé, paiement,  j'ai remboursé",
     incomeVerb: `reçu, reçue, reçus, touché, gagné, vendu, vendue, encaissé, perçu, trouvé, été payé, été payée, m'a payé, m'a donné, m'ont donné, m'a versé, m'a viré, m'a envoyé,
       m'a offert, revenu, rentrée d'argent`,
     refundVerb: "remboursé, remboursée, remboursés, m'a remboursé, m'a rendu",

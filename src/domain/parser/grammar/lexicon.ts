@@ -12,14 +12,33 @@ export interface Lexicon {
 }
 
 const PARENT_CLASSES: Partial<Record<WordClass, WordClass>> = {
-purpose: 'preposition', source: 'preposition', destination: 'preposition', instrument: 'preposition', payVerb: 'spendVerb', wageVerb: 'incomeVerb', debtVerb: 'balanceNoun', billNoun: 'generic' };
-const FUNCTION_CLASSES: WordClass[] = ['filler', 'article', 'preposition', 'conjunction', 'separator', 'unitPrice', 'spendVerb', 'receiveVerb', 'transferVerb'];
+  purpose: 'preposition',
+  source: 'preposition',
+  destination: 'preposition',
+  instrument: 'preposition',
+  payVerb: 'spendVerb',
+  wageVerb: 'incomeVerb',
+  debtVerb: 'balanceNoun',
+  billNoun: 'generic',
+};
+const FUNCTION_CLASSES: WordClass[] = [
+  'filler',
+  'article',
+  'preposition',
+  'conjunction',
+  'separator',
+  'unitPrice',
+  'spendVerb',
+  'receiveVerb',
+  'transferVerb',
+];
 const SINGLE_SYMBOL = /^\p{Sc}$/u;
 
 export function createLexicon(grammar: Grammar): Lexicon {
   const meanings = createTermIndex<Meaning>('text');
   addGrammarWords(meanings, { classes: {}, currencies: grammar.currencyNames });
- addCurrencySymbols(meanings); addGrammarWords(meanings, COMMON_WORDS);
+  addCurrencySymbols(meanings);
+  addGrammarWords(meanings, COMMON_WORDS);
   addGrammarWords(meanings, grammar);
   // A word list cannot hold these two.
   for (const mark of [',', '\n']) updateTerm(meanings, [mark], () => getClassMeaning('separator'));
@@ -49,7 +68,7 @@ function addGrammarWords(meanings: TermIndex<Meaning>, words: GrammarWords): voi
   addTable(words.currencies, (key) => ({ currencies: listCurrencies(key) }));
   addTable(words.subunits, (key) => ({ subunit: Number(key) }));
   addTable(words.minAmounts, (key) => ({ minAmount: Number(key) }));
- addTable(words.relativeDays, (key) => ({ relativeDay: Number(key) }));
+  addTable(words.relativeDays, (key) => ({ relativeDay: Number(key) }));
   addTable(words.weekdays, (key) => ({ weekday: Number(key) }));
   addTable(words.months, (key) => ({ month: Number(key) + 1 }));
   addTable(words.timeUnits, (key) => ({ timeUnit: key as Meaning['timeUnit'] }));
@@ -60,11 +79,10 @@ function addGrammarWords(meanings: TermIndex<Meaning>, words: GrammarWords): voi
 
 function getClassMeaning(wordClass: WordClass): Meaning {
   const meaning: Meaning = { [wordClass]: true };
-  
-  
+
   const parentClass = PARENT_CLASSES[wordClass];
- if (parentClass) meaning[parentClass] = true;
- if (FUNCTION_CLASSES.includes(parentClass ?? wordClass)) meaning.isFunctionWord = true;
+  if (parentClass) meaning[parentClass] = true;
+  if (FUNCTION_CLASSES.includes(parentClass ?? wordClass)) meaning.isFunctionWord = true;
   return meaning;
 }
 

@@ -125,8 +125,7 @@ export const GRAMMAR: Grammar = {
     since: 'desde',
     spendVerb:
       'gastei, gastamos, gastou, gastar, comprei, compramos, comprar, custou, custaram, custa, saiu, pedi, dei, mandei, enviei, emprestei',
-    payVerb:
-      'paguei, pagamos, pago, paga, pagar, quitei, pagamento da fatura, pagamento do',
+    payVerb: 'paguei, pagamos, pago, paga, pagar, quitei, pagamento da fatura, pagamento do',
     incomeVerb: `recebi, recebemos, recebido, recebida, recebimento, ganhei, ganhamos, vendi, caiu, entrou, entraram, achei, faturei, rendeu, me pagou, me pagaram,
       pagaram-me, me deu, me deram, me mandou, me transferiu, me enviou`,
     refundVerb:
@@ -143,7 +142,7 @@ export const GRAMMAR: Grammar = {
     statementNoise:
       'compra, cartão, débito, pagamento, pagto, pag, pix, ted, enviado, ltda, boleto',
     questionWord: 'quanto, quanta, quantos, quantas, qual, quais',
-    questionOpener: 'o que, como, onde, quando, mostra, mostre, me mostra, me diz, ver, posso',
+    questionOpener: 'o que, como, onde, quando, mostra, mostre, me mostra, me diz, posso',
     questionFiller: 'e, está, tá, atual, agora, até agora, tudo, ainda, ao todo',
     categoryName: `comida, alimentação, restaurantes, mercado, supermercado, transporte, transportes, moradia, habitação, contas, saúde, compras, lazer, entretenimento,
       viagens, educação, assinaturas, seguros, cuidados pessoais, família, presentes, impostos, salário`,

@@ -104,8 +104,8 @@ export interface GrammarWords {
   /** Keyed by how many make one major unit. */
   subunits?: Record<number, WordList>;
   /** Items that cost at least the key, so that "rent fourteen fifty" is 1,450. */
- minAmounts?: Record<number, WordList>;
-/** Keyed by days from today. */
+  minAmounts?: Record<number, WordList>;
+  /** Keyed by days from today. */
   relativeDays?: Record<number, WordList>;
   /** From Sunday. */
   weekdays?: readonly WordList[];
@@ -119,8 +119,8 @@ export interface GrammarWords {
 
 export interface Grammar extends GrammarWords {
   syntax: Syntax;
- /** Each currency's full names, from CLDR. */
- currencyNames: Record<string, WordList>;
+  /** Each currency's full names, from CLDR. */
+  currencyNames: Record<string, WordList>;
 }
 
 /** Everything that the grammar says about one word. */
@@ -131,7 +131,7 @@ export interface Meaning extends Partial<Record<WordClass, true>> {
   /** Empty for the account's currency. */
   currencies?: readonly string[];
   subunit?: number;
- minAmount?: number;
+  minAmount?: number;
   relativeDay?: number;
   weekday?: number;
   month?: number;

@@ -40,7 +40,10 @@ function createAmount(candidate: Candidate, skipped: Candidate | undefined): Num
 
   // Nothing explains the first number of "pizza 2 28", and "12 eggs" may have no price at all.
   const before = skipped && getMeaningBefore(skipped);
-  const isUnexplained = wordsBefore.length === 0 && before && !before.isFunctionWord && !before.label;
+  const isUnexplained =
+    wordsBefore.length === 0 && before && !before.isFunctionWord && !before.label;
   const mayBeQuantity = !wordsBefore.length && countsPlural(candidate);
-  return number.form === 'plain' && (isUnexplained || mayBeQuantity) ? { ...number, isAmbiguous: true } : number;
+  return number.form === 'plain' && (isUnexplained || mayBeQuantity)
+    ? { ...number, isAmbiguous: true }
+    : number;
 }

@@ -1,11 +1,4 @@
-import {
-  addToMonth,
-  createLocalDate,
-  getMonth,
-  isLocalDate,
-  type LocalDate,
-  
-} from '../../dates';
+import { addToMonth, createLocalDate, getMonth, isLocalDate, type LocalDate } from '../../dates';
 import type { Environment } from '../environment';
 import { getMeaning, isContentWord, isNumeral, type Reading, type Word } from '../words';
 import { createDateInMonth, readDay, readMonth, readYear } from './dateParts';

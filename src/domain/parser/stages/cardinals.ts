@@ -47,7 +47,10 @@ export function readCardinal(
   }
   if (index === (digits?.endIndex ?? startIndex)) return digits;
   const value = sumValues(summands);
-  return { value: { value, isFormatted: digits !== undefined }, endIndex: index };
+  // "4k" can also be a monitor's resolution.
+  const isFormatted =
+    digits !== undefined && (digits.value.isFormatted || !getMeaning(words, index - 1).scaleSuffix);
+  return { value: { value, isFormatted }, endIndex: index };
 }
 
 function continuesDigits(words: readonly Word[], index: number): boolean {
@@ -118,8 +121,11 @@ function applySummand(
   const isJoined = last !== undefined && (numberJoiner ?? (number === 0 && last.limit > 10));
   const valueIndex = isJoined ? index + 1 : index;
   const word = words[valueIndex];
-  const value = word?.script === 'digits' ? parseDigits(word.text, syntax)?.value.toNumber() : word?.meaning.number;
- if (!word || value === undefined) return undefined;
+  const value =
+    word?.script === 'digits'
+      ? parseDigits(word.text, syntax)?.value.toNumber()
+      : word?.meaning.number;
+  if (!word || value === undefined) return undefined;
 
   const next = words[valueIndex + 1];
   if (last) {

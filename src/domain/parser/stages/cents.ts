@@ -8,8 +8,8 @@ interface MajorPart {
   /** A currency word stands between the major part and the cents. */
   hasCurrency: boolean;
   isSpelled: boolean;
- /** It follows an item's name, as in "coffee 4 50". */
- followsTerm: boolean;
+  /** It follows an item's name, as in "coffee 4 50". */
+  followsTerm: boolean;
 }
 
 /** After a space, other digits are likelier a price that follows a quantity: "pizza 2 28". */
@@ -55,10 +55,11 @@ export function readCents(
   let isCents: boolean;
   if (!hasTwoDigits) isCents = isLast && majorPart.hasCurrency && !word.meaning.article;
   else if (numberJoiner && isLast) isCents = majorPart.hasCurrency || word.script !== 'digits';
- else if (word.script !== 'digits') isCents = majorPart.hasCurrency || majorPart.isSpelled;
+  else if (word.script !== 'digits') isCents = majorPart.hasCurrency || majorPart.isSpelled;
   else if (centsJoiner) isCents = true;
   else if (numberJoiner) isCents = false;
- else if (!majorPart.hasCurrency) isCents = majorPart.followsTerm && isLast && COMMON_CENTS.has(cents.value);
+  else if (!majorPart.hasCurrency)
+    isCents = majorPart.followsTerm && isLast && COMMON_CENTS.has(cents.value);
   else isCents = !startsQuantity(words, cents.endIndex);
   return isCents ? { value: Big(cents.value).div(100), endIndex: cents.endIndex } : undefined;
 }

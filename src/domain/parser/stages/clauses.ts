@@ -43,7 +43,8 @@ function splitClauses(words: readonly Word[]): Word[][] {
 /** True at the first comma of "2 coffees, 9, taxi 12", but not between two evident prices. */
 function precedesLoneNumber(words: readonly Word[], index: number): boolean {
   const following = words[index + 2];
-  const isLone = words[index + 1]?.number !== undefined && (!following || isBoundaryWord(following));
+  const isLone =
+    words[index + 1]?.number !== undefined && (!following || isBoundaryWord(following));
   return isLone && words[index]?.meaning.conjunction === undefined;
 }
 

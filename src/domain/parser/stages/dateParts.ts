@@ -65,4 +65,3 @@ export function createDateInMonth(month: Month, day: number): LocalDate | undefi
   const date = `${month}-${String(day).padStart(2, '0')}`;
   return isLocalDate(date) ? date : undefined;
 }
-

@@ -27,9 +27,10 @@ export function createDraft(item: Item, phrase: string, environment: Environment
   const category = categorizeItem(words, note, direction, environment);
   const transfer = findTransfer(words, category.certainty !== 'none', accounts);
 
-  const account = (transfer ? transfer.source : findPaymentAccount(item, category)) ?? accounts.defaultAccount;
- const destination = transfer?.destination === account ? undefined : transfer?.destination;
-  
+  const account =
+    (transfer ? transfer.source : findPaymentAccount(item, category)) ?? accounts.defaultAccount;
+  const destination = transfer?.destination === account ? undefined : transfer?.destination;
+
   const number = findAmount(words);
   const currency = resolveCurrency(number, account, context.baseCurrency);
   const amount = number && formatAmount(number, currency);
@@ -50,8 +51,7 @@ export function createDraft(item: Item, phrase: string, environment: Environment
     currency,
     categoryId: transfer ? null : category.categoryId,
     accountId: account?.id ?? null,
-    toAccountId:
-      destination?.id ?? null,
+    toAccountId: destination?.id ?? null,
     date,
     note,
     frequency: words.find(({ frequency }) => frequency)?.frequency ?? null,
@@ -68,7 +68,10 @@ function findAmount(words: readonly Word[]): NumberValue | undefined {
 }
 
 /** The bank of "taxi to the bank" does not pay for the taxi. */
-function findPaymentAccount({ words, sharedMention }: Item, category: CategoryChoice): ParserAccount | undefined {
+function findPaymentAccount(
+  { words, sharedMention }: Item,
+  category: CategoryChoice,
+): ParserAccount | undefined {
   const mention = words.find((word) => word.mention)?.mention ?? sharedMention;
   const isPlace =
     mention?.marker.destination && !mention.marker.instrument && mention.account.kind !== 'credit';

@@ -46,4 +46,3 @@ export function isCounted(words: readonly Word[], index: number): boolean {
   if (isCjkScript(word.script) && word.hasSpaceBefore) return false;
   return counter ?? (timeUnit !== undefined && periodOffset === undefined);
 }
-

@@ -24,11 +24,16 @@ const QUESTION_CLASSES: WordClass[] = [
 /** Returns whether the word is part of what a question is about, as "coffee" is. */
 export function isQuestionSubject(word: Word): boolean {
   const { meaning, term } = word;
-  if (!isContentWord(word) || QUESTION_CLASSES.some((wordClass) => meaning[wordClass])) return false;
+  if (!isContentWord(word) || QUESTION_CLASSES.some((wordClass) => meaning[wordClass]))
+    return false;
   return term !== undefined || !(meaning.incomeVerb ?? meaning.periodOffset ?? meaning.timeUnit);
 }
 
-export function interpretQuestion(words: readonly Word[], phrase: string, environment: Environment): Question {
+export function interpretQuestion(
+  words: readonly Word[],
+  phrase: string,
+  environment: Environment,
+): Question {
   if (hasWordClass(words, 'unsupportedTopic')) return UNSUPPORTED;
   const type = findAskedType(words);
   const account = words.find(({ mention }) => mention)?.mention?.account;
@@ -48,7 +53,9 @@ export function interpretQuestion(words: readonly Word[], phrase: string, enviro
 
 function findAskedType(words: readonly Word[]): CategoryType | undefined {
   if (hasWordClass(words, 'spendingNoun') || hasWordClass(words, 'spendVerb')) return 'expense';
-  const asksIncome = words.some(({ meaning }) => meaning.incomeNoun ?? meaning.incomeVerb ?? meaning.receiveVerb);
+  const asksIncome = words.some(
+    ({ meaning }) => meaning.incomeNoun ?? meaning.incomeVerb ?? meaning.receiveVerb,
+  );
   return asksIncome ? 'income' : undefined;
 }
 
@@ -58,15 +65,22 @@ function interpretTotal(
   phrase: string,
   environment: Environment,
 ): Question {
-  const subjectWords = words.slice(words.findIndex(isQuestionSubject), words.findLastIndex(isQuestionSubject) + 1);
+  const subjectWords = words.slice(
+    words.findIndex(isQuestionSubject),
+    words.findLastIndex(isQuestionSubject) + 1,
+  );
   const subject = createNote(subjectWords, phrase);
   const range = words.find((word) => word.range)?.range;
-  const term = rankWords(subjectWords, environment).find((match) => match.term.type === (askedType ?? match.term.type))?.term;
+  const term = rankWords(subjectWords, environment).find(
+    (match) => match.term.type === (askedType ?? match.term.type),
+  )?.term;
   // "how much on Bob?" and "how much today?" ask about spending; "what is the weather?" does not.
   const impliesSpending = subject === '' ? range !== undefined : hasWordClass(words, 'purpose');
-  if (!askedType && !term && !(impliesSpending && hasWordClass(words, 'questionWord'))) return UNSUPPORTED;
+  if (!askedType && !term && !(impliesSpending && hasWordClass(words, 'questionWord')))
+    return UNSUPPORTED;
 
-  const isWholeCategory = term && namesCategory(subjectWords, subject, term.categoryId, environment);
+  const isWholeCategory =
+    term && namesCategory(subjectWords, subject, term.categoryId, environment);
   return {
     kind: 'total',
     type: askedType ?? term?.type ?? 'expense',

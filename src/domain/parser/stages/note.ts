@@ -29,7 +29,9 @@ function splitFragments(words: readonly Word[]): Word[][] {
       fragments.at(-1)?.push(word);
     }
   }
-  return fragments.filter((fragment) => fragment.some((word) => isNoteWord(word) && !word.meaning.refundParticle));
+  return fragments.filter((fragment) =>
+    fragment.some((word) => isNoteWord(word) && !word.meaning.refundParticle),
+  );
 }
 
 function isNoteWord({ meaning, term }: Word): boolean {
@@ -41,7 +43,10 @@ function isNoteWord({ meaning, term }: Word): boolean {
 function trimFragment(fragment: Word[], isFirst: boolean): Word[] {
   const startIndex = fragment.findIndex(
     (word) =>
-      isNoteWord(word) || (isCjkScript(word.script) ? word.script === 'han' && word.meaning.destination : !isFirst && word.meaning.preposition),
+      isNoteWord(word) ||
+      (isCjkScript(word.script)
+        ? word.script === 'han' && word.meaning.destination
+        : !isFirst && word.meaning.preposition),
   );
   const endIndex = fragment.findLastIndex(isNoteWord) + 1;
   return fragment.slice(startIndex, endIndex);

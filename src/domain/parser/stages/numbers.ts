@@ -2,10 +2,8 @@ import Big from 'big.js';
 
 import { getMinorUnitDigits } from '../../currencies';
 import type { Syntax } from '../grammar/types';
-
 import {
   getMeaning,
-  
   isNumeral,
   mergeWords,
   type NumberValue,
@@ -60,16 +58,21 @@ function readNumber(
   }
 
   const hasCurrency = readCurrencySuffix();
- let isSpokenPair = false;
+  let isSpokenPair = false;
   const isArticle = getMeaning(words, numberIndex).article && endIndex === numberIndex + 1;
   const hasMinorUnit = !currencies?.[0] || getMinorUnitDigits(currencies[0]) > 0;
   if (hasMinorUnit && !isArticle && !cardinal.value.threeDecimalValue && value.round().eq(value)) {
     const previous = words[startIndex - 1];
-const followsTerm = previous?.term?.source === 'word' && !previous.meaning.routeName && !previous.meaning.label && !syntax.hasLeadingDates && value.lt(MAX_SPACED_MAJOR_PART);
-const cents = readCents(words, endIndex, { hasCurrency, isSpelled, followsTerm }, syntax);
+    const followsTerm =
+      previous?.term?.source === 'word' &&
+      !previous.meaning.routeName &&
+      !previous.meaning.label &&
+      !syntax.hasLeadingDates &&
+      value.lt(MAX_SPACED_MAJOR_PART);
+    const cents = readCents(words, endIndex, { hasCurrency, isSpelled, followsTerm }, syntax);
     if (cents) {
       isSpokenPair = !hasCurrency && !getMeaning(words, cents.endIndex - 1).subunit;
- value = value.plus(cents.value);
+      value = value.plus(cents.value);
       endIndex = cents.endIndex;
       isFormatted = true;
     }
@@ -80,8 +83,14 @@ const cents = readCents(words, endIndex, { hasCurrency, isSpelled, followsTerm }
 
   const form = currencies ? 'money' : gradeNumber(words, startIndex, endIndex, value, isFormatted);
   if (!form) return undefined;
+  // The unit of "2 nights" is no subject of its own.
+  const unit = form === 'count' && isCounted(words, endIndex) ? words[endIndex] : undefined;
+  if (unit && !unit.term && !unit.meaning.isFunctionWord) endIndex++;
   const { threeDecimalValue } = cardinal.value;
-  return { value: { value, threeDecimalValue, currencies, form, isSpelled, isSpokenPair }, endIndex };
+  return {
+    value: { value, threeDecimalValue, currencies, form, isSpelled, isSpokenPair },
+    endIndex,
+  };
 }
 
 /** Returns the index of the currency that belongs to the number that ends before index. */

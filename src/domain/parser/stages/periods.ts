@@ -10,8 +10,8 @@ import type { Environment } from '../environment';
 import type { TimeUnit } from '../grammar/types';
 import type { DateRange } from '../types';
 import { getMeaning, mergeWords, type Reading, type Word } from '../words';
-import { readMonth, readYear } from './dateParts';
 import { readCardinal } from './cardinals';
+import { readMonth, readYear } from './dateParts';
 import { readBareDate } from './dates';
 import { getDateInWeek, readPeriod, shiftDate } from './relativeDates';
 
@@ -24,8 +24,8 @@ export function recognizePeriods(words: readonly Word[], environment: Environmen
   const { today } = environment.context;
   return mergeWords(words, (index, word) => {
     let rangeIndex = word.meaning.since ? index + 1 : index;
-if (getMeaning(words, rangeIndex).dayPrefix && !readPeriod(words, rangeIndex)) rangeIndex++;
-const reading = readRange(words, rangeIndex, environment);
+    if (getMeaning(words, rangeIndex).dayPrefix && !readPeriod(words, rangeIndex)) rangeIndex++;
+    const reading = readRange(words, rangeIndex, environment);
     if (!reading) return undefined;
     const hasSinceSuffix =
       environment.syntax.hasLeadingDates && getMeaning(words, reading.endIndex).since;
@@ -57,7 +57,8 @@ function readRange(words: readonly Word[], index: number, environment: Environme
   if (date && date.endIndex > (period?.endIndex ?? 0)) {
     return { value: getCalendarRange('day', date.value), endIndex: date.endIndex };
   }
-  if (!period) return readNamedRange(words, index, environment) ?? readRollingRange(words, index, environment);
+  if (!period)
+    return readNamedRange(words, index, environment) ?? readRollingRange(words, index, environment);
 
   const { unit, offset } = period.value;
   const dateInPeriod = shiftDate(environment.context.today, unit, offset);

@@ -67,7 +67,10 @@ function isExtraAtEnd(candidate: Candidate, previous: Candidate | undefined): bo
     return label === true && !getNoun(candidate) && number.value.lte(MAX_QUANTITY);
   }
   if (label ?? routeName) return true;
-  return wordsBefore.filter(isSubjectWord).length < 2 || (preposition === true && number.value.lte(MAX_PARTY_SIZE));
+  return (
+    wordsBefore.filter(isSubjectWord).length < 2 ||
+    (preposition === true && number.value.lte(MAX_PARTY_SIZE))
+  );
 }
 
 /** Of two numbers with no subject between them, the second is the price: "dinner for 4 120". */
@@ -75,14 +78,19 @@ function yieldsToNextNumber(candidate: Candidate, next: Candidate): boolean {
   const { label, routeName, purpose } = getMeaningBefore(candidate);
   const isSmaller = candidate.number.value.lt(next.number.value);
   if (label ?? (purpose && isSmaller && candidate.number.value.lte(MAX_PARTY_SIZE))) return true;
-  if (next.number.form === 'money') return candidate.wordsBefore.length === 0 || !hasSubjectAfter(next);
+  if (next.number.form === 'money')
+    return candidate.wordsBefore.length === 0 || !hasSubjectAfter(next);
   if (next.wordsAfter.some(isSubjectWord)) return !hasSubjectAfter(next);
   const beforeNext = getMeaningBefore(next);
   return routeName ?? (isSmaller || !(beforeNext.purpose ?? beforeNext.label));
 }
 
 /** "2 coffees 9" and "for 4 dinner 120", but not "15 lunch 30 taxi" or "20 for lunch taxi 30" */
-function isLeadingQuantity(candidate: Candidate, next: Candidate, areAmountsFirst: boolean): boolean {
+function isLeadingQuantity(
+  candidate: Candidate,
+  next: Candidate,
+  areAmountsFirst: boolean,
+): boolean {
   if (!getNoun(candidate)) return false;
   if (!areAmountsFirst) return true;
   return next.number.currencies !== undefined && countsPlural(candidate);
@@ -93,7 +101,8 @@ function isInnerQuantity(candidate: Candidate): boolean {
   const { number, wordsBefore, wordsAfter } = candidate;
   if (number.value.gt(MAX_PARTY_SIZE)) return false;
   const { preposition, purpose, isFunctionWord } = getMeaningBefore(candidate);
-  if (preposition && !getNoun(candidate)) return !startsOwnSubject(wordsAfter) && !wordsAfter.some(({ meaning }) => meaning.spendVerb);
+  if (preposition && !getNoun(candidate))
+    return !startsOwnSubject(wordsAfter) && !wordsAfter.some(({ meaning }) => meaning.spendVerb);
   if (preposition && !purpose) return true;
   if (isFunctionWord) return countsPlural(candidate);
   const followsMerchant = wordsBefore.at(-1)?.term?.source === 'merchant';

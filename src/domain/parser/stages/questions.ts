@@ -32,7 +32,10 @@ export function recognizeQuestion(
   }
   // "food expenses this month" asks; "work expenses" is an entry whose amount is still to come.
   const isEntry =
-    !hasQuestionWord && !hasQuestionMark && words.some(isQuestionSubject) && !words.some(({ range }) => range);
+    !hasQuestionWord &&
+    !hasQuestionMark &&
+    words.some(isQuestionSubject) &&
+    !words.some(({ range }) => range);
   return isEntry ? undefined : interpretQuestion(words, phrase, environment);
 }
 

@@ -5,9 +5,19 @@ import type { TimeUnit } from '../grammar/types';
 import { getMeaning, isContentWord, isNumeral, type Reading, type Word } from '../words';
 import { readRelativeDate, shiftDate } from './relativeDates';
 
-const TIME_UNITS: Record<Frequency, TimeUnit> = { weekly: 'week', monthly: 'month', yearly: 'year' };
+const TIME_UNITS: Record<Frequency, TimeUnit> = {
+  weekly: 'week',
+  monthly: 'month',
+  yearly: 'year',
+};
 const { housing, utilities, subscriptions, insurance, salary } = DEFAULT_CATEGORIES;
-const FIXED_COST_CATEGORY_IDS = new Set([housing.id, utilities.id, subscriptions.id, insurance.id, salary.id]);
+const FIXED_COST_CATEGORY_IDS = new Set([
+  housing.id,
+  utilities.id,
+  subscriptions.id,
+  insurance.id,
+  salary.id,
+]);
 
 /** Reads "every month", "weekly" or the "every" of "every Friday". */
 export function readRecurrence(
@@ -34,10 +44,15 @@ export function readRecurrence(
 function describesItem(words: readonly Word[], index: number): boolean {
   const previous = getMeaning(words, index - 1);
   if (previous.counter) return true;
-  if (words[index]?.tokens.length !== 1) return previous.purpose === true && words[index]?.tokens[0]?.text === 'a';
+  if (words[index]?.tokens.length !== 1)
+    return previous.purpose === true && words[index]?.tokens[0]?.text === 'a';
   const noun = words[index + 1];
   const isAdjective =
-    isContentWord(noun) && !isNumeral(noun) && !noun?.meaning.currencies && noun?.meaning.weekday === undefined &&
-    !isNumeral(words[index - 1]) && !previous.currencies;
+    isContentWord(noun) &&
+    !isNumeral(noun) &&
+    !noun?.meaning.currencies &&
+    noun?.meaning.weekday === undefined &&
+    !isNumeral(words[index - 1]) &&
+    !previous.currencies;
   return isAdjective && !FIXED_COST_CATEGORY_IDS.has(noun?.term?.categoryId ?? '');
 }

@@ -1,9 +1,9 @@
 import { getMonth, type LocalDate, shiftDays, shiftMonths, toDate } from '../../dates';
 import type { Environment } from '../environment';
+import { readSmallInteger } from './cardinals';
 import type { TimeUnit } from '../grammar/types';
 import { getMeaning, type Reading, type Word } from '../words';
 import { createDateInMonth, readDay } from './dateParts';
-import { readSmallInteger } from './cardinals';
 
 type DateReading = Reading<LocalDate> | undefined;
 
@@ -105,8 +105,12 @@ function readDateInPeriod(
   const dateInMonth = day?.isOrdinal && createDateInMonth(getMonth(date), day.value);
   if (dateInMonth) return { value: dateInMonth, endIndex: day.endIndex };
   // "rent for next month" and "先月の電気代" say what was paid for, and not when.
-const marker = getMeaning(words, environment.syntax.hasLeadingDates ? period.endIndex : index - 1);
-const namesBill = unit !== 'week' && (offset > 0 || marker.dateJoiner || (marker.purpose && !marker.instrument));
+  const marker = getMeaning(
+    words,
+    environment.syntax.hasLeadingDates ? period.endIndex : index - 1,
+  );
+  const namesBill =
+    unit !== 'week' && (offset > 0 || marker.dateJoiner || (marker.purpose && !marker.instrument));
   return namesBill ? undefined : { value: date, endIndex: period.endIndex };
 }
 

@@ -1,6 +1,12 @@
 import type { LocalDate } from '../../dates';
 import type { Syntax } from '../grammar/types';
-import { type AccountMention, getMeaning, isBoundaryWord, isContentWord, type Word } from '../words';
+import {
+  type AccountMention,
+  getMeaning,
+  isBoundaryWord,
+  isContentWord,
+  type Word,
+} from '../words';
 
 /** The words of one transaction. */
 export interface Item {
@@ -56,7 +62,7 @@ function findCutAfterSubject(gap: readonly Word[], datesLead: boolean, syntax: S
     }
     // "lunch 15 at Chipotle taxi 30"
     const objectIndex = cutIndex + (getMeaning(gap, cutIndex + 1).article ? 2 : 1);
-if (!word.meaning.preposition || objectIndex >= subjectIndex) break;
+    if (!word.meaning.preposition || objectIndex >= subjectIndex) break;
     cutIndex = objectIndex + 1;
   }
   return cutIndex;

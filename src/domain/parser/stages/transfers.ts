@@ -33,16 +33,22 @@ export function findTransfer(
   if (hasSubject && hasCategory) return undefined;
   if (hasWordClass(words, 'withdrawalVerb')) return createWithdrawal(first?.account, accounts);
   if (hasWordClass(words, 'incomeVerb') || hasWordClass(words, 'refundVerb')) return undefined;
-  if (hasWordClass(words, 'depositVerb') && (first || !hasSubject)) return createDeposit(first?.account, accounts);
+  if (hasWordClass(words, 'depositVerb') && (first || !hasSubject))
+    return createDeposit(first?.account, accounts);
   if (hasSubject) return undefined;
   if (first) return findOneSidedTransfer(first, words, accounts);
   const isBare = isTransfer && !hasWordClass(words, 'spendVerb');
-  return isBare ? { source: accounts.defaultAccount, destination: undefined, isGuessed: true } : undefined;
+  return isBare
+    ? { source: accounts.defaultAccount, destination: undefined, isGuessed: true }
+    : undefined;
 }
 
 function isTransferWord({ meaning }: Word): boolean {
   const { withdrawalVerb, depositVerb, accountNoun, accountHint, balanceNoun, billNoun } = meaning;
-  return (withdrawalVerb ?? depositVerb ?? accountNoun ?? accountHint ?? balanceNoun ?? billNoun) !== undefined;
+  return (
+    (withdrawalVerb ?? depositVerb ?? accountNoun ?? accountHint ?? balanceNoun ?? billNoun) !==
+    undefined
+  );
 }
 
 /** "paid off Visa 650", "200 to savings", "transfer 50 from checking" */
@@ -51,17 +57,24 @@ function findOneSidedTransfer(
   words: readonly Word[],
   accounts: AccountIndex,
 ): Transfer | undefined {
-  const isPayment = hasWordClass(words, 'payVerb') || hasWordClass(words, 'billNoun') || account.kind === 'loan';
-  if (isLiabilityKind(account.kind) && isPayment && !marker.instrument) return guessSource(account, accounts);
+  const isPayment =
+    hasWordClass(words, 'payVerb') || hasWordClass(words, 'billNoun') || account.kind === 'loan';
+  if (isLiabilityKind(account.kind) && isPayment && !marker.instrument)
+    return guessSource(account, accounts);
   if (hasWordClass(words, 'transferVerb')) {
     const isSource = marker.source ?? marker.instrument;
-    return isSource ? { source: account, destination: undefined, isGuessed: true } : guessSource(account, accounts);
+    return isSource
+      ? { source: account, destination: undefined, isGuessed: true }
+      : guessSource(account, accounts);
   }
   return marker.destination && !marker.instrument ? guessSource(account, accounts) : undefined;
 }
 
 /** A card or a savings account is rarely fed with cash, so a bank account comes before the default. */
-function guessSource(destination: ParserAccount, { defaultAccount, byHint }: AccountIndex): Transfer {
+function guessSource(
+  destination: ParserAccount,
+  { defaultAccount, byHint }: AccountIndex,
+): Transfer {
   const source = [...byHint.bank, defaultAccount].find((account) => account !== destination);
   return { source, destination, isGuessed: true };
 }
@@ -74,12 +87,18 @@ function createWithdrawal(account: ParserAccount | undefined, { byHint }: Accoun
 
 function createDeposit(account: ParserAccount | undefined, accounts: AccountIndex): Transfer {
   const { cash, bank } = accounts.byHint;
-  if (!account || account.kind === 'cash') return { source: account ?? cash[0], destination: bank[0], isGuessed: true };
-  if (account.kind === 'bank' && cash[0]) return { source: cash[0], destination: account, isGuessed: true };
+  if (!account || account.kind === 'cash')
+    return { source: account ?? cash[0], destination: bank[0], isGuessed: true };
+  if (account.kind === 'bank' && cash[0])
+    return { source: cash[0], destination: account, isGuessed: true };
   return guessSource(account, accounts);
 }
 
-function orderAccounts(first: AccountMention, second: AccountMention, words: readonly Word[]): Transfer {
+function orderAccounts(
+  first: AccountMention,
+  second: AccountMention,
+  words: readonly Word[],
+): Transfer {
   /** Higher when the account is likelier the source. */
   function scoreAsSource({ account, marker }: AccountMention): number {
     if (account.kind === 'cash' && hasWordClass(words, 'withdrawalVerb')) return -4;
