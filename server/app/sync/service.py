@@ -45,7 +45,7 @@ SELECT_PAGE = text("""
         ) page_records
     )
     SELECT coalesce(payloads, ''),
-           coalesce(end_time, :since),
+           end_time,
            (SELECT count(*) FROM records WHERE user_id = :user_id AND synced_at > end_time)
     FROM page
 """)
@@ -103,7 +103,8 @@ async def read_page_json(
         SELECT_PAGE, {"user_id": user_id, "since": since, "page_size": page_size}
     )
     payloads, end_time, remaining_count = result.one()
-    next_since = end_time.astimezone(UTC).isoformat(timespec="microseconds").replace("+00:00", "Z")
+    cursor_time = (end_time or since).astimezone(UTC)
+    next_since = cursor_time.isoformat(timespec="microseconds").replace("+00:00", "Z")
     return (
         f'{{"records":[{payloads}],"nextSince":"{next_since}",'
         f'"hasMore":{json.dumps(remaining_count > 0)},"remainingCount":{remaining_count}}}'
