@@ -13,6 +13,7 @@ export function RootStack(): ReactNode {
       screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
     >
       <Stack.Screen name="(tabs)" options={{ animation: 'fade' }} />
+      <Stack.Screen name="transaction" options={EDITOR_OPTIONS} />
     </Stack>
   );
 }
