@@ -75,3 +75,11 @@ export function calculateNetWorth(
     excludedAccounts,
   };
 }
+
+/**
+ * A liability is stored negative, but entered and shown as positive debt. The conversion is its own
+ * inverse.
+ */
+export function applyKindSign(amount: MinorUnits, kind: AccountKind): MinorUnits {
+  return isLiabilityKind(kind) ? negateAmount(amount) : amount;
+}

@@ -14,6 +14,7 @@ export function RootStack(): ReactNode {
     >
       <Stack.Screen name="(tabs)" options={{ animation: 'fade' }} />
       <Stack.Screen name="transaction" options={EDITOR_OPTIONS} />
+      <Stack.Screen name="account-editor" options={EDITOR_OPTIONS} />
     </Stack>
   );
 }
