@@ -16,6 +16,8 @@ export const MAX_BALANCE = '999999999990';
 
 export const MIN_DATE = '1900-01-01';
 export const MAX_DATE = '2199-12-31';
+/** The server has no exchange rates before this month. */
+export const FIRST_RATE_MONTH = '2000-01';
 
 export const UNDO_TIMEOUT_MS = 5000;
 export const REQUEST_TIMEOUT_MS = 8000;

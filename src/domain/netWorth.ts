@@ -83,3 +83,18 @@ export function calculateNetWorth(
 export function applyKindSign(amount: MinorUnits, kind: AccountKind): MinorUnits {
   return isLiabilityKind(kind) ? negateAmount(amount) : amount;
 }
+
+/**
+ * Returns each kind's fraction of kindTotals, which are all assets or all liabilities, largest
+ * first. An overdrawn asset or a liability in credit has a share of 0.
+ */
+export function calculateKindShares(
+  kindTotals: readonly KindTotal[],
+): { kindTotal: KindTotal; share: number }[] {
+  const getWeight = ({ kind, total }: KindTotal): MinorUnits =>
+    Math.max(applyKindSign(total, kind), 0);
+  const totalWeight = sumAmounts(kindTotals.map(getWeight));
+  return kindTotals
+    .map((kindTotal) => ({ kindTotal, share: totalWeight && getWeight(kindTotal) / totalWeight }))
+    .sort((left, right) => right.share - left.share);
+}
