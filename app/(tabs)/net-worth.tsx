@@ -42,7 +42,7 @@ export default function NetWorthScreen(): ReactNode {
           >
             <Button
               icon={Plus}
-              label={t('netWorth.empty.action')}
+              label={t('accounts.addAccount')}
               onPress={() => router.push('/account-editor')}
             />
           </EmptyState>

@@ -23,7 +23,12 @@ export function KindBreakdown({ byKind }: { byKind: KindTotal[] }): ReactNode {
         <View aria-hidden style={styles.bar}>
           {segments.map(({ kindTotal: { kind }, share }) => {
             const backgroundColor = colors[ACCOUNT_KIND_APPEARANCE[kind].color];
-            return <View key={kind} style={[styles.segment, { flexGrow: share * 100, backgroundColor }]} />;
+            return (
+              <View
+                key={kind}
+                style={[styles.segment, { flexGrow: share * 100, backgroundColor }]}
+              />
+            );
           })}
         </View>
       )}

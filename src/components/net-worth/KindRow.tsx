@@ -37,7 +37,7 @@ export function KindRow({ kindTotal: { kind, total, accounts }, share }: KindRow
       share < MIN_SHOWN_SHARE ? `<${formatPercent(MIN_SHOWN_SHARE)}` : formatPercent(share);
     return t(`netWorth.kinds.${isLiability ? 'liabilityShare' : 'assetShare'}`, { percent });
   };
-  const debtCaption = t(total > 0 ? 'netWorth.kinds.inCredit' : 'netWorth.kinds.owed');
+  const debtCaption = t(total > 0 ? 'accounts.inCredit' : 'accounts.owed');
   const amount = isLiability && total < 0 ? negateAmount(total) : total;
   return (
     <ListRow

@@ -37,7 +37,13 @@ export function NetWorthSummary({ netWorth, children }: NetWorthSummaryProps): R
           const label = t(`netWorth.${side}`);
           const total = formatMoney(netWorth[side], baseCurrency);
           return (
-            <View key={side} accessible role="group" aria-label={`${label}, ${total}`} style={styles.total}>
+            <View
+              key={side}
+              accessible
+              role="group"
+              aria-label={`${label}, ${total}`}
+              style={styles.total}
+            >
               <Text variant="caption" color="onGradient">
                 {label}
               </Text>

@@ -34,7 +34,10 @@ export function RateBanners({ excludedAccounts }: { excludedAccounts: Account[] 
         <Banner
           icon={CloudOff}
           message={t('netWorth.rates.stale', {
-            date: formatDate(staleDate, staleDate.slice(0, 4) === today.slice(0, 4) ? 'short' : 'medium'),
+            date: formatDate(
+              staleDate,
+              staleDate.slice(0, 4) === today.slice(0, 4) ? 'short' : 'medium',
+            ),
           })}
         />
       )}

@@ -11,7 +11,6 @@ export const netWorth: Messages['netWorth'] = {
   empty: {
     title: 'Füge ein Konto hinzu, um dein Nettovermögen zu sehen.',
     message: 'Was du besitzt, abzüglich deiner Schulden, aktuell mit jedem Eintrag.',
-    action: 'Konto hinzufügen',
   },
   ranges: {
     threeMonths: '3M',
@@ -50,8 +49,6 @@ export const netWorth: Messages['netWorth'] = {
     title: 'Nach Art',
     assetShare: '{{percent}} des Vermögens',
     liabilityShare: '{{percent}} der Schulden',
-    owed: 'geschuldet',
-    inCredit: 'Guthaben',
     rateUnavailable: '{{accounts}}: kein Kurs verfügbar',
   },
   rates: {
@@ -62,10 +59,6 @@ export const netWorth: Messages['netWorth'] = {
   checkIn: {
     title: 'Monats-Check',
     subtitle: 'Alle Kontostände auf einmal aktualisieren',
-  },
-  valuations: {
-    title: 'Bewertungen',
-    showMore: 'Mehr anzeigen',
   },
   insights: {
     title: 'Auswertungen',

@@ -9,7 +9,6 @@ export const netWorth = {
   empty: {
     title: 'Add an account to see your net worth.',
     message: 'What you own, less what you owe, updated with every entry.',
-    action: 'Add account',
   },
   ranges: {
     threeMonths: '3M',
@@ -48,8 +47,6 @@ export const netWorth = {
     title: 'By kind',
     assetShare: '{{percent}} of assets',
     liabilityShare: '{{percent}} of liabilities',
-    owed: 'owed',
-    inCredit: 'in credit',
     rateUnavailable: '{{accounts}}: rate unavailable',
   },
   rates: {
@@ -60,10 +57,6 @@ export const netWorth = {
   checkIn: {
     title: 'Monthly check-in',
     subtitle: 'Update every balance in one pass',
-  },
-  valuations: {
-    title: 'Valuations',
-    showMore: 'Show more',
   },
   insights: {
     title: 'Insights',

@@ -11,7 +11,6 @@ export const netWorth: Messages['netWorth'] = {
   empty: {
     title: 'Añade una cuenta para ver tu patrimonio neto.',
     message: 'Lo que tienes menos lo que debes, al día con cada movimiento.',
-    action: 'Añadir cuenta',
   },
   ranges: {
     threeMonths: '3M',
@@ -50,8 +49,6 @@ export const netWorth: Messages['netWorth'] = {
     title: 'Por tipo',
     assetShare: '{{percent}} de los activos',
     liabilityShare: '{{percent}} de las deudas',
-    owed: 'de deuda',
-    inCredit: 'a favor',
     rateUnavailable: '{{accounts}}: cambio no disponible',
   },
   rates: {
@@ -62,10 +59,6 @@ export const netWorth: Messages['netWorth'] = {
   checkIn: {
     title: 'Revisión mensual',
     subtitle: 'Actualiza todos los saldos de una vez',
-  },
-  valuations: {
-    title: 'Valoraciones',
-    showMore: 'Mostrar más',
   },
   insights: {
     title: 'Análisis',

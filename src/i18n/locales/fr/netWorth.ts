@@ -11,7 +11,6 @@ export const netWorth: Messages['netWorth'] = {
   empty: {
     title: 'Ajoutez un compte pour voir votre patrimoine net.',
     message: 'Ce que vous possédez, moins ce que vous devez, à jour à chaque opération.',
-    action: 'Ajouter un compte',
   },
   ranges: {
     threeMonths: '3M',
@@ -50,8 +49,6 @@ export const netWorth: Messages['netWorth'] = {
     title: 'Par type',
     assetShare: '{{percent}} des actifs',
     liabilityShare: '{{percent}} des dettes',
-    owed: 'à rembourser',
-    inCredit: 'en votre faveur',
     rateUnavailable: '{{accounts}} : taux indisponible',
   },
   rates: {
@@ -62,10 +59,6 @@ export const netWorth: Messages['netWorth'] = {
   checkIn: {
     title: 'Point mensuel',
     subtitle: 'Mettez tous vos soldes à jour d’un coup',
-  },
-  valuations: {
-    title: 'Valorisations',
-    showMore: 'Afficher plus',
   },
   insights: {
     title: 'Analyses',

@@ -11,7 +11,6 @@ export const netWorth: Messages['netWorth'] = {
   empty: {
     title: '口座を追加すると純資産が表示されます。',
     message: '資産から負債を引いた額が、記録のたびに更新されます。',
-    action: '口座を追加',
   },
   ranges: {
     threeMonths: '3か月',
@@ -50,8 +49,6 @@ export const netWorth: Messages['netWorth'] = {
     title: '種類別',
     assetShare: '資産の{{percent}}',
     liabilityShare: '負債の{{percent}}',
-    owed: '借入',
-    inCredit: '過払い',
     rateUnavailable: '{{accounts}}：レートなし',
   },
   rates: {
@@ -62,10 +59,6 @@ export const netWorth: Messages['netWorth'] = {
   checkIn: {
     title: '月次チェック',
     subtitle: 'すべての残高をまとめて更新',
-  },
-  valuations: {
-    title: '評価額の記録',
-    showMore: 'さらに表示',
   },
   insights: {
     title: 'インサイト',

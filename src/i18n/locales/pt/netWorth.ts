@@ -11,7 +11,6 @@ export const netWorth: Messages['netWorth'] = {
   empty: {
     title: 'Adicione uma conta para ver seu patrimônio líquido.',
     message: 'O que você tem menos o que deve, atualizado a cada lançamento.',
-    action: 'Adicionar conta',
   },
   ranges: {
     threeMonths: '3M',
@@ -50,8 +49,6 @@ export const netWorth: Messages['netWorth'] = {
     title: 'Por tipo',
     assetShare: '{{percent}} dos ativos',
     liabilityShare: '{{percent}} das dívidas',
-    owed: 'a pagar',
-    inCredit: 'de crédito',
     rateUnavailable: '{{accounts}}: câmbio indisponível',
   },
   rates: {
@@ -62,10 +59,6 @@ export const netWorth: Messages['netWorth'] = {
   checkIn: {
     title: 'Revisão mensal',
     subtitle: 'Atualize todos os saldos de uma vez',
-  },
-  valuations: {
-    title: 'Avaliações',
-    showMore: 'Mostrar mais',
   },
   insights: {
     title: 'Análises',

@@ -11,7 +11,6 @@ export const netWorth: Messages['netWorth'] = {
   empty: {
     title: '添加账户即可查看净资产。',
     message: '资产减去负债，每记一笔都会更新。',
-    action: '添加账户',
   },
   ranges: {
     threeMonths: '3个月',
@@ -50,8 +49,6 @@ export const netWorth: Messages['netWorth'] = {
     title: '按类型',
     assetShare: '占资产的{{percent}}',
     liabilityShare: '占负债的{{percent}}',
-    owed: '欠款',
-    inCredit: '溢缴',
     rateUnavailable: '{{accounts}}：暂无汇率',
   },
   rates: {
@@ -62,10 +59,6 @@ export const netWorth: Messages['netWorth'] = {
   checkIn: {
     title: '每月盘点',
     subtitle: '一次更新所有余额',
-  },
-  valuations: {
-    title: '估值记录',
-    showMore: '显示更多',
   },
   insights: {
     title: '洞察',
