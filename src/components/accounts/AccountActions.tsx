@@ -6,20 +6,18 @@ import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ValuationSheet } from './ValuationSheet';
 import { type ColorName, RADIUS, SPACING } from '../../constants/theme';
 import { useI18n } from '../../contexts/i18n';
 import type { AccountBalance } from '../../domain/netWorth';
 import { useAccountActions } from '../../hooks/useAccountActions';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { IconBadge } from '../ui/IconBadge';
 import { navigateBack } from '../ui/ScreenHeader';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
-
-/** Below this width, in points at the normal text size, four labels do not fit in a row. */
-const MIN_ROW_WIDTH = 360;
 
 interface ActionProps {
   icon: LucideIcon;
@@ -29,8 +27,7 @@ interface ActionProps {
 }
 
 function Action({ icon, color, label, onPress }: ActionProps): ReactNode {
-  const { width, fontScale } = useWindowDimensions();
-  const flexBasis = width / fontScale < MIN_ROW_WIDTH ? '50%' : '25%';
+  const flexBasis = useIsNarrow() ? '50%' : '25%';
   return (
     <Touchable aria-label={label} onPress={onPress} style={[styles.action, { flexBasis }]}>
       <IconBadge icon={icon} color={color} size={52} shape="square" />

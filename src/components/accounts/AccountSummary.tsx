@@ -5,6 +5,7 @@ import { useI18n } from '../../contexts/i18n';
 import type { AccountBalance } from '../../domain/netWorth';
 import { isLiabilityKind } from '../../domain/records';
 import { useFormatDay } from '../../hooks/useFormatDay';
+import { AccountHistory } from '../charts/AccountHistory';
 import { FittedText } from '../ui/FittedText';
 import { SummaryCard } from '../ui/SummaryCard';
 import { Text } from '../ui/Text';
@@ -41,6 +42,7 @@ export function AccountSummary(props: AccountBalance): ReactNode {
               })}
         </Text>
       )}
+      <AccountHistory accountId={account.id} />
     </SummaryCard>
   );
 }
