@@ -10,6 +10,8 @@ import type { DateRange, ParserAccount } from './types';
 
 export interface NumberValue {
   value: Big;
+  /** value as a float, for comparing with thresholds only. */
+  magnitude: number;
   /** The reading of "12.345" in a currency with three decimals. */
   threeDecimalValue?: Big;
   /** The currencies that its symbol or name can mean; empty for the account's. */
@@ -89,6 +91,10 @@ export function hasWordClass(words: readonly Word[], wordClass: WordClass): bool
 
 export function isBoundaryWord(word: Word): boolean {
   return word.meaning.separator ?? word.meaning.conjunction ?? false;
+}
+
+export function looksPlural(word: Word | undefined): boolean {
+  return word !== undefined && /[^su]s$/.test(word.text);
 }
 
 export function isNumeral(word: Word | undefined): boolean {

@@ -101,8 +101,7 @@ export const GRAMMAR: Grammar = {
     loan: 'kredit, darlehen',
   },
   classes: {
-    filler: `äh, ähm, also, bitte, okay, ja, mal, ich, wir, mir, uns, es, hab, habe, haben, hat, hatte, war, waren, ist, sind, bin, wurde, wurden, noch, nur,
-      gerade, eben, so, etwa, ca, circa, ungefähr, rund, insgesamt, zusammen, notiere, trag, trage, eintragen, buche, ausgabe, geholt, gemacht, macht, je, à, mich, bekommen, erhalten, gekriegt, eingegangen, hat mir, haben mir, wurden mir, wurde mir`,
+    filler: `äh, ähm, also, bitte, okay, ja, mal, ich, wir, mir, uns, es, hab, habe, haben, hat, hatte, war, waren, ist, sind, bin, wurde, wurden, noch, nur, gerade, eben, so, etwa, ca, circa, ungefähr, rund, insgesamt, zusammen, notiere, trag, trage, eintragen, buche, ausgabe, geholt, gemacht, macht, je, à, mich, hat mir, haben mir, wurden mir, wurde mir`,
     article:
       'der, die, das, den, dem, des, ein, eine, einen, einem, einer, nen, ne, mein, meine, meinen, meinem, meiner, unser, unsere, jeden',
     preposition: 'bei, beim, im, am, an, ohne',
@@ -132,7 +131,7 @@ export const GRAMMAR: Grammar = {
       'ausgegeben, ausgeben, gekauft, gekostet, kostet, kostete, kosten, bestellt, gegeben, abgebucht',
     payVerb:
       'bezahlt, gezahlt, zahle, bezahle, zahlte, abbezahlt, beglichen, ausgeglichen, getilgt',
-    incomeVerb: `bekommen, erhalten, gekriegt, verdient, verkauft, gewonnen, gefunden, eingenommen, eingegangen, gutgeschrieben, einnahme, geldeingang, geerbt, hat mir, haben mir, wurden mir, wurde mir`,
+    incomeVerb: `verdient, verkauft, gewonnen, gefunden, eingenommen, gutgeschrieben, einnahme, geldeingang, geerbt, hat mir, haben mir, wurden mir, wurde mir`,
     refundVerb:
       'erstattet, zurückerstattet, zurückbekommen, zurückgekriegt, zurückerhalten, zurückgegeben, zurückgeschickt, geld zurück',
     refundParticle: 'zurück',
@@ -161,5 +160,7 @@ export const GRAMMAR: Grammar = {
     routeName: `flug, zimmer, tisch, super`,
     debtVerb: `schulde, schulden`,
     billNoun: `rechnung, abrechnung`,
+    receiptVerb: `bekommen, erhalten, gekriegt, eingegangen`,
+    chargeNoun: `rechnung, strafzettel, knöllchen, mahnung, bußgeld, strafe`,
   },
 };

@@ -101,11 +101,7 @@ export const GRAMMAR: Grammar = {
     loan: 'loan',
   },
   classes: {
-    filler: `um, uh, uhm, hmm, ok, okay, so, well, like, just, please, hey, hi, oh, yeah, i, i've, i'm, i'd, we,
-      we've, it, it's, me, was, were, is, are, be, been, had, have, has, did, that, that's, there, which, only, about,
-      around, roughly, approx, approximately, maybe, total, in total, add, log, record a, record an, enter, note that, put, put down,
-      expense, an expense, entry, transaction, took, went, ate, grabbed, picked up, earlier, again, can you, could you,
-      came to, comes to, came out to, worth, worth of, thanks, received, recieved, earned, came in`,
+    filler: `um, uh, uhm, hmm, ok, okay, so, well, like, just, please, hey, hi, oh, yeah, i, i've, i'm, i'd, we, we've, it, it's, me, was, were, is, are, be, been, had, have, has, did, that, that's, there, which, only, about, around, roughly, approx, approximately, maybe, total, in total, add, log, record a, record an, enter, note that, put, put down, expense, an expense, entry, transaction, took, went, ate, grabbed, picked up, earlier, again, can you, could you, came to, comes to, came out to, worth, worth of, thanks, earned`,
     article: 'a, an, the, my, our, some, every, each',
     preposition: 'at, of, in, near, after, before, during',
     purpose: 'for, on',
@@ -138,14 +134,12 @@ export const GRAMMAR: Grammar = {
       'spent, spend, bought, buy, purchased, cost, costs, cost me, ordered, dropped, blew, charged, gave, sent, lent, got charged',
     payVerb:
       'paid, pay, payed, paying, paid off, pay off, payoff, paid down, pay down, payment, repaid, paid back, settled',
-    incomeVerb: ` paid me, pays me, gave me, sent me, venmoed me, zelled me, received, recieved,
-      receive, earned, earn, sold, won, found, collected, inherited, came in, income, got given, was given, transferred me`,
+    incomeVerb: `paid me, pays me, gave me, sent me, venmoed me, zelled me, earned, earn, sold, won, found, collected, inherited, income, got given, was given, transferred me`,
     receiveVerb: 'got, made, make, get',
     refundVerb:
       'refund, refunded, reimbursed, returned, paid me back, got paid back, got back, money back',
     refundParticle: 'back',
-    transferVerb:
-      'transfer, transferred, transfered, xfer, move, moved, sent, send, wired, saved, invested, contributed, topped up, top up, set aside, put aside',
+    transferVerb: `transfer, transferred, transfered, xfer, move, moved, sent, send, wired, saved, invested, contributed, topped up, top up, set aside, put aside, shifted`,
     withdrawalVerb:
       'withdrew, withdraw, withdrawal, withdrawn, atm, took out, take out cash, cash out, cashed out, cashpoint, cash machine, pulled out',
     depositVerb: 'deposit, deposited, paid in',
@@ -166,9 +160,11 @@ export const GRAMMAR: Grammar = {
     netWorthNoun: 'net worth, networth, am i worth, wealth, total assets',
     unsupportedTopic:
       'how many, average, budget, afford, retire, most, biggest, largest, when, why, where, save, savings rate, compare',
-    wageVerb: `got paid, get paid, was paid, been paid`,
+    wageVerb: `got paid, get paid, was paid, been paid, direct deposit`,
     routeName: `flight, train, room, table, order, invoice`,
     debtVerb: `owe`,
     billNoun: `bill, statement`,
+    receiptVerb: `received, recieved, receive, came in`,
+    chargeNoun: `bill, fine, ticket, parking ticket, speeding ticket`,
   },
 };

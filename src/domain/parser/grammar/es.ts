@@ -98,9 +98,7 @@ export const GRAMMAR: Grammar = {
     loan: 'préstamo',
   },
   classes: {
-    filler: `eh, pues, bueno, vale, oye, o sea, por favor, yo, me, nos, se, le, les, lo, he, hemos, ha, han, fue, fueron, es, son, era, que, ya,
-      solo, como, unos, unas, más o menos, aproximadamente, total, en total, anota, apunta, añade, añadir, agrega, agregar, registra, pon,
-      gasto, un gasto, acabo de, fui, fuimos, tomé, cogí, hice, eché, puse, recibí, recibido, cobrado, me han ingresado, me ingresaron, me depositaron, me cayó, me llegó`,
+    filler: `eh, pues, bueno, vale, oye, o sea, por favor, yo, me, nos, se, le, les, lo, he, hemos, ha, han, fue, fueron, es, son, era, que, ya, solo, como, unos, unas, más o menos, aproximadamente, total, en total, anota, apunta, añade, añadir, agrega, agregar, registra, pon, gasto, un gasto, acabo de, fui, fuimos, tomé, cogí, hice, eché, puse, cobrado, me han ingresado, me ingresaron, me depositaron, me cayó`,
     article: 'el, la, los, las, un, una, mi, mis, nuestro, nuestra, cada, todos los',
     preposition: 'sin, hasta, sobre',
     purpose: 'para, por, en, de, del, pa',
@@ -131,9 +129,7 @@ export const GRAMMAR: Grammar = {
     spendVerb: `gasté, gastamos, gastado, gastar, compré, compramos, comprado, comprar, costó, costaron, costado, cuesta, cuestan, salió, pedí,
       me cobraron, me han cobrado, me cobró, di, envié, mandé, presté`,
     payVerb: 'pagué, pagamos, pagado, pagada, pagar, pago, aboné, liquidé',
-    incomeVerb: `cobré, cobrado, cobrada, cobramos, cobro, recibí, recibido, recibimos, gané, ganado, ganamos, vendí, vendido, me pagaron, me pagó,
-      me han pagado, me ha pagado, me dieron, me dio, me han dado, me depositaron, me ingresaron, me han ingresado, me regalaron, me regaló,
-      me transfirieron, me transfirió, me enviaron, me mandó, me llegó, me llegaron, me cayó, me tocó, encontré, ingreso`,
+    incomeVerb: `cobré, cobrado, cobrada, cobramos, cobro, gané, ganado, ganamos, vendí, vendido, me pagaron, me pagó, me han pagado, me ha pagado, me dieron, me dio, me han dado, me depositaron, me ingresaron, me han ingresado, me regalaron, me regaló, me transfirieron, me transfirió, me enviaron, me mandó, me cayó, me tocó, encontré, ingreso`,
     refundVerb:
       'devolvieron, devolvió, devuelto, devolví, reembolsaron, reembolsado, reembolso, devolución, me regresaron',
     transferVerb:
@@ -162,5 +158,7 @@ export const GRAMMAR: Grammar = {
     routeName: `autobús, camión, colectivo, vuelo, habitación, mesa, pedido, gasolina, metro`,
     debtVerb: `debo`,
     billNoun: `factura, recibo`,
+    receiptVerb: `recibí, recibido, recibimos, me llegó, me llegaron`,
+    chargeNoun: `factura, recibo, multa`,
   },
 };

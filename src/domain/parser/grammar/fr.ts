@@ -89,8 +89,7 @@ export const GRAMMAR: Grammar = {
     loan: 'prêt, emprunt',
   },
   classes: {
-    filler: `euh, ben, bah, alors, bon, donc, voilà, s'il te plaît, stp, svp, je, j, j'ai, ai, on, on a, nous, avons, me, m, m'a, ça, c'est, c'était, est, était, il,
-      que, qu, juste, seulement, environ, à peu près, total, au total, en tout, ajoute, ajouter, note, enregistre, dépense, une dépense, viens de, pris, fait, mis, suis allé, suis allée, eu, reçu, reçue, reçus, touché, perçu`,
+    filler: `euh, ben, bah, alors, bon, donc, voilà, s'il te plaît, stp, svp, je, j, j'ai, ai, on, on a, nous, avons, me, m, m'a, ça, c'est, c'était, est, était, il, que, qu, juste, seulement, environ, à peu près, total, au total, en tout, ajoute, ajouter, note, enregistre, dépense, une dépense, viens de, pris, fait, mis, suis allé, suis allée, eu, touché, perçu`,
     article: 'le, la, les, l, un, une, des, mon, ma, mes, notre, nos, ce, cette, chaque, tous les',
     preposition: 'chez, sans',
     purpose: 'pour, de, d, du, en',
@@ -117,8 +116,7 @@ export const GRAMMAR: Grammar = {
     spendVerb:
       'dépensé, dépenser, dépensés, acheté, acheter, achetés, achat, coûté, coûte, commandé, claqué, donné, envoyé, prêté',
     payVerb: "payé, payée, payés, payer, réglé, paiement,  j'ai remboursé",
-    incomeVerb: `reçu, reçue, reçus, touché, gagné, vendu, vendue, encaissé, perçu, trouvé, été payé, été payée, m'a payé, m'a donné, m'ont donné, m'a versé, m'a viré, m'a envoyé,
-      m'a offert, revenu, rentrée d'argent`,
+    incomeVerb: `touché, gagné, vendu, vendue, encaissé, perçu, trouvé, été payé, été payée, m'a payé, m'a donné, m'ont donné, m'a versé, m'a viré, m'a envoyé, m'a offert, revenu, rentrée d'argent`,
     refundVerb: "remboursé, remboursée, remboursés, m'a remboursé, m'a rendu",
     transferVerb:
       'virement, viré, virer, vire, transfert, transféré, transférer, déplacé, envoyé, versé, versement, épargné, investi, placé, mis de côté',
@@ -144,5 +142,7 @@ export const GRAMMAR: Grammar = {
     routeName: `vol, chambre, table, commande, tgv, métro`,
     debtVerb: `dois`,
     billNoun: `facture, relevé`,
+    receiptVerb: `reçu, reçue, reçus`,
+    chargeNoun: `facture, amende, pv, contravention`,
   },
 };

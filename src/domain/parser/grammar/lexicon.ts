@@ -18,6 +18,7 @@ const PARENT_CLASSES: Partial<Record<WordClass, WordClass>> = {
   instrument: 'preposition',
   payVerb: 'spendVerb',
   wageVerb: 'incomeVerb',
+  receiptVerb: 'incomeVerb',
   debtVerb: 'balanceNoun',
   billNoun: 'generic',
 };
@@ -30,6 +31,7 @@ const FUNCTION_CLASSES: WordClass[] = [
   'unitPrice',
   'spendVerb',
   'receiveVerb',
+  'receiptVerb',
   'transferVerb',
 ];
 const SINGLE_SYMBOL = /^\p{Sc}$/u;
@@ -43,7 +45,7 @@ export function createLexicon(grammar: Grammar): Lexicon {
   // A word list cannot hold these two.
   for (const mark of [',', '\n']) updateTerm(meanings, [mark], () => getClassMeaning('separator'));
   const dateWords = [...meanings.values]
-    .filter(([, meaning]) => (meaning.relativeDay ?? meaning.weekday) !== undefined)
+    .filter(([, meaning]) => meaning.weekday !== undefined || (meaning.relativeDay ?? 1) <= 0)
     .map(([word]) => word);
   return { syntax: grammar.syntax, meanings, dateWords: createTypoIndex(dateWords) };
 }
@@ -82,7 +84,8 @@ function getClassMeaning(wordClass: WordClass): Meaning {
 
   const parentClass = PARENT_CLASSES[wordClass];
   if (parentClass) meaning[parentClass] = true;
-  if (FUNCTION_CLASSES.includes(parentClass ?? wordClass)) meaning.isFunctionWord = true;
+  if (FUNCTION_CLASSES.some((functionClass) => meaning[functionClass]))
+    meaning.isFunctionWord = true;
   return meaning;
 }
 

@@ -96,8 +96,7 @@ export const GRAMMAR: Grammar = {
     loan: 'empréstimo, financiamento',
   },
   classes: {
-    filler: `ah, hum, então, tipo, né, por favor, eu, a gente, nós, me, foi, foram, era, deu, ficou, que, já, só, apenas, uns, umas, cerca de, mais ou menos, total, no total,
-      anota, anote, adiciona, adicionar, registra, registrar, lança, coloca, gasto, despesa, acabei de, fui, fomos, tomei, peguei, fiz, botei, coloquei, recebi, recebido, caiu, entrou`,
+    filler: `ah, hum, então, tipo, né, por favor, eu, a gente, nós, me, foi, foram, era, deu, ficou, que, já, só, apenas, uns, umas, cerca de, mais ou menos, total, no total, anota, anote, adiciona, adicionar, registra, registrar, lança, coloca, gasto, despesa, acabei de, fui, fomos, tomei, peguei, fiz, botei, coloquei, caiu, entrou`,
     article: 'o, a, os, as, um, uma, meu, minha, meus, minhas, nosso, nossa, toda, todo',
     preposition: 'sem, até, nos, nas, dos, das',
     purpose: 'para, pra, pro, por, de, do, da, em, no, na',
@@ -106,7 +105,7 @@ export const GRAMMAR: Grammar = {
     instrument: 'com, no, na, em, pelo, pela, via',
     conjunction: 'e, mais',
     separator: 'depois, e depois, também, aí, e também',
-    plain: 'segunda mão, segunda via, segunda parcela, ano novo, conta de, conta do, conta da',
+    plain: `segunda mão, segunda via, segunda parcela, ano novo, conta de, conta do, conta da, segundo, quinto`,
     numberJoiner: 'e',
     centsJoiner: 'com',
     decimalPoint: 'vírgula, ponto',
@@ -126,8 +125,7 @@ export const GRAMMAR: Grammar = {
     spendVerb:
       'gastei, gastamos, gastou, gastar, comprei, compramos, comprar, custou, custaram, custa, saiu, pedi, dei, mandei, enviei, emprestei',
     payVerb: 'paguei, pagamos, pago, paga, pagar, quitei, pagamento da fatura, pagamento do',
-    incomeVerb: `recebi, recebemos, recebido, recebida, recebimento, ganhei, ganhamos, vendi, caiu, entrou, entraram, achei, faturei, rendeu, me pagou, me pagaram,
-      pagaram-me, me deu, me deram, me mandou, me transferiu, me enviou`,
+    incomeVerb: `recebimento, ganhei, ganhamos, vendi, caiu, entrou, entraram, achei, faturei, rendeu, me pagou, me pagaram, pagaram-me, me deu, me deram, me mandou, me transferiu, me enviou`,
     refundVerb:
       'devolveram, devolveu, devolvi, estornaram, estornou, estornado, reembolsaram, reembolsou, reembolsado',
     refundParticle: 'de volta',
@@ -155,5 +153,7 @@ export const GRAMMAR: Grammar = {
     routeName: `ônibus, autocarro, voo, quarto, mesa, pedido`,
     debtVerb: `devo`,
     billNoun: `fatura`,
+    receiptVerb: `recebi, recebemos, recebido, recebida`,
+    chargeNoun: `boleto, multa, fatura, conta de`,
   },
 };

@@ -46,6 +46,8 @@ export type WordClass =
   | 'payVerb' // a spend verb that can also settle a debt
   | 'incomeVerb'
   | 'wageVerb' // "got paid": an income verb that implies a salary
+  | 'receiptVerb' // "received": an income verb, unless what arrived is a charge
+  | 'chargeNoun' // "invoice", "fine"
   | 'receiveVerb' // "got": income only with a source or a refund particle
   | 'refundVerb'
   | 'refundParticle' // "got 80 BACK"

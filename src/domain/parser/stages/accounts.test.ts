@@ -7,6 +7,7 @@ const overrides = createAccountOverrides(
   ['Chase Sapphire', 'credit'],
   ['Amazon', 'credit'],
   ['Car', 'otherAsset'],
+  ['Loan from Bob', 'loan'],
 );
 
 it.each([
@@ -20,15 +21,19 @@ it.each([
   expect(parseSingleDraft(phrase, 'en-US', overrides).accountId).toBe(expected);
 });
 
-it.each([['birthday card 5'], ['Amazon 27.99'], ['gas for the car 40'], ['taxi to the bank 12']])(
-  'keeps the default account for %j',
-  (phrase) => {
-    expect(parseSingleDraft(phrase, 'en-US', overrides)).toMatchObject({
-      type: 'expense',
-      accountId: 'Wallet',
-    });
-  },
-);
+it.each([
+  ['birthday card 5'],
+  ['Amazon 27.99'],
+  ['spent 30 on Amazon'],
+  ['lunch 15 with Bob'],
+  ['gas for the car 40'],
+  ['taxi to the bank 12'],
+])('keeps the default account for %j', (phrase) => {
+  expect(parseSingleDraft(phrase, 'en-US', overrides)).toMatchObject({
+    type: 'expense',
+    accountId: 'Wallet',
+  });
+});
 
 it('gives no account and the base currency when there are no accounts', () => {
   const draft = parseSingleDraft('lunch 15 cash', 'de-DE', createAccountOverrides());

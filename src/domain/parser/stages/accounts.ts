@@ -1,3 +1,4 @@
+import type { AccountKind } from '../../records';
 import type { Environment } from '../environment';
 import type { Meaning } from '../grammar/types';
 import type { ParserAccount } from '../types';
@@ -11,10 +12,12 @@ import {
 } from '../words';
 
 const MAX_NAME_WORD_COUNT = 5;
+const PAYMENT_KINDS: AccountKind[] = ['cash', 'bank', 'credit'];
 
 /** Merges each reference to an account with its article and preposition: "on my Visa card". */
 export function recognizeAccounts(words: readonly Word[], environment: Environment): Word[] {
   const movesMoney = words.some(({ meaning }) => isMovementVerb(meaning));
+  const termCount = words.filter(({ term }) => term).length;
   const { hasPostpositions } = environment.syntax;
 
   return mergeWords(words, (index, word) => {
@@ -31,8 +34,17 @@ export function recognizeAccounts(words: readonly Word[], environment: Environme
     const endIndex = hasPostposition ? name.endIndex + 1 : name.endIndex;
 
     const isMention = isAccountMeant(nameWord, name.value, {
-      isMarked: marker !== NO_MEANING,
-      isTrailing: words[index - 1]?.number !== undefined && !words[endIndex]?.number,
+      // In "spent 30 on Amazon", the only subject is a store, even with a card of that name.
+      isMarked:
+        marker !== NO_MEANING &&
+        !(
+          marker.purpose &&
+          termCount === 1 &&
+          isTermOnly(nameWord) &&
+          name.endIndex === nameIndex + 1
+        ),
+      isTrailing:
+        !hasPreposition && words[index - 1]?.number !== undefined && !words[endIndex]?.number,
       precedesContent: isContentWord(words[endIndex]),
       movesMoney,
     });
@@ -47,6 +59,10 @@ function isMovementVerb(meaning: Meaning): boolean {
   return (
     transferVerb ?? withdrawalVerb ?? depositVerb ?? payVerb ?? balanceNoun ?? questionWord ?? false
   );
+}
+
+function isTermOnly({ term, meaning }: Word): boolean {
+  return term !== undefined && !meaning.accountHint;
 }
 
 function isAccountMarker({ source, destination, instrument }: Meaning): boolean {
@@ -97,10 +113,12 @@ function isAccountMeant(word: Word, account: ParserAccount, surroundings: Surrou
   const { accountHint, accountNoun } = word.meaning;
   if (account.kind === 'otherAsset' && word.term) return false;
   if (word.namedAccount) {
-    if (!word.term || accountHint || isMarked) return true;
+    if (!isTermOnly(word) || isMarked) return true;
     return !precedesContent && (isTrailing || movesMoney || account.kind === 'loan');
   }
   if (accountHint === 'cash' || (accountHint === 'credit' && !accountNoun)) return true;
-  if (!accountHint && word.term) return isMarked && movesMoney && !precedesContent;
+  // One word of a name, as "Bob" in "Loan from Bob", is weak evidence for what nobody pays with.
+  if (!accountHint && (word.term ?? !PAYMENT_KINDS.includes(account.kind)))
+    return isMarked && movesMoney && !precedesContent;
   return isMarked || (!precedesContent && (isTrailing || movesMoney));
 }

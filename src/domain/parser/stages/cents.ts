@@ -1,19 +1,27 @@
 import Big from 'big.js';
 
-import type { Syntax } from '../grammar/types';
-import { getMeaning, isBoundaryWord, isContentWord, type Reading, type Word } from '../words';
+import type { Meaning, Syntax } from '../grammar/types';
+import {
+  getMeaning,
+  isBoundaryWord,
+  isContentWord,
+  type NumberValue,
+  type Reading,
+  type Word,
+} from '../words';
 import { readSmallInteger } from './cardinals';
 
-interface MajorPart {
+export interface MajorPart {
+  number: NumberValue;
   /** A currency word stands between the major part and the cents. */
-  hasCurrency: boolean;
-  isSpelled: boolean;
-  /** It follows an item's name, as in "coffee 4 50". */
-  followsTerm: boolean;
+  hasSuffix: boolean;
+  /** The word before the number. */
+  previous: Word | undefined;
 }
 
-/** After a space, other digits are likelier a price that follows a quantity: "pizza 2 28". */
-const COMMON_CENTS = new Set([25, 49, 50, 75, 90, 95, 99]);
+/** In "coffee 4 50", other digits are likelier a price that follows a quantity: "pizza 2 28". */
+const COMMON_CENTS = new Set(['25', '49', '50', '75', '90', '95', '99']);
+const MAX_SPACED_MAJOR_PART = 30;
 
 /**
  * Reads the fraction that follows a whole amount, with a subunit ("and 25 cents", "五毛二") or
@@ -25,43 +33,62 @@ export function readCents(
   majorPart: MajorPart,
   syntax: Syntax,
 ): Reading<Big> | undefined {
-  const { numberJoiner, centsJoiner } = getMeaning(words, index);
-  const startIndex = (numberJoiner ?? centsJoiner) ? index + 1 : index;
-  if (numberJoiner && getMeaning(words, startIndex).half) {
+  const joiner = getMeaning(words, index);
+  const startIndex = (joiner.numberJoiner ?? joiner.centsJoiner) ? index + 1 : index;
+  const word = words[startIndex];
+  if (!word || word.script === 'hiragana') return undefined;
+  if (joiner.numberJoiner && word.meaning.half)
     return { value: Big('0.5'), endIndex: startIndex + 1 };
-  }
   const subunits = readSubunits(words, startIndex, syntax);
   if (subunits) return subunits;
 
-  const hasLeadingZero = getMeaning(words, startIndex).number === 0;
-  const cents = readSmallInteger(words, hasLeadingZero ? startIndex + 1 : startIndex, syntax);
-  const word = words[startIndex];
-  if (!cents || !word || word.script === 'hiragana') return undefined;
-  const next = words[cents.endIndex];
-  const { counter, timeUnit, scale, currencies, currencyPrefix } = getMeaning(
-    words,
-    cents.endIndex,
-  );
-  if (counter ?? timeUnit ?? scale) return undefined;
-  if (currencies && majorPart.hasCurrency && !currencyPrefix) return undefined;
-
-  const hasTwoDigits = hasLeadingZero || cents.value >= 10 || word.text.startsWith('0');
+  const hasZeroWord = word.meaning.number === 0;
+  const cents = readSmallInteger(words, hasZeroWord ? startIndex + 1 : startIndex, syntax);
+  if (!cents || claimsNumber(getMeaning(words, cents.endIndex), majorPart)) return undefined;
+  const { endIndex } = cents;
+  const hasTwoDigits = hasZeroWord || cents.value >= 10 || word.text.startsWith('0');
   if (syntax.omitsLastUnit) {
-    if (!majorPart.hasCurrency || word.hasSpaceBefore) return undefined;
-    return { value: Big(cents.value).div(hasTwoDigits ? 100 : 10), endIndex: cents.endIndex };
+    const isAttached = majorPart.hasSuffix && !word.hasSpaceBefore;
+    return isAttached
+      ? { value: Big(cents.value).div(hasTwoDigits ? 100 : 10), endIndex }
+      : undefined;
   }
 
-  const isLast = !next || isBoundaryWord(next);
-  let isCents: boolean;
-  if (!hasTwoDigits) isCents = isLast && majorPart.hasCurrency && !word.meaning.article;
-  else if (numberJoiner && isLast) isCents = majorPart.hasCurrency || word.script !== 'digits';
-  else if (word.script !== 'digits') isCents = majorPart.hasCurrency || majorPart.isSpelled;
-  else if (centsJoiner) isCents = true;
-  else if (numberJoiner) isCents = false;
-  else if (!majorPart.hasCurrency)
-    isCents = majorPart.followsTerm && isLast && COMMON_CENTS.has(cents.value);
-  else isCents = !startsQuantity(words, cents.endIndex);
-  return isCents ? { value: Big(cents.value).div(100), endIndex: cents.endIndex } : undefined;
+  const isCents = hasTwoDigits
+    ? areCents(word, joiner, majorPart, words.slice(endIndex, endIndex + 2))
+    : majorPart.hasSuffix && !word.meaning.article && endsItem(words[endIndex]);
+  return isCents ? { value: Big(cents.value).div(100), endIndex } : undefined;
+}
+
+/** Returns whether the word after a number shows that it is a number of its own. */
+function claimsNumber(meaning: Meaning, { hasSuffix }: MajorPart): boolean {
+  const isSecondCurrency = hasSuffix && meaning.currencies !== undefined && !meaning.currencyPrefix;
+  return isSecondCurrency || (meaning.counter ?? meaning.timeUnit ?? meaning.scale) !== undefined;
+}
+
+function endsItem(next: Word | undefined): boolean {
+  return !next || isBoundaryWord(next);
+}
+
+/** Decides for a two-digit number that starts at word and has no subunit. */
+function areCents(
+  word: Word,
+  joiner: Meaning,
+  majorPart: MajorPart,
+  [next, afterNext]: Word[],
+): boolean {
+  const { number, hasSuffix, previous } = majorPart;
+  if (joiner.centsJoiner) return true;
+  if (word.script !== 'digits') return hasSuffix || number.isSpelled || endsItem(next);
+  // "20 euros y 15 de propina"
+  if (joiner.numberJoiner) return hasSuffix && endsItem(next);
+  // In "20 euros 12 eggs 4", the 12 counts the eggs.
+  if (hasSuffix) return !(isContentWord(next) && afterNext?.script === 'digits');
+
+  const followsItem =
+    previous?.term?.source === 'word' && !(previous.meaning.label ?? previous.meaning.routeName);
+  const isPriceLike = COMMON_CENTS.has(word.text) && number.magnitude < MAX_SPACED_MAJOR_PART;
+  return followsItem && isPriceLike && previous.script === 'letters' && endsItem(next);
 }
 
 /** Reads "75 cents", "两毛五" or "两角五分". */
@@ -83,9 +110,4 @@ export function readSubunits(
     value: value.plus(Big(hundredths.value).div(100)),
     endIndex: hundredths.endIndex + (hasUnit ? 1 : 0),
   };
-}
-
-/** In "20 euros 12 eggs 4", the 12 counts the eggs. */
-function startsQuantity(words: readonly Word[], index: number): boolean {
-  return isContentWord(words[index]) && words[index + 1]?.script === 'digits';
 }

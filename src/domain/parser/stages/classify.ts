@@ -11,7 +11,10 @@ export interface Direction {
 /** Reads from an item's verbs whether money came in or went out. */
 export function classifyDirection(words: readonly Word[]): Direction {
   const receives = hasWordClass(words, 'receiveVerb');
-  const isIncome = hasWordClass(words, 'incomeVerb');
+  const isCharge = hasWordClass(words, 'chargeNoun') && !hasWordClass(words, 'payVerb');
+  const isIncome = words.some(
+    ({ meaning }) => meaning.incomeVerb && !(isCharge && meaning.receiptVerb),
+  );
   const isRefund =
     hasWordClass(words, 'refundVerb') ||
     ((receives || isIncome) && hasWordClass(words, 'refundParticle'));

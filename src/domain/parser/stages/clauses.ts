@@ -1,4 +1,11 @@
-import { isBoundaryWord, isSubjectWord, type NumberValue, type Word } from '../words';
+import {
+  isBoundaryWord,
+  isContentWord,
+  isSubjectWord,
+  looksPlural,
+  type NumberValue,
+  type Word,
+} from '../words';
 
 /** A number that may be an amount, with the words up to its neighbors in the clause. */
 export interface Candidate {
@@ -7,6 +14,8 @@ export interface Candidate {
   wordsBefore: Word[];
   wordsAfter: Word[];
 }
+
+const MAX_LIST_QUANTITY = 6;
 
 /** Returns the candidates of each clause. A weak number is one only in a clause with no other. */
 export function listCandidatesByClause(words: readonly Word[]): Candidate[][] {
@@ -28,7 +37,7 @@ function splitClauses(words: readonly Word[]): Word[][] {
   let hasNumber = false;
   let hasSubject = false;
   words.forEach((word, index) => {
-    if (isBoundaryWord(word) && hasNumber && hasSubject && !precedesLoneNumber(words, index)) {
+    if (isBoundaryWord(word) && hasNumber && hasSubject && !continuesItem(words, index)) {
       clauses.push(clause);
       clause = [];
       hasNumber = hasSubject = false;
@@ -38,6 +47,18 @@ function splitClauses(words: readonly Word[]): Word[][] {
     hasSubject ||= isSubjectWord(word);
   });
   return [...clauses, clause];
+}
+
+function continuesItem(words: readonly Word[], index: number): boolean {
+  return precedesLoneNumber(words, index) || continuesCountedList(words, index);
+}
+
+/** True at the "and" of "2 beers and a pizza 25" and of "3 Brötchen und 2 Kaffee 9". */
+function continuesCountedList(words: readonly Word[], index: number): boolean {
+  const count = words[index - 2];
+  const isSmall = count?.number?.form === 'plain' && count.number.magnitude <= MAX_LIST_QUANTITY;
+  if (!isSmall || !isContentWord(words[index - 1]) || isContentWord(words[index - 3])) return false;
+  return looksPlural(words[index - 1]) || words[index + 1]?.number?.form === 'plain';
 }
 
 /** True at the first comma of "2 coffees, 9, taxi 12", but not between two evident prices. */

@@ -6,15 +6,27 @@ import { readRecurrence } from './recurrence';
 import { readRelativeDate } from './relativeDates';
 
 const MAX_PREFIX_COUNT = 2;
+const DATE_SEPARATOR = /[./-]/;
 
 /** Merges each date and each recurrence with the small words around it. */
-export function recognizeDates(words: readonly Word[], environment: Environment): Word[] {
+export function recognizeDates(words: readonly Word[], environment: Environment): readonly Word[] {
+  if (!words.some(signalsDate)) return words;
   return mergeWords(words, (index, word) => {
     if (word.meaning === NO_MEANING && word.script !== 'digits') return undefined;
     if (word.meaning.frequency) return readRecurrence(words, index, environment);
     const date = readDate(words, index, environment);
     return date && { value: { date: date.value }, endIndex: date.endIndex };
   });
+}
+
+/** Every date has such a word, and most phrases have none. */
+function signalsDate({ meaning, script, text }: Word): boolean {
+  if (script === 'digits') return DATE_SEPARATOR.test(text);
+  const { relativeDay, weekday, month, timeUnit, frequency, dayPrefix, daySuffix } = meaning;
+  return (
+    (relativeDay ?? weekday ?? month ?? timeUnit ?? frequency ?? dayPrefix ?? daySuffix) !==
+    undefined
+  );
 }
 
 function readDate(

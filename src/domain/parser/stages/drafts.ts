@@ -63,7 +63,7 @@ export function createDraft(item: Item, phrase: string, environment: Environment
 function findAmount(words: readonly Word[]): NumberValue | undefined {
   const amount = words.find((word) => word.amount)?.amount;
   if (!amount?.isSpokenPair) return amount;
-  const isTooSmall = words.some(({ meaning }) => amount.value.lt(meaning.minAmount ?? 0));
+  const isTooSmall = words.some(({ meaning }) => amount.magnitude < (meaning.minAmount ?? 0));
   return isTooSmall ? { ...amount, value: amount.value.times(100), isAmbiguous: true } : amount;
 }
 
@@ -94,12 +94,12 @@ function resolveCurrency(
 function formatAmount(number: NumberValue, currency: Currency): string | undefined {
   const hasThreeDecimals = getMinorUnitDigits(currency) === 3;
   const value = (hasThreeDecimals && number.threeDecimalValue) || number.value;
-  return value.gt(0) ? value.toFixed() : undefined;
+  return number.magnitude > 0 ? value.toFixed() : undefined;
 }
 
 function isAmountDoubtful(number: NumberValue | undefined, currency: Currency): boolean {
   if (!number || number.isAmbiguous || number.form === 'weak') return true;
   const hasTwoReadings =
     number.threeDecimalValue !== undefined && getMinorUnitDigits(currency) !== 3;
-  return hasTwoReadings || number.value.gt(MAX_AMOUNT);
+  return hasTwoReadings || number.magnitude > Number(MAX_AMOUNT);
 }

@@ -1,5 +1,3 @@
-import type Big from 'big.js';
-
 import { isCjkScript } from '../text/tokenize';
 import { isContentWord, type NumberValue, type Word } from '../words';
 
@@ -12,7 +10,7 @@ export function gradeNumber(
   words: readonly Word[],
   startIndex: number,
   endIndex: number,
-  value: Big,
+  magnitude: number,
   isFormatted: boolean,
 ): NumberValue['form'] | undefined {
   const word = words[startIndex];
@@ -22,7 +20,7 @@ export function gradeNumber(
   if (word.script === 'hiragana' && words.length > endIndex - startIndex) return undefined;
   if (isCounted(words, endIndex)) return 'count';
   if (isFormatted) return 'money';
-  if (previous?.meaning.modelName && value.lte(MAX_MODEL_NUMBER)) return 'count';
+  if (previous?.meaning.modelName && magnitude <= MAX_MODEL_NUMBER) return 'count';
 
   if (isCjkScript(word.script)) {
     const isLoneCharacter = endIndex === startIndex + 1;

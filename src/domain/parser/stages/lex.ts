@@ -9,6 +9,8 @@ import { NO_MEANING, type Word } from '../words';
 
 const MAX_NUMBER_MORPHEME_LENGTH = 11;
 const MAX_COMPOUND_NUMBER_LENGTH = 80;
+/** Shorter near misses are names and other words, as "Frida" is. */
+const MIN_DATE_TYPO_LENGTH = 6;
 
 /**
  * Groups tokens into words by the longest match among grammar, vocabulary and account names, so
@@ -87,7 +89,8 @@ function interpretUnlistedWord(word: Word, phrase: string, lexicon: Lexicon): Wo
       index === 0 ? { ...word, meaning } : { ...word, meaning, tokens: [] },
     );
   }
-  const dateWord = correctTypo(lexicon.dateWords, word.text);
+  const dateWord =
+    word.text.length >= MIN_DATE_TYPO_LENGTH && correctTypo(lexicon.dateWords, word.text);
   const meaning = dateWord && lexicon.meanings.values.get(dateWord);
   return [meaning ? { ...word, meaning } : word];
 }

@@ -1,5 +1,5 @@
 import type { Meaning } from '../grammar/types';
-import { isContentWord, isSubjectWord, NO_MEANING, type Word } from '../words';
+import { isContentWord, isSubjectWord, looksPlural, NO_MEANING, type Word } from '../words';
 import type { Candidate } from './clauses';
 
 export interface Neighbors {
@@ -26,7 +26,7 @@ export function isQuantityOrLabel(candidate: Candidate, neighbors: Neighbors): b
   // "size 10 sneakers 95" and "bus 42 fare 2.75", but not "bus 3 taxi 20"
   if (label ?? routeName) return label ?? !startsOwnSubject(candidate.wordsAfter);
   return hasSubjectBefore
-    ? isInnerQuantity(candidate)
+    ? isInnerQuantity(candidate, previous)
     : isLeadingQuantity(candidate, next, neighbors.areAmountsFirst);
 }
 
@@ -41,7 +41,7 @@ function getNoun({ wordsAfter }: Candidate): Word | undefined {
 
 /** A small number before a plural: "2 coffees". */
 export function countsPlural(candidate: Candidate): boolean {
-  return /[^su]s$/.test(getNoun(candidate)?.text ?? '') && candidate.number.value.lte(MAX_QUANTITY);
+  return looksPlural(getNoun(candidate)) && candidate.number.magnitude <= MAX_QUANTITY;
 }
 
 /** "$54 for 3 shirts", "dinner 120 for 4", "taxi 12 2 pizzas 28" */
@@ -49,7 +49,8 @@ function isExtraAfterAmount(candidate: Candidate, next: Candidate | undefined): 
   const { preposition, label } = getMeaningBefore(candidate);
   if (preposition ?? label) return true;
   if (!candidate.wordsAfter.some(isSubjectWord)) return true;
-  const startsCountedItem = next && getNoun(candidate) && candidate.number.value.lte(MAX_QUANTITY);
+  const startsCountedItem =
+    next && getNoun(candidate) && candidate.number.magnitude <= MAX_QUANTITY;
   return startsCountedItem ? true : countsPlural(candidate);
 }
 
@@ -59,25 +60,25 @@ function isExtraAtEnd(candidate: Candidate, previous: Candidate | undefined): bo
   const { label, routeName, preposition } = getMeaningBefore(candidate);
   if (!previous) {
     const isLeadingWord = number.isSpelled && !wordsBefore.some(isContentWord);
-    return isLeadingWord && getNoun(candidate) !== undefined && number.value.lt(10);
+    return isLeadingWord && getNoun(candidate) !== undefined && number.magnitude < 10;
   }
-  if (preposition && getNoun(candidate) && number.value.lte(MAX_QUANTITY)) return true;
+  if (preposition && getNoun(candidate) && number.magnitude <= MAX_QUANTITY) return true;
   // The words between the two numbers are the previous amount's only subject.
   if (previous.wordsBefore.some(isSubjectWord) || candidate.wordsAfter.some(isSubjectWord)) {
-    return label === true && !getNoun(candidate) && number.value.lte(MAX_QUANTITY);
+    return label === true && !getNoun(candidate) && number.magnitude <= MAX_QUANTITY;
   }
   if (label ?? routeName) return true;
   return (
     wordsBefore.filter(isSubjectWord).length < 2 ||
-    (preposition === true && number.value.lte(MAX_PARTY_SIZE))
+    (preposition === true && number.magnitude <= MAX_PARTY_SIZE)
   );
 }
 
 /** Of two numbers with no subject between them, the second is the price: "dinner for 4 120". */
 function yieldsToNextNumber(candidate: Candidate, next: Candidate): boolean {
   const { label, routeName, purpose } = getMeaningBefore(candidate);
-  const isSmaller = candidate.number.value.lt(next.number.value);
-  if (label ?? (purpose && isSmaller && candidate.number.value.lte(MAX_PARTY_SIZE))) return true;
+  const isSmaller = candidate.number.magnitude < next.number.magnitude;
+  if (label ?? (purpose && isSmaller && candidate.number.magnitude <= MAX_PARTY_SIZE)) return true;
   if (next.number.form === 'money')
     return candidate.wordsBefore.length === 0 || !hasSubjectAfter(next);
   if (next.wordsAfter.some(isSubjectWord)) return !hasSubjectAfter(next);
@@ -97,16 +98,19 @@ function isLeadingQuantity(
 }
 
 /** "dinner with 3 friends 90", "dinner for 2 at Nobu 180", "Starbucks 2 lattes 11" */
-function isInnerQuantity(candidate: Candidate): boolean {
+function isInnerQuantity(candidate: Candidate, previous: Candidate | undefined): boolean {
   const { number, wordsBefore, wordsAfter } = candidate;
-  if (number.value.gt(MAX_PARTY_SIZE)) return false;
-  const { preposition, purpose, isFunctionWord } = getMeaningBefore(candidate);
+  if (number.magnitude > MAX_PARTY_SIZE) return false;
+  const { preposition, purpose, isFunctionWord, conjunction, separator } =
+    getMeaningBefore(candidate);
+  // "3 croissants and 2 coffees 9"
+  if (conjunction ?? separator) return !previous;
   if (preposition && !getNoun(candidate))
     return !startsOwnSubject(wordsAfter) && !wordsAfter.some(({ meaning }) => meaning.spendVerb);
   if (preposition && !purpose) return true;
   if (isFunctionWord) return countsPlural(candidate);
   const followsMerchant = wordsBefore.at(-1)?.term?.source === 'merchant';
-  return followsMerchant && countsPlural(candidate) && number.value.lte(MAX_ORDER_SIZE);
+  return followsMerchant && countsPlural(candidate) && number.magnitude <= MAX_ORDER_SIZE;
 }
 
 function findLeadingWord(words: readonly Word[]): Word | undefined {

@@ -70,12 +70,14 @@ function findOneSidedTransfer(
   return marker.destination && !marker.instrument ? guessSource(account, accounts) : undefined;
 }
 
-/** A card or a savings account is rarely fed with cash, so a bank account comes before the default. */
+/** The source is the default account, unless that is the destination or a debt. */
 function guessSource(
   destination: ParserAccount,
   { defaultAccount, byHint }: AccountIndex,
 ): Transfer {
-  const source = [...byHint.bank, defaultAccount].find((account) => account !== destination);
+  const source = [defaultAccount, ...byHint.bank, ...byHint.cash].find(
+    (account) => account && account !== destination && !isLiabilityKind(account.kind),
+  );
   return { source, destination, isGuessed: true };
 }
 

@@ -1,7 +1,7 @@
 /** Candidate words, grouped by first letter and length. A typo rarely changes the first letter. */
 export type TypoIndex = Map<string, string[]>;
 
-const MIN_WORD_LENGTH = 5;
+const MIN_WORD_LENGTH = 4;
 /** Shorter words that differ in one letter are usually different words, as "bottle" and "battle". */
 const MIN_SUBSTITUTION_LENGTH = 7;
 
@@ -32,7 +32,11 @@ function isOneEditApart(word: string, candidate: string): boolean {
   let index = 1;
   while (index < word.length && word[index] === candidate[index]) index++;
   if (word.length < candidate.length) return candidate.endsWith(word.slice(index));
-  if (word.length > candidate.length) return word.endsWith(candidate.slice(index));
+  if (word.length > candidate.length) {
+    // "taxxi" is a typo, and "paint" is no pint.
+    const isPlausible = candidate.length > MIN_WORD_LENGTH || word[index] === word[index - 1];
+    return isPlausible && word.endsWith(candidate.slice(index));
+  }
   if (word[index] === candidate[index + 1] && word[index + 1] === candidate[index]) {
     return word.endsWith(candidate.slice(index + 2));
   }
