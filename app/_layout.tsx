@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 
+import { SessionProvider } from '../src/components/auth/SessionProvider';
+import { DiagnosticsProvider } from '../src/components/diagnostics/DiagnosticsProvider';
 import { AppProviders } from '../src/components/root/AppProviders';
 import { DatabaseProvider } from '../src/components/root/DatabaseProvider';
 import { OverlayHost } from '../src/components/root/OverlayHost';
@@ -11,12 +13,16 @@ export default function RootLayout(): ReactNode {
   return (
     <AppProviders>
       <DatabaseProvider>
-        <ReferenceDataProvider>
-          <RatesRefresher />
-          <OverlayHost>
-            <RootStack />
-          </OverlayHost>
-        </ReferenceDataProvider>
+        <SessionProvider>
+          <DiagnosticsProvider>
+            <ReferenceDataProvider>
+              <RatesRefresher />
+              <OverlayHost>
+                <RootStack />
+              </OverlayHost>
+            </ReferenceDataProvider>
+          </DiagnosticsProvider>
+        </SessionProvider>
       </DatabaseProvider>
     </AppProviders>
   );

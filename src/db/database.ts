@@ -25,8 +25,13 @@ export interface Database {
   /** Whether this call of openDatabase created the schema. */
   isNew: boolean;
   read<Result>(operation: (session: Session) => Promise<Result>): Promise<Result>;
-  /** Runs operation in one SQL transaction. */
-  write<Result>(operation: (session: WriteSession) => Promise<Result>): Promise<Result>;
+  /** Runs operation in one SQL transaction. A silent write does not call the subscribers. */
+  write<Result>(
+    operation: (session: WriteSession) => Promise<Result>,
+    options?: { isSilent: boolean },
+  ): Promise<Result>;
+  /** Calls the subscribers once for a series of silent writes. */
+  notifySubscribers(): void;
   /** Calls listener after each committed write. Returns the function that unsubscribes it. */
   subscribe(listener: (change: DatabaseChange) => void): () => void;
   close(): Promise<void>;
@@ -61,20 +66,23 @@ export async function openDatabase({ connection, ...options }: DatabaseOptions):
 
   const mutex = new Mutex();
   const listeners = new Set<(change: DatabaseChange) => void>();
+  const publishChange = (change: DatabaseChange) =>
+    listeners.forEach((listener) => listener(change));
 
   return {
     isNew: previousVersion === 0,
     read: (operation) => mutex.runExclusive(() => runSession(connection, operation)),
-    async write(operation) {
+    async write(operation, writeOptions) {
       const { result, hasLocalChanges } = await mutex.runExclusive(() =>
         runTransaction(connection, async ({ orm }) => {
           const session: WriteSession = { ...context, orm, hasLocalChanges: false };
           return { result: await operation(session), hasLocalChanges: session.hasLocalChanges };
         }),
       );
-      for (const listener of listeners) listener({ hasLocalChanges });
+      if (!writeOptions?.isSilent) publishChange({ hasLocalChanges });
       return result;
     },
+    notifySubscribers: () => publishChange({ hasLocalChanges: false }),
     subscribe(listener) {
       listeners.add(listener);
       return () => void listeners.delete(listener);

@@ -1,3 +1,141 @@
 import type { Messages } from '../../messages';
 
-export const auth: Messages['auth'] = {};
+export const auth: Messages['auth'] = {
+  signIn: '登录',
+  signInAgain: '重新登录',
+  exportFirst: '先导出 CSV',
+  unsyncedLoss: {
+    other: '有 {{count}} 项更改不在云端副本中，将永久丢失。',
+  },
+  unverifiedLoss: '登录已失效，无法确认云端副本。这部手机上的数据可能是唯一一份。',
+  email: {
+    message: '保存私人云端副本，在你的每部手机上使用。无需密码，我们会通过邮件发送验证码。',
+    label: '邮箱',
+    placeholder: 'you@example.com',
+    send: '发送验证码',
+  },
+  code: {
+    title: '请查收邮件',
+    message: '6 位验证码已发送至 {{email}}，10 分钟内有效。',
+    label: '6 位验证码',
+    verify: '验证',
+    resend: '重新发送验证码',
+    resendIn: '{{time}} 后可重新发送',
+  },
+  errors: {
+    invalidEmail: '请输入邮箱地址，例如 you@example.com。',
+    wrongCode: '验证码不正确。请查看最新邮件后重试。',
+    expiredCode: '验证码已失效，请重新获取。',
+    rateLimited: {
+      other: '尝试次数过多，请 {{count}} 分钟后重试。',
+    },
+    rateLimitedHours: {
+      other: '尝试次数过多，请 {{count}} 小时后重试。',
+    },
+    timeout: '服务器响应超时，请重试。',
+    offline: '没有网络连接，请检查网络后重试。',
+    server: '服务器出了点问题，请稍后重试。',
+    device: '未能完成。请确认手机有可用空间后重试。',
+  },
+  localData: {
+    keepTitle: '保留这部手机上的数据吗？',
+    keepMessage: '你的账户和记录将加入 {{email}} 的云端副本。',
+    keep: '保留我的数据',
+    decline: '不保留',
+    eraseTitle: '清除这部手机上的数据？',
+    eraseMessage: '账户和记录将被永久清除，并替换为你的云端副本。',
+    erase: '清除并登录',
+    otherTitle: '这部手机上有他人的数据',
+    otherMessage: '这些数据属于 {{email}}，不能并入你的账号。如需登录，请先从这部手机清除。',
+    otherUnsynced: {
+      other: '对方有 {{count}} 项未同步的更改将会丢失。',
+    },
+  },
+  firstSync: {
+    title: '正在获取你的数据',
+    uploadTitle: '正在保存云端副本',
+    message: '已登录。同步期间可以照常使用 Emberlog。',
+    interrupted: '同步已中断，稍后会从中断处继续。',
+    count: '{{done}} / {{total}}',
+    continue: '继续',
+  },
+  profile: {
+    guest: '访客',
+    guestMessage: '数据仅保存在这部手机上。登录即可拥有私人云端副本。',
+    signedOut: '已退出登录',
+    signedOutMessage: '使用 {{email}} 登录即可恢复同步。',
+    expired: '登录已失效。数据仍安全地保存在这部手机上。',
+  },
+  sync: {
+    title: '云同步',
+    stopped: '同步已关闭',
+    syncing: '正在同步…',
+    upload: '正在上传… {{percent}}',
+    download: '正在下载… {{percent}}',
+    synced: '已同步',
+    syncedJustNow: '刚刚已同步',
+    offline: '离线',
+    failed: '同步失败',
+    recordLimitReached: '云端副本已满',
+    waiting: {
+      other: '{{count}} 项更改待同步',
+    },
+    unreadable: {
+      other: '请更新 Emberlog 以查看来自其他手机的 {{count}} 项更改。',
+    },
+  },
+  rejected: {
+    banner: {
+      other: '有 {{count}} 项更改未能同步。',
+    },
+    show: '查看',
+    title: '未同步',
+    message: '服务器未接受这些内容，它们仍保存在这部手机上。编辑并保存后会重新发送。',
+    types: {
+      account: '账户',
+      category: '分类',
+      transaction: '记录',
+      valuation: '账户价值',
+      preferences: '偏好设置',
+      fiPlan: '财务独立计划',
+      recurringRule: '定期记录',
+    },
+  },
+  diagnostics: {
+    title: '分享诊断数据',
+    message: '匿名崩溃报告以及使用的页面和功能。绝不包含金额或备注。',
+  },
+  signOut: {
+    row: '退出登录',
+    title: '退出登录？',
+    allSynced: '所有数据都已在云端副本中。要同时保留在这部手机上吗？',
+    expired: '要将数据保留在这部手机上吗？',
+    unsynced: {
+      other: '还有 {{count}} 项更改未同步。保留数据的话，下次登录时会同步。',
+    },
+    keep: '保留数据并退出',
+    remove: '移除数据并退出',
+    removeTitle: '从这部手机移除数据？',
+    done: '已退出登录。',
+  },
+  deleteAll: {
+    row: '删除所有数据',
+    scopeTitle: '要从哪里删除数据？',
+    scopeMessage: '这部手机：退出登录，云端副本保留。所有位置：账号和云端副本也会一并删除。',
+    phone: '这部手机',
+    everywhere: '所有位置',
+    phoneTitle: '删除这部手机上的所有数据？',
+    guestMessage: '账户、记录和分类将从这部手机清除，且无法撤销。',
+    phoneMessage: '你将退出登录。重新登录即可从云端副本恢复所有数据。',
+    everywhereTitle: '删除你的账号？',
+    everywhereMessage:
+      '{{email}}、其云端副本以及这部手机上的数据将被永久删除。其他手机会退出登录，并保留各自的数据。',
+    done: '数据已删除。',
+    failed: '服务器未确认，因此未清除这部手机的数据。请检查网络后重试。',
+    signInFirst: '请重新登录后再删除账号。',
+  },
+  recovery: {
+    title: '出了点问题',
+    message: 'Emberlog 无法显示此页面。已保存的数据仍安全地在这部手机上。',
+  },
+};

@@ -1,0 +1,38 @@
+import Trash from 'lucide-react-native/icons/trash-2';
+
+import { useExportCsv } from './useCsvExport';
+import { useI18n } from '../contexts/i18n';
+import { showDialog } from '../stores/dialog';
+
+interface EraseRequest {
+  title: string;
+  message: string;
+  confirmLabel: string;
+}
+
+/** Returns the function that asks before data is erased for good, and offers an export first. */
+export function useEraseConfirmation(): (request: EraseRequest) => Promise<boolean> {
+  const { t } = useI18n();
+  const csvExport = useExportCsv();
+  return async ({ title, message, confirmLabel }) => {
+    for (;;) {
+      const actionId = await showDialog({
+        icon: Trash,
+        color: 'error',
+        title,
+        message,
+        actions: [
+          { id: 'export', label: t('auth.exportFirst'), variant: 'secondary' },
+          { id: 'erase', label: confirmLabel, variant: 'destructive' },
+        ],
+      });
+      if (actionId !== 'export') return actionId === 'erase';
+      // A failed export shows its own message, and cancels the erase.
+      const isExported = await csvExport.mutateAsync().then(
+        () => true,
+        () => false,
+      );
+      if (!isExported) return false;
+    }
+  };
+}

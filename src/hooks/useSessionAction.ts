@@ -1,0 +1,35 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useRef } from 'react';
+
+import { LEDGER_QUERY_KEY, RATE_TABLES_QUERY_KEY } from './useLedger';
+
+interface SessionAction<Input> {
+  start(input: Input): void;
+  isPending: boolean;
+}
+
+/** Runs an action that may erase the database. A call is ignored while the previous one is pending. */
+export function useSessionAction<Input = void>(
+  action: (input: Input) => Promise<void>,
+  onError: (error: unknown) => void,
+): SessionAction<Input> {
+  const queryClient = useQueryClient();
+  const isRunning = useRef(false);
+  const { mutate, isPending } = useMutation({
+    mutationFn: action,
+    onError,
+    onSettled() {
+      isRunning.current = false;
+      // A screen that opens later would show its cached rows until its refetch ends.
+      queryClient.removeQueries({ queryKey: [LEDGER_QUERY_KEY], type: 'inactive' });
+      void queryClient.invalidateQueries({ queryKey: RATE_TABLES_QUERY_KEY });
+    },
+  });
+
+  function start(input: Input): void {
+    if (isRunning.current) return;
+    isRunning.current = true;
+    mutate(input);
+  }
+  return { start, isPending };
+}
