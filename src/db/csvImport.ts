@@ -24,7 +24,10 @@ export interface ImportSummary {
   importedAt: Timestamp;
   transactionCount: number;
   valuationCount: number;
+  /** The number of accounts that the import created. */
   accountCount: number;
+  /** Every account that the file's rows belong to. */
+  accountIds: string[];
 }
 
 interface OpeningBalanceEdit {
@@ -135,6 +138,7 @@ export async function commitImport(
     transactionCount: changes.transactions.length,
     valuationCount: changes.valuations.length,
     accountCount: accountIds.length,
+    accountIds: changes.accountIds,
   };
   await lastImportEntry.set(session, summary);
   await undoLogEntry.set(session, {

@@ -92,6 +92,7 @@ export function useImportAnalysis(
       listCategoryNames,
       categorizeNote,
       baseCurrency,
+      likelyCurrency: reading.likelyCurrency,
       defaultAccountName: deriveAccountName(file.name) || t('common.fields.account'),
       isCardStatement: reading.mapping.isSignFlipped,
       accountChoices: options.accountChoices,

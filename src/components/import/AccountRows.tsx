@@ -38,22 +38,20 @@ function AccountRow({
       detail: currency,
       ...ACCOUNT_KIND_APPEARANCE[kind],
     }));
-  const isNameRepeated = !account.existing && account.name === title;
+  const details = [
+    account.name !== title && account.name,
+    !account.existing && t('csv.mapping.newAccount'),
+    account.currency,
+    openingBalance &&
+      t('csv.review.openingBalance', { amount: formatMoney(openingBalance, account.currency) }),
+  ];
 
   return (
     <>
       <FieldRow
         {...ACCOUNT_KIND_APPEARANCE[account.kind]}
         title={title}
-        subtitle={
-          openingBalance
-            ? t('csv.review.openingBalance', {
-                amount: formatMoney(openingBalance, account.currency),
-              })
-            : undefined
-        }
-        value={isNameRepeated ? t(`common.accountKinds.${account.kind}`) : account.name}
-        valueCaption={account.existing ? undefined : t('csv.mapping.newAccount')}
+        subtitle={details.filter(Boolean).join(' · ')}
         onPress={() => setOpenSheet(options.length > 0 ? 'accounts' : 'newAccount')}
       />
       <OptionSheet

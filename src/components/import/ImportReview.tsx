@@ -37,7 +37,7 @@ interface ImportReviewProps {
   onImport(analysis: ImportAnalysis, changes: ImportChanges): void;
 }
 
-const PREVIEW_RECORD_COUNT = 4;
+const PREVIEW_RECORD_COUNT = 3;
 const PREVIEW_ERROR_COUNT = 2;
 
 export function ImportReview({

@@ -11,9 +11,8 @@ import { SheetRows } from './SheetRows';
 import { useI18n } from '../../contexts/i18n';
 import { Button } from '../ui/Button';
 import { FieldRow } from '../ui/FieldRow';
+import type { ListRowProps } from '../ui/ListRow';
 import { Sheet } from '../ui/Sheet';
-
-const MAX_LISTED_COLUMN_COUNT = 2;
 
 /** A summary of one part of the mapping, which opens that part's fields in a sheet. */
 function MappingRow({
@@ -37,16 +36,17 @@ export function MappingRows({ editor }: { editor: MappingEditor }): ReactNode {
   const { t } = useI18n();
   const { content, columns, valueColumns, dateOrder, isSignFlipped } = editor.mapping;
 
-  function listNames(indexes: (number | undefined)[]): string {
-    const names = indexes.filter((index) => index !== undefined).map(editor.getColumnName);
-    const hiddenCount = names.length - MAX_LISTED_COLUMN_COUNT;
-    return (
-      names.slice(0, MAX_LISTED_COLUMN_COUNT).join(', ') +
-      (hiddenCount > 0 ? ` +${hiddenCount}` : '')
-    );
+  function describeColumns(
+    indexes: (number | undefined)[],
+    detail?: string,
+  ): Partial<ListRowProps> {
+    const names = indexes
+      .filter((index) => index !== undefined)
+      .map(editor.getColumnName)
+      .join(', ');
+    if (names === '') return { value: t('csv.mapping.choose'), valueColor: 'primary' };
+    return { subtitle: detail ? `${names} · ${detail}` : names };
   }
-  const describeRequired = (names: string): { value: string; valueColor?: 'warning' } =>
-    names ? { value: names } : { value: t('csv.mapping.choose'), valueColor: 'warning' };
   const hasAmbiguousDates = columns.date !== undefined && dateOrder !== 'yearFirst';
 
   return (
@@ -55,8 +55,7 @@ export function MappingRows({ editor }: { editor: MappingEditor }): ReactNode {
         icon={Calendar}
         color="blue"
         title={t('common.fields.date')}
-        {...describeRequired(listNames([columns.date]))}
-        valueCaption={hasAmbiguousDates ? t(`csv.mapping.${dateOrder}`) : undefined}
+        {...describeColumns([columns.date], hasAmbiguousDates ? t(`csv.mapping.${dateOrder}`) : '')}
       >
         <DateFields editor={editor} />
       </MappingRow>
@@ -64,10 +63,10 @@ export function MappingRows({ editor }: { editor: MappingEditor }): ReactNode {
         icon={Coins}
         color="income"
         title={content === 'valuations' ? t('csv.mapping.valuations') : t('common.fields.amount')}
-        {...describeRequired(
-          listNames([columns.amount, columns.debit, columns.credit, columns.fee, ...valueColumns]),
+        {...describeColumns(
+          [columns.amount, columns.debit, columns.credit, columns.fee, ...valueColumns],
+          isSignFlipped ? t('csv.mapping.flipped') : '',
         )}
-        valueCaption={isSignFlipped ? t('csv.mapping.flipped') : undefined}
       >
         <AmountFields editor={editor} />
       </MappingRow>
@@ -76,9 +75,7 @@ export function MappingRows({ editor }: { editor: MappingEditor }): ReactNode {
           icon={Pencil}
           color="orange"
           title={t('common.fields.note')}
-          value={
-            listNames([columns.payee, columns.description, columns.memo]) || t('csv.mapping.none')
-          }
+          {...describeColumns([columns.payee, columns.description, columns.memo])}
         >
           <ColumnRows editor={editor} roles={['payee', 'description', 'memo']} />
         </MappingRow>
@@ -87,7 +84,9 @@ export function MappingRows({ editor }: { editor: MappingEditor }): ReactNode {
         icon={SlidersHorizontal}
         color="secondaryText"
         title={t('csv.mapping.more')}
-        value={editor.table.encoding}
+        subtitle={[t('csv.roles.category'), t('csv.roles.currency'), editor.table.encoding].join(
+          ' · ',
+        )}
       >
         <OtherFields editor={editor} />
       </MappingRow>

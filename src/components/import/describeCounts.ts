@@ -7,7 +7,7 @@ export function describeCounts(
     transactionCount,
     valuationCount,
     accountCount,
-  }: Omit<ImportSummary, 'fileName' | 'importedAt'>,
+  }: Pick<ImportSummary, 'transactionCount' | 'valuationCount' | 'accountCount'>,
   t: Translate,
 ): string {
   const records =

@@ -13,6 +13,10 @@ import type {
   Reading,
   Table,
 } from './types';
+import type { Currency } from '../currencies';
+import type { Language } from '../languages';
+
+const CURRENCY_BY_LANGUAGE: Partial<Record<Language, Currency>> = { zh: 'CNY', ja: 'JPY' };
 
 /** Returns whether the mapping has the columns without which no row can be read. */
 export function isMappingComplete({ content, columns, valueColumns }: ColumnMapping): boolean {
@@ -67,6 +71,7 @@ export async function interpretTable(
   return {
     mapping,
     questions,
+    likelyCurrency: CURRENCY_BY_LANGUAGE[language],
     ...(await readRows(table, mapping, createSubtaskControl(control, 0.35, 1))),
   };
 }

@@ -128,6 +128,8 @@ export interface ImportRow {
 }
 
 export interface Reading {
+  /** The currency that the header's language suggests, for a file that states none. */
+  likelyCurrency?: Currency;
   mapping: Mapping;
   questions: MappingQuestion[];
   rows: ImportRow[];

@@ -27,7 +27,7 @@ function shortenName(name: string, suffix = ''): string {
 /** Returns the words of a file's name: `chase_2026-03.csv` gives `Chase`. */
 export function deriveAccountName(fileName: string): string {
   const words = fileName.replace(/\.\w+$/, '').match(/[\p{L}\p{M}]+(\d{1,2}(?!\d))?/gu) ?? [];
-  return words.join(' ').replace(/^./u, (letter) => letter.toUpperCase());
+  return words.map((word) => word.replace(/^./u, (letter) => letter.toUpperCase())).join(' ');
 }
 
 export function createPlaceholderAccount(currency: Currency): PlannedAccount {
@@ -76,7 +76,12 @@ export function createAccountResolver(
     return (
       activeAccounts.find(({ name }) => fileWords.includes(` ${normalizeText(name)} `)) ??
       previous ??
-      activeAccounts.find((account) => !hasValuations && account.kind === kind)
+      activeAccounts.find(
+        (account) =>
+          !hasValuations &&
+          account.kind === kind &&
+          account.currency === (context.likelyCurrency ?? account.currency),
+      )
     );
   }
 
@@ -117,7 +122,7 @@ export function createAccountResolver(
     const newAccount = {
       name: newChoice?.name ?? (currency && isNameShared ? suffixedName : baseName),
       kind: newChoice?.kind ?? kind ?? guessAccountKind(baseName) ?? statementKind,
-      currency: currency ?? newChoice?.currency ?? context.baseCurrency,
+      currency: currency ?? newChoice?.currency ?? context.likelyCurrency ?? context.baseCurrency,
     };
     return planNewAccount(newAccount, newChoice !== undefined);
   }

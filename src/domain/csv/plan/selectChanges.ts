@@ -25,6 +25,9 @@ export interface AccountChange {
 
 /** Everything that an import writes. */
 export interface ImportChanges {
+  /** Every account of the file. */
+  accountIds: string[];
+  /** The accounts to create, and those whose opening balance changes. */
   accounts: AccountChange[];
   categories: PlannedCategory[];
   transactions: PlannedTransaction[];
@@ -65,6 +68,7 @@ export function selectChanges(plan: ImportPlan, decisions: ImportDecisions): Imp
 
   const categoryIds = new Set(transactions.map(({ categoryId }) => categoryId));
   return {
+    accountIds: plan.assignments.map(({ account }) => account.id),
     accounts,
     categories: plan.categories.filter(({ id }) => categoryIds.has(id)),
     transactions,

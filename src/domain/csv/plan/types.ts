@@ -26,6 +26,7 @@ export interface PlanContext {
   listCategoryNames(category: Category): string[];
   categorizeNote: PhraseParser['categorizeNote'];
   baseCurrency: Currency;
+  likelyCurrency?: Currency;
   /** Names the account that is created for a file with no account column. */
   defaultAccountName: string;
   /** The file lists purchases as positive amounts, as card statements do. */

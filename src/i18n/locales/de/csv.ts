@@ -40,6 +40,7 @@ export const csv: Messages['csv'] = {
     message: 'Wenn du abbrichst, wird nichts hinzugefügt.',
   },
   done: {
+    balances: 'Aktuelle Kontostände',
     title: 'Import abgeschlossen',
     another: 'Weitere Datei importieren',
   },

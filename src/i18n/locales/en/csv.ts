@@ -38,6 +38,7 @@ export const csv = {
     message: 'If you cancel, nothing is added.',
   },
   done: {
+    balances: 'Balances now',
     title: 'Import complete',
     another: 'Import another file',
   },

@@ -40,6 +40,7 @@ export const csv: Messages['csv'] = {
     message: 'Si cancelas, no se añade nada.',
   },
   done: {
+    balances: 'Saldos actuales',
     title: 'Importación completada',
     another: 'Importar otro archivo',
   },

@@ -40,6 +40,7 @@ export const csv: Messages['csv'] = {
     message: 'Si vous annulez, rien n’est ajouté.',
   },
   done: {
+    balances: 'Soldes actuels',
     title: 'Import terminé',
     another: 'Importer un autre fichier',
   },

@@ -38,6 +38,7 @@ export const csv: Messages['csv'] = {
     message: 'キャンセルすると何も追加されません。',
   },
   done: {
+    balances: '現在の残高',
     title: 'インポートが完了しました',
     another: '別のファイルをインポート',
   },

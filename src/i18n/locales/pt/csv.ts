@@ -40,6 +40,7 @@ export const csv: Messages['csv'] = {
     message: 'Se você cancelar, nada será adicionado.',
   },
   done: {
+    balances: 'Saldos atuais',
     title: 'Importação concluída',
     another: 'Importar outro arquivo',
   },

@@ -37,6 +37,7 @@ export const csv: Messages['csv'] = {
     message: '取消后不会添加任何内容。',
   },
   done: {
+    balances: '当前余额',
     title: '导入完成',
     another: '导入其他文件',
   },
