@@ -1,6 +1,7 @@
 import { browserFiles } from './files';
 import { installBrowserPolyfills } from './polyfills';
 import { createBrowserServerServices } from './server';
+import { createBrowserSpeechRecognizer } from './speech';
 import type { Services } from '../../src/services/types';
 import { FakeDatePicker } from '../fakes/FakeDatePicker';
 import { createFakeDeviceLocale } from '../fakes/locale';
@@ -15,5 +16,6 @@ export function createBrowserServices(deviceServices: Services): Services {
     setNativeColorScheme: () => {},
     DatePicker: FakeDatePicker,
     files: browserFiles,
+    speech: createBrowserSpeechRecognizer(),
   };
 }

@@ -6,6 +6,7 @@ import { createHttpApi } from './api/httpApi';
 import { NativeDatePicker } from './DatePicker';
 import { deviceFiles } from './files';
 import { createDeviceNetworkMonitor } from './network';
+import { deviceSpeechRecognizer } from './speechRecognizer';
 import { openSqliteConnection } from './sqlite';
 import { secureTokenStore } from './tokenStore';
 import type { Services } from './types';
@@ -18,6 +19,7 @@ export function createDeviceServices(apiUrl: string): Services {
     setNativeColorScheme: (scheme) => Appearance.setColorScheme(scheme),
     DatePicker: NativeDatePicker,
     files: deviceFiles,
+    speech: deviceSpeechRecognizer,
     api: createHttpApi(apiUrl),
     network: createDeviceNetworkMonitor(),
     tokenStore: secureTokenStore,

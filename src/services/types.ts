@@ -4,6 +4,7 @@ import type { Api } from './api/types';
 import type { DatePickerProps } from './DatePicker';
 import type { FileService } from './files';
 import type { NetworkMonitor } from './network';
+import type { SpeechRecognizer } from './speech';
 import type { TokenStore } from './tokenStore';
 import type { SqliteConnection } from '../db/connection';
 import type { DeviceLocale } from '../i18n/locale';
@@ -17,6 +18,7 @@ export interface Services {
   setNativeColorScheme(scheme: 'light' | 'dark' | 'unspecified'): void;
   DatePicker: ComponentType<DatePickerProps>;
   files: FileService;
+  speech: SpeechRecognizer;
   api: Api;
   network: NetworkMonitor;
   tokenStore: TokenStore;

@@ -9,9 +9,11 @@ import { FakeDatePicker } from '../../dev/fakes/FakeDatePicker';
 import { createFakeFileService } from '../../dev/fakes/files';
 import { createFakeDeviceLocale } from '../../dev/fakes/locale';
 import { openNodeSqliteConnection } from '../../dev/fakes/nodeSqlite';
+import { createFakeSpeechRecognizer } from '../../dev/fakes/speech';
 import { createFakeTokenStore } from '../../dev/fakes/tokenStore';
 import { ServicesContext } from '../../src/contexts/services';
 import { toDate } from '../../src/domain/dates';
+import { closeAssistant } from '../../src/stores/assistant';
 import { closeDialog } from '../../src/stores/dialog';
 import { useLogMonth } from '../../src/stores/log';
 import { DEFAULT_SETTINGS, useSettings } from '../../src/stores/settings';
@@ -24,6 +26,7 @@ import { hideToast } from '../../src/stores/toast';
 export async function createPhone({ locale = 'en-US', settings = {}, services = {} } = {}) {
   jest.useFakeTimers({ now: toDate(TEST_TODAY) });
   await AsyncStorage.clear();
+  closeAssistant();
   closeDialog(null);
   hideToast();
   useLogMonth.setState({ month: null });
@@ -51,6 +54,7 @@ export async function createPhone({ locale = 'en-US', settings = {}, services = 
       setNativeColorScheme: jest.fn(),
       DatePicker: FakeDatePicker,
       files: createFakeFileService(),
+      speech: createFakeSpeechRecognizer(),
       api,
       network: api,
       tokenStore: createFakeTokenStore(),
