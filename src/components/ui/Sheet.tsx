@@ -1,6 +1,7 @@
 import BottomSheet, {
   type BottomSheetBackdropProps,
   BottomSheetScrollView,
+  BottomSheetView,
 } from '@gorhom/bottom-sheet';
 import { type ReactNode, useEffect, useId, useRef, useState } from 'react';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
@@ -24,6 +25,8 @@ export interface SheetProps {
   isTitleHidden?: boolean;
   /** Turn off when onClose may decline, for example to ask about unsaved input. */
   canSwipeToClose?: boolean;
+  /** Turn off for content that scrolls itself or tracks a press; only the handle then drags. */
+  isScrollable?: boolean;
   /** A fixed height such as `85%`. By default the sheet fits its content. */
   height?: string;
   /** Mounted only while the sheet is on screen. State for a text field belongs inside them. */
@@ -59,6 +62,7 @@ function MountedSheet({
   title,
   isTitleHidden = false,
   canSwipeToClose = true,
+  isScrollable = true,
   height,
   children,
 }: SheetProps): ReactNode {
@@ -80,6 +84,17 @@ function MountedSheet({
     };
   }, [id, isOpen]);
 
+  const contentStyle = [styles.content, { paddingBottom: Math.max(insets.bottom, SPACING.lg) }];
+  const content = (
+    <>
+      {!isTitleHidden && (
+        <Text role="heading" variant="heading">
+          {title}
+        </Text>
+      )}
+      {children}
+    </>
+  );
   return (
     <View
       role="dialog"
@@ -103,6 +118,7 @@ function MountedSheet({
         snapPoints={height ? [height] : undefined}
         enableDynamicSizing={!height}
         enablePanDownToClose={canSwipeToClose}
+        enableContentPanningGesture={isScrollable}
         topInset={insets.top + SPACING.md}
         keyboardBlurBehavior="restore"
         animationConfigs={ANIMATION_CONFIG}
@@ -112,20 +128,16 @@ function MountedSheet({
         backgroundComponent={null}
         style={[styles.sheet, { backgroundColor: colors.surface }]}
       >
-        <BottomSheetScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[
-            styles.content,
-            { paddingBottom: Math.max(insets.bottom, SPACING.lg) },
-          ]}
-        >
-          {!isTitleHidden && (
-            <Text role="heading" variant="heading">
-              {title}
-            </Text>
-          )}
-          {children}
-        </BottomSheetScrollView>
+        {isScrollable ? (
+          <BottomSheetScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={contentStyle}
+          >
+            {content}
+          </BottomSheetScrollView>
+        ) : (
+          <BottomSheetView style={contentStyle}>{content}</BottomSheetView>
+        )}
       </BottomSheet>
     </View>
   );

@@ -12,4 +12,27 @@ export const onboarding: Messages['onboarding'] = {
     continueAsGuest: 'Als Gast fortfahren',
     signIn: 'Anmelden',
   },
+  skip: 'Überspringen',
+  next: 'Weiter',
+  progress: 'Seite {{number}} von {{total}}',
+  intro: {
+    title: 'Sag es einfach',
+    message:
+      'Sag oder tippe, was du gekauft hast und was es gekostet hat. Kategorie und Datum ergeben sich von selbst.',
+  },
+  voice: {
+    title: 'Deine Stimme bleibt hier',
+    message:
+      'Zum Zuhören braucht Emberlog Mikrofon und Spracherkennung. Der Ton wird auf diesem Handy erkannt und nie gespeichert.',
+    allow: 'Spracheingabe einschalten',
+    notNow: 'Jetzt nicht',
+    ready: 'Die Spracheingabe ist an.',
+  },
+  sample: {
+    title: 'Probier es aus',
+    message:
+      'Ändere den Satz, und der Eintrag ändert sich mit. Gespeichert wird erst, wenn du es willst.',
+    review: 'Prüfen und speichern',
+    finish: 'Los geht’s',
+  },
 };

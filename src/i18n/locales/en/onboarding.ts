@@ -10,4 +10,26 @@ export const onboarding = {
     continueAsGuest: 'Continue as guest',
     signIn: 'Sign in',
   },
+  skip: 'Skip',
+  next: 'Next',
+  progress: 'Page {{number}} of {{total}}',
+  intro: {
+    title: 'Just say it',
+    message:
+      'Speak or type what you bought and what it cost. The category and the date fill themselves in.',
+  },
+  voice: {
+    title: 'Your voice stays here',
+    message:
+      'To hear you, Emberlog needs the microphone and speech recognition. Audio is understood on this phone and never stored.',
+    allow: 'Turn on voice',
+    notNow: 'Not now',
+    ready: 'Voice is on.',
+  },
+  sample: {
+    title: 'Give it a try',
+    message: 'Change the phrase and watch the entry follow. Nothing is saved until you say so.',
+    review: 'Review and save it',
+    finish: 'Get started',
+  },
 } as const;

@@ -12,4 +12,27 @@ export const onboarding: Messages['onboarding'] = {
     continueAsGuest: 'Continuar como invitado',
     signIn: 'Iniciar sesión',
   },
+  skip: 'Omitir',
+  next: 'Siguiente',
+  progress: 'Página {{number}} de {{total}}',
+  intro: {
+    title: 'Solo dilo',
+    message:
+      'Di o escribe qué compraste y cuánto costó. La categoría y la fecha se rellenan solas.',
+  },
+  voice: {
+    title: 'Tu voz se queda aquí',
+    message:
+      'Para oírte, Emberlog necesita el micrófono y el reconocimiento de voz. El audio se entiende en este teléfono y nunca se guarda.',
+    allow: 'Activar la voz',
+    notNow: 'Ahora no',
+    ready: 'La voz está activada.',
+  },
+  sample: {
+    title: 'Pruébalo',
+    message:
+      'Cambia la frase y mira cómo cambia el resultado. No se guarda nada hasta que tú lo digas.',
+    review: 'Revisar y guardar',
+    finish: 'Empezar',
+  },
 };

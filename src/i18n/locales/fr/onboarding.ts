@@ -12,4 +12,26 @@ export const onboarding: Messages['onboarding'] = {
     continueAsGuest: 'Continuer en invité',
     signIn: 'Se connecter',
   },
+  skip: 'Passer',
+  next: 'Suivant',
+  progress: 'Page {{number}} sur {{total}}',
+  intro: {
+    title: 'Dites-le, c’est tout',
+    message:
+      'Dictez ou écrivez votre achat et son prix. La catégorie et la date se remplissent toutes seules.',
+  },
+  voice: {
+    title: 'Votre voix reste ici',
+    message:
+      'Pour vous entendre, Emberlog a besoin du micro et de la reconnaissance vocale. L’audio est compris sur ce téléphone, jamais conservé.',
+    allow: 'Activer la dictée',
+    notNow: 'Plus tard',
+    ready: 'La dictée est activée.',
+  },
+  sample: {
+    title: 'À vous d’essayer',
+    message: 'Modifiez la phrase et voyez le résultat. Rien n’est enregistré sans votre accord.',
+    review: 'Vérifier et enregistrer',
+    finish: 'Commencer',
+  },
 };

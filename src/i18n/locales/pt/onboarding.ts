@@ -12,4 +12,26 @@ export const onboarding: Messages['onboarding'] = {
     continueAsGuest: 'Continuar como convidado',
     signIn: 'Entrar',
   },
+  skip: 'Pular',
+  next: 'Avançar',
+  progress: 'Página {{number}} de {{total}}',
+  intro: {
+    title: 'É só falar',
+    message:
+      'Fale ou digite o que comprou e quanto custou. A categoria e a data se preenchem sozinhas.',
+  },
+  voice: {
+    title: 'Sua voz fica aqui',
+    message:
+      'Para ouvir você, o Emberlog precisa do microfone e do reconhecimento de fala. O áudio é entendido neste celular e nunca é guardado.',
+    allow: 'Ativar a voz',
+    notNow: 'Agora não',
+    ready: 'A voz está ativada.',
+  },
+  sample: {
+    title: 'Experimente',
+    message: 'Mude a frase e veja o resultado. Nada é salvo sem você confirmar.',
+    review: 'Revisar e salvar',
+    finish: 'Começar',
+  },
 };

@@ -1,0 +1,120 @@
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import X from 'lucide-react-native/icons/x';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { DraftAmount } from './DraftAmount';
+import { DraftChips } from './DraftChips';
+import { type DraftPickerName, DraftPickers } from './DraftPickers';
+import { MAX_NOTE_LENGTH } from '../../constants/limits';
+import { MIN_TARGET_SIZE, RADIUS, SPACING, TYPOGRAPHY } from '../../constants/theme';
+import { useI18n } from '../../contexts/i18n';
+import { useReferenceData } from '../../contexts/referenceData';
+import { useTheme } from '../../contexts/theme';
+import type { DraftChanges } from '../../domain/draftEdits';
+import type { Draft } from '../../domain/drafts';
+import { IconBadge } from '../ui/IconBadge';
+import { IconButton } from '../ui/IconButton';
+import { getCategoryColor } from '../ui/recordAppearance';
+import { Text } from '../ui/Text';
+import { TextInput } from '../ui/TextInput';
+
+interface DraftCardProps {
+  draft: Draft;
+  onChange(changes: DraftChanges): void;
+  onRemove(): void;
+}
+
+/** Explains what a draft lacks when its chips cannot. */
+function useDraftHint(draft: Draft): string | null {
+  const { t } = useI18n();
+  const { activeAccounts } = useReferenceData();
+  if (draft.type === 'transfer' && activeAccounts.length === 1) {
+    return t('assistant.draft.secondAccountNeeded');
+  }
+  if (draft.statedAmount !== null && draft.amount === null) {
+    return t('assistant.draft.noRate', { from: draft.statedCurrency, to: draft.currency });
+  }
+  return null;
+}
+
+export function DraftCard({ draft, onChange, onRemove }: DraftCardProps): ReactNode {
+  const { t } = useI18n();
+  const { colors } = useTheme();
+  const category = useReferenceData().categoryById.get(draft.categoryId ?? '');
+  const hint = useDraftHint(draft);
+  const [pickerName, setPickerName] = useState<DraftPickerName | null>(null);
+  const title = draft.note || (category?.name ?? t('common.transactionTypes.transfer'));
+  return (
+    <View role="group" aria-label={title} style={[styles.card, { borderColor: colors.outline }]}>
+      <View style={styles.header}>
+        <IconBadge
+          icon={category?.icon ?? ArrowLeftRight}
+          color={category && getCategoryColor(category)}
+        />
+        <View style={styles.fields}>
+          <TextInput
+            aria-label={t('common.fields.note')}
+            placeholder={t('assistant.draft.addNote')}
+            value={draft.note}
+            maxLength={MAX_NOTE_LENGTH}
+            returnKeyType="done"
+            onChangeText={(note) => onChange({ note })}
+            style={styles.note}
+          />
+          <DraftAmount draft={draft} onOpenPicker={setPickerName} />
+        </View>
+        <IconButton
+          variant="plain"
+          icon={X}
+          label={t('assistant.draft.remove', { note: title })}
+          onPress={onRemove}
+        />
+      </View>
+      <View style={styles.details}>
+        <DraftChips draft={draft} onOpenPicker={setPickerName} />
+        {hint !== null && (
+          <Text variant="caption" color="warning" style={styles.hint}>
+            {hint}
+          </Text>
+        )}
+      </View>
+      <DraftPickers
+        draft={draft}
+        openPickerName={pickerName}
+        onChange={onChange}
+        onClose={() => setPickerName(null)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    gap: SPACING.xs,
+    paddingTop: SPACING.md,
+    paddingBottom: SPACING.sm,
+    paddingLeft: SPACING.md,
+    borderWidth: 1.5,
+    borderRadius: RADIUS.card,
+  },
+  header: { flexDirection: 'row', alignItems: 'center' },
+  // An amount too wide to stand beside the note wraps below it.
+  fields: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: SPACING.sm,
+    marginLeft: SPACING.md,
+  },
+  note: {
+    flexGrow: 1,
+    width: 72,
+    minHeight: MIN_TARGET_SIZE,
+    fontFamily: TYPOGRAPHY.row.fontFamily,
+  },
+  details: { paddingRight: SPACING.sm },
+  hint: { padding: SPACING.xs },
+});
