@@ -69,7 +69,7 @@ export interface Theme {
   /** The hex alpha that turns a color into the tint behind its icon. */
   tintAlpha: string;
   gradients: Record<'background' | 'summary' | 'button' | 'brand' | 'flame', Gradient>;
-  shadows: Record<'card' | 'raised' | 'floating', string>;
+  shadows: Record<'card' | 'cardEdge' | 'raised' | 'floating', string>;
 }
 
 export const LIGHT_THEME: Theme = {
@@ -85,6 +85,7 @@ export const LIGHT_THEME: Theme = {
   },
   shadows: {
     card: '0 1px 4px rgba(15, 23, 42, 0.08)',
+    cardEdge: '0 2px 2px rgba(15, 23, 42, 0.05)',
     raised: '0 8px 20px rgba(15, 23, 42, 0.14)',
     floating: '0 8px 20px rgba(79, 70, 229, 0.4)',
   },

@@ -22,7 +22,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 }));
 
 // The test renderer has no native views, so a sheet would warn that its scroll view has no handle.
-jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
+jest.mock('@gorhom/bottom-sheet/lib/commonjs/utilities/findNodeHandle', () => ({
+  findNodeHandle: () => 1,
+}));
 
 // @exodus/bytes takes Node's Buffer, which a phone lacks, as proof that the global TextDecoder reads
 // UTF-16. Expo's reads only UTF-8.

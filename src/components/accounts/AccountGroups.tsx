@@ -8,7 +8,6 @@ import { useReferenceData } from '../../contexts/referenceData';
 import { sumAmounts } from '../../domain/money';
 import { applyKindSign, type ConvertedAccountBalance } from '../../domain/netWorth';
 import { ACCOUNT_KINDS, type AccountKind } from '../../domain/records';
-import { useFormatDay } from '../../hooks/useFormatDay';
 import { ListRow } from '../ui/ListRow';
 import { Section } from '../ui/Section';
 
@@ -19,9 +18,8 @@ function AccountRow({
   latestValuation,
 }: ConvertedAccountBalance): ReactNode {
   const i18n = useI18n();
-  const { t, formatMoney } = i18n;
+  const { t, formatMoney, formatDate } = i18n;
   const { baseCurrency, defaultAccountId } = useReferenceData();
-  const formatDay = useFormatDay();
   const { value, qualifier } = describeBalance(i18n, balance, account.currency, account.kind);
   const isForeign = account.currency !== baseCurrency;
   const conversion =
@@ -38,7 +36,7 @@ function AccountRow({
         isForeign && account.currency,
         account.kind === 'investment' &&
           latestValuation &&
-          t('accounts.valuedOn', { date: formatDay(latestValuation.date) }),
+          t('accounts.valuedOn', { date: formatDate(latestValuation.date, 'medium') }),
       )}
       value={value}
       valueCaption={joinCaptions(qualifier, isForeign && conversion)}

@@ -4,7 +4,6 @@ import { describeBalance } from './balanceText';
 import { useI18n } from '../../contexts/i18n';
 import type { AccountBalance } from '../../domain/netWorth';
 import { isLiabilityKind } from '../../domain/records';
-import { useFormatDay } from '../../hooks/useFormatDay';
 import { AccountHistory } from '../charts/AccountHistory';
 import { FittedText } from '../ui/FittedText';
 import { SummaryCard } from '../ui/SummaryCard';
@@ -19,7 +18,6 @@ export function AccountSummary(props: AccountBalance): ReactNode {
   const { account, balance, latestValuation } = props;
   const i18n = useI18n();
   const { t, formatMoney, formatDate } = i18n;
-  const formatDay = useFormatDay();
   const valuation = account.kind === 'investment' ? latestValuation : null;
   return (
     <SummaryCard>
@@ -32,7 +30,7 @@ export function AccountSummary(props: AccountBalance): ReactNode {
       {valuation && (
         <Text variant="caption" color="onGradient">
           {balance === valuation.value
-            ? t('accounts.valuedOn', { date: formatDay(valuation.date) })
+            ? t('accounts.valuedOn', { date: formatDate(valuation.date, 'medium') })
             : t('accounts.detail.valuedSince', {
                 value: formatMoney(valuation.value, account.currency),
                 date: formatDate(valuation.date, 'short'),

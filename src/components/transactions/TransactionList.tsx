@@ -22,14 +22,14 @@ interface CardRowProps {
 
 /** One slice of a day's card. Memoized, so that loading a page renders only the new rows. */
 const CardRow = memo(function CardRow({ isFirst, isLast, ...rowProps }: CardRowProps) {
-  const { colors } = useTheme();
+  const { colors, shadows } = useTheme();
   const params = { id: rowProps.transaction.id };
   return (
     <View
       style={[
         { backgroundColor: colors.surface },
         isFirst && styles.firstRow,
-        isLast && styles.lastRow,
+        isLast && [styles.lastRow, { boxShadow: shadows.cardEdge }],
       ]}
     >
       <TransactionRow

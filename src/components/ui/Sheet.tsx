@@ -70,6 +70,7 @@ function MountedSheet({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheet>(null);
+  const isClosing = useRef(false);
   const id = useId();
   const isTopmost = useOpenSheets(({ ids }) => ids.at(-1) === id);
   useBackButton(isOpen, onClose);
@@ -78,7 +79,9 @@ function MountedSheet({
     if (!isOpen) return;
     const unregister = registerOpenSheet(id);
     const sheet = sheetRef.current;
+    isClosing.current = false;
     return () => {
+      isClosing.current = true;
       unregister();
       sheet?.close();
     };
@@ -122,7 +125,8 @@ function MountedSheet({
         topInset={insets.top + SPACING.md}
         keyboardBlurBehavior="restore"
         animationConfigs={ANIMATION_CONFIG}
-        onClose={isOpen ? onClose : undefined}
+        // Reports only a swipe: after the owner's own close, it could close the next sheet.
+        onClose={() => isClosing.current || onClose()}
         backdropComponent={Backdrop}
         handleComponent={Handle}
         backgroundComponent={null}
