@@ -16,6 +16,7 @@ import { applyKindSign } from '../../domain/netWorth';
 import { type Account, isLiabilityKind, type Valuation } from '../../domain/records';
 import { useFormatDay } from '../../hooks/useFormatDay';
 import { useLedgerMutation } from '../../hooks/useLedger';
+import { useTrackFeature } from '../../hooks/useTrackFeature';
 import { useUndoableDelete } from '../../hooks/useUndoableDelete';
 import { playSuccessHaptic } from '../../services/haptics';
 import { AmountForm } from '../pickers/AmountSheet';
@@ -36,6 +37,7 @@ interface ValuationFormProps extends Pick<SheetProps, 'onClose'> {
 function ValuationForm({ account, value, valuation, onClose }: ValuationFormProps): ReactNode {
   const { t } = useI18n();
   const today = useToday();
+  const trackFeature = useTrackFeature();
   const formatDay = useFormatDay();
   const [date, setDate] = useState(valuation?.date ?? today);
   const [isDateSheetOpen, setIsDateSheetOpen] = useState(false);
@@ -66,6 +68,7 @@ function ValuationForm({ account, value, valuation, onClose }: ValuationFormProp
         isSubmitting={saving.isPending}
         onSubmit={(amount) =>
           saving.mutate(amount, () => {
+            trackFeature('valuation');
             playSuccessHaptic();
             onClose();
           })

@@ -16,6 +16,7 @@ import {
 } from '../../domain/records';
 import type { TransactionFormOutput } from '../../domain/transactionForm';
 import { useLedgerMutation } from '../../hooks/useLedger';
+import { useTrackFeature } from '../../hooks/useTrackFeature';
 import { showMonth } from '../../stores/log';
 import { Card } from '../ui/Card';
 import { FieldRow } from '../ui/FieldRow';
@@ -30,6 +31,7 @@ export function NewTransactionEditor({
 }): ReactNode {
   const { t } = useI18n();
   const today = useToday();
+  const trackFeature = useTrackFeature();
   const [frequency, setFrequency] = useState<Frequency | null>(null);
   const [isOneOff, setIsOneOff] = useState(false);
   const [isRepeatSheetOpen, setIsRepeatSheetOpen] = useState(false);
@@ -63,6 +65,8 @@ export function NewTransactionEditor({
         creation.mutate(output, () => {
           // A rule has no transaction in a future month until that date comes.
           if (!frequency || output.date <= today) showMonth(getMonth(output.date));
+          trackFeature(output.type === 'transfer' ? 'transfer' : 'manualEntry');
+          if (frequency) trackFeature('recurringRule');
           closeEditor();
         })
       }

@@ -101,7 +101,6 @@ export function TransactionForm(props: TransactionFormProps): ReactNode {
         />
         <Touchable
           accessibilityHint={t('common.fields.amount')}
-          testID="amount-field"
           onPress={() => {
             Keyboard.dismiss();
             setIsKeypadOpen(true);
