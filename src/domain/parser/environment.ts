@@ -1,5 +1,6 @@
 import { findLanguage, type Language } from '../languages';
 import { type AccountIndex, createAccountIndex } from './accountIndex';
+import type { RankedMatch } from './categories/rankMatches';
 import { createUserIndex, type UserIndex } from './categories/userIndex';
 import { getVocabularyIndex, type TermsIndex } from './categories/vocabularyIndex';
 import { getLexicon } from './grammar';
@@ -18,6 +19,8 @@ export interface Environment {
   user: UserIndex;
   /** "1/9" is January 9. */
   isMonthFirst: boolean;
+  /** The cache of categorizeNote. */
+  descriptionMatches: Map<string, RankedMatch[]>;
 }
 
 const MONTH_FIRST_ENGLISH = /^en(-(US|CA|PH))?(-u-.*)?$/i;
@@ -34,5 +37,6 @@ export function createEnvironment(context: ParserContext): Environment {
     accounts: createAccountIndex(context, lexicon),
     user: createUserIndex(context.categories),
     isMonthFirst: lexicon.syntax.hasLeadingDates ?? MONTH_FIRST_ENGLISH.test(context.locale),
+    descriptionMatches: new Map(),
   };
 }

@@ -19,6 +19,8 @@ const PARENT_CLASSES: Partial<Record<WordClass, WordClass>> = {
   payVerb: 'spendVerb',
   wageVerb: 'incomeVerb',
   receiptVerb: 'incomeVerb',
+  investVerb: 'transferVerb',
+  saveVerb: 'transferVerb',
   debtVerb: 'balanceNoun',
   billNoun: 'generic',
 };

@@ -37,10 +37,12 @@ export type WordClass =
   | 'agoSuffix'
   | 'datePrefix' // "ON Monday"
   | 'dayPrefix' // "DIA 5"
+  | 'attributeMarker' // "THE 3rd season": a day prefix that more often starts a noun phrase
   | 'daySuffix' // "5号"
   | 'dateJoiner' // "5th OF May"
   | 'timeOfDay' // "yesterday MORNING"
   | 'since'
+  | 'duration' // "a week": a frequency that is a length of time after "for"
   // Direction
   | 'spendVerb'
   | 'payVerb' // a spend verb that can also settle a debt
@@ -52,6 +54,8 @@ export type WordClass =
   | 'refundVerb'
   | 'refundParticle' // "got 80 BACK"
   | 'transferVerb'
+  | 'investVerb' // a transfer verb that implies the investment account
+  | 'saveVerb' // a transfer verb that implies the savings account
   | 'withdrawalVerb'
   | 'depositVerb'
   | 'billNoun' // "Visa BILL"
@@ -87,6 +91,8 @@ export interface Syntax {
   hasPostpositions?: true;
   /** A date precedes its item, and is written year, month, day. */
   hasLeadingDates?: true;
+  /** "January 5" is a date; in "Miete Januar 5", the number is the amount. */
+  allowsMonthFirst?: true;
   /** "上周一" is Monday of the previous calendar week, not the latest Monday. */
   countsCalendarWeeks?: true;
 }

@@ -1,9 +1,10 @@
 import type { AccountKind } from '../../records';
 import type { Environment } from '../environment';
-import type { Meaning } from '../grammar/types';
+import type { Meaning, WordClass } from '../grammar/types';
 import type { ParserAccount } from '../types';
 import {
   getMeaning,
+  hasWordClass,
   isContentWord,
   mergeWords,
   NO_MEANING,
@@ -13,10 +14,19 @@ import {
 
 const MAX_NAME_WORD_COUNT = 5;
 const PAYMENT_KINDS: AccountKind[] = ['cash', 'bank', 'credit'];
+const ACCOUNT_CLASSES: WordClass[] = [
+  'transferVerb',
+  'withdrawalVerb',
+  'depositVerb',
+  'payVerb',
+  'balanceNoun',
+  'questionWord',
+];
 
 /** Merges each reference to an account with its article and preposition: "on my Visa card". */
 export function recognizeAccounts(words: readonly Word[], environment: Environment): Word[] {
-  const movesMoney = words.some(({ meaning }) => isMovementVerb(meaning));
+  if (!words.some((word) => listCandidates(word, environment).length > 0)) return [...words];
+  const concernsAccounts = ACCOUNT_CLASSES.some((wordClass) => hasWordClass(words, wordClass));
   const termCount = words.filter(({ term }) => term).length;
   const { hasPostpositions } = environment.syntax;
 
@@ -33,32 +43,19 @@ export function recognizeAccounts(words: readonly Word[], environment: Environme
     if (hasPostposition) marker = getMeaning(words, name.endIndex);
     const endIndex = hasPostposition ? name.endIndex + 1 : name.endIndex;
 
+    // In "spent 30 on Amazon", the only subject is a store, even with a card of that name.
+    const isOnlySubject =
+      termCount === 1 && isTermOnly(nameWord) && name.endIndex === nameIndex + 1;
+    const followsNumber = words[index - 1]?.number !== undefined && !hasPreposition;
     const isMention = isAccountMeant(nameWord, name.value, {
-      // In "spent 30 on Amazon", the only subject is a store, even with a card of that name.
-      isMarked:
-        marker !== NO_MEANING &&
-        !(
-          marker.purpose &&
-          termCount === 1 &&
-          isTermOnly(nameWord) &&
-          name.endIndex === nameIndex + 1
-        ),
-      isTrailing:
-        !hasPreposition && words[index - 1]?.number !== undefined && !words[endIndex]?.number,
+      isMarked: marker !== NO_MEANING && !(marker.purpose && isOnlySubject),
+      isTrailing: followsNumber && !words[endIndex]?.number,
       precedesContent: isContentWord(words[endIndex]),
-      movesMoney,
+      concernsAccounts,
     });
-    return isMention
-      ? { value: { mention: { account: name.value, marker } }, endIndex }
-      : undefined;
+    const mention = { account: name.value, marker };
+    return isMention ? { value: { mention }, endIndex } : undefined;
   });
-}
-
-function isMovementVerb(meaning: Meaning): boolean {
-  const { transferVerb, withdrawalVerb, depositVerb, payVerb, balanceNoun, questionWord } = meaning;
-  return (
-    transferVerb ?? withdrawalVerb ?? depositVerb ?? payVerb ?? balanceNoun ?? questionWord ?? false
-  );
 }
 
 function isTermOnly({ term, meaning }: Word): boolean {
@@ -89,36 +86,41 @@ function readAccountName(
   for (; endIndex < startIndex + MAX_NAME_WORD_COUNT; endIndex++) {
     const nextCandidates = listCandidates(words[endIndex], environment);
     const sharedCandidates = candidates.filter((account) => nextCandidates.includes(account));
-    if (sharedCandidates.length > 0) candidates = sharedCandidates;
-    else if (getMeaning(words, endIndex).accountNoun) continue;
-    // "cuenta Savings" names the account after a general word.
-    else if (getMeaning(words, endIndex - 1).accountNoun && nextCandidates.length > 0) {
+    if (sharedCandidates.length > 0) {
+      candidates = sharedCandidates;
+    } else if (!getMeaning(words, endIndex).accountNoun) {
+      // "cuenta Savings" names the account after a general word.
+      const isNamedNext = getMeaning(words, endIndex - 1).accountNoun && nextCandidates.length > 0;
+      if (!isNamedNext) break;
       candidates = nextCandidates;
-    } else break;
+    }
   }
   return candidates[0] && { value: candidates[0], endIndex };
 }
 
 interface Surroundings {
+  /** Has a preposition such as "from" or "with". */
   isMarked: boolean;
   /** Directly follows an amount. */
   isTrailing: boolean;
   precedesContent: boolean;
-  movesMoney: boolean;
+  /** The phrase has a word that calls for an account, such as "transfer". */
+  concernsAccounts: boolean;
 }
 
 /** Tells "on my card" from "birthday card", and an account named Car from "car repair". */
 function isAccountMeant(word: Word, account: ParserAccount, surroundings: Surroundings): boolean {
-  const { isMarked, isTrailing, precedesContent, movesMoney } = surroundings;
+  const { isMarked, isTrailing, precedesContent, concernsAccounts } = surroundings;
   const { accountHint, accountNoun } = word.meaning;
   if (account.kind === 'otherAsset' && word.term) return false;
   if (word.namedAccount) {
     if (!isTermOnly(word) || isMarked) return true;
-    return !precedesContent && (isTrailing || movesMoney || account.kind === 'loan');
+    return !precedesContent && (isTrailing || concernsAccounts || account.kind === 'loan');
   }
   if (accountHint === 'cash' || (accountHint === 'credit' && !accountNoun)) return true;
   // One word of a name, as "Bob" in "Loan from Bob", is weak evidence for what nobody pays with.
-  if (!accountHint && (word.term ?? !PAYMENT_KINDS.includes(account.kind)))
-    return isMarked && movesMoney && !precedesContent;
-  return isMarked || (!precedesContent && (isTrailing || movesMoney));
+  if (!accountHint && (word.term ?? !PAYMENT_KINDS.includes(account.kind))) {
+    return isMarked && concernsAccounts && !precedesContent;
+  }
+  return isMarked || (!precedesContent && (isTrailing || concernsAccounts));
 }

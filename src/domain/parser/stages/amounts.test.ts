@@ -4,6 +4,8 @@ it.each([
   ['en-US', '3 coffees 12 2 bagels 6', ['12', '6']],
   ['en-US', 'dinner with 3 friends 90', ['90']],
   ['en-US', 'dinner 120 for 4', ['120']],
+  ['es-ES', 'cena 90 con 12 amigos', ['90']],
+  ['de-DE', '3 Brötchen und 2 Kaffee 9', ['9']],
   ['en-US', '2 coffees, 9', ['9']],
   ['fr-FR', 'dîner pour 4 128', ['128']],
   ['zh-CN', '三斤苹果15', ['15']],

@@ -1,7 +1,7 @@
 import { addToMonth, createLocalDate, getMonth, isLocalDate, type LocalDate } from '../../dates';
 import type { Environment } from '../environment';
-import { getMeaning, isContentWord, isNumeral, type Reading, type Word } from '../words';
-import { createDateInMonth, readDay, readMonth, readYear } from './dateParts';
+import { getMeaning, isContentWord, type Reading, type Word } from '../words';
+import { createDateInMonth, hasOtherNumeral, readDay, readMonth, readYear } from './dateParts';
 
 type DateReading = Reading<LocalDate> | undefined;
 
@@ -49,13 +49,8 @@ function readNumericDate(
   const { today } = environment.context;
   const isoParts = YEAR_FIRST_DATE.exec(word.text);
   if (isoParts) {
-    return resolveDate(
-      Number(isoParts[1]),
-      Number(isoParts[2]),
-      Number(isoParts[3]),
-      index + 1,
-      today,
-    );
+    const [year, month = 0, day = 0] = isoParts.slice(1).map(Number);
+    return resolveDate(year, month, day, index + 1, today);
   }
 
   const [, first, separator, second, yearText] = YEAR_LAST_DATE.exec(word.text) ?? [];
@@ -81,10 +76,10 @@ function readMonthThenDay(
   index: number,
   environment: Environment,
 ): DateReading {
-  const { syntax, context, language } = environment;
+  const { syntax, context } = environment;
   const year = syntax.hasLeadingDates && readYear(words, index, context.today);
   const month = readMonth(words, year ? year.endIndex : index, environment);
-  if (!month || !(syntax.hasLeadingDates ?? language === 'en')) return undefined;
+  if (!month || !syntax.allowsMonthFirst) return undefined;
   const dayIndex = month.endIndex + (getMeaning(words, month.endIndex).dayPrefix ? 1 : 0);
   const day = readDay(words, dayIndex, environment);
   if (!day) return undefined;
@@ -127,7 +122,8 @@ function completeDate(
 }
 
 function readLoneDay(words: readonly Word[], index: number, environment: Environment): DateReading {
-  const hasPrefix = getMeaning(words, index - 1).dayPrefix;
+  const prefix = getMeaning(words, index - 1);
+  const hasPrefix = prefix.dayPrefix;
   const day =
     hasPrefix || environment.syntax.hasLeadingDates
       ? readDay(words, index, environment)
@@ -135,7 +131,7 @@ function readLoneDay(words: readonly Word[], index: number, environment: Environ
   if (!day) return undefined;
   // "the 3rd season" is no date; "on the 3rd internet 70" is one.
   const isAttribute =
-    words[index - 1]?.text === 'the' && (!day.isOrdinal || isContentWord(words[day.endIndex]));
+    prefix.attributeMarker && (!day.isOrdinal || isContentWord(words[day.endIndex]));
   const isMarked = day.isOrdinal || (hasPrefix && hasOtherNumeral(words, index, day.endIndex));
   if (isAttribute || !isMarked) return undefined;
 
@@ -145,17 +141,4 @@ function readLoneDay(words: readonly Word[], index: number, environment: Environ
     if (date && date <= today) return { value: date, endIndex: day.endIndex };
   }
   return undefined;
-}
-
-function hasOtherNumeral(words: readonly Word[], startIndex: number, endIndex: number): boolean {
-  return words.some(
-    (word, index) =>
-      (index < startIndex || index >= endIndex) && mayBeAmount(word, words[index + 1]),
-  );
-}
-
-/** The "dos" of "dos menús" is a quantity. */
-function mayBeAmount(word: Word, next: Word | undefined): boolean {
-  const countsNoun = (word.meaning.number ?? 10) < 10 && isContentWord(next) && !isNumeral(next);
-  return isNumeral(word) && (!countsNoun || next?.meaning.currencies !== undefined);
 }

@@ -2,7 +2,7 @@ import Big from 'big.js';
 
 import type { Syntax } from '../grammar/types';
 import { getMeaning, isContentWord, isNumeral, type Reading, type Word } from '../words';
-import { type DigitsValue, parseDigits, readDigits } from './digits';
+import { type DigitsValue, parseDigits, readDigits, readHanDigits } from './digits';
 
 /** One summand of a number: "two hundred" and "six" in "two hundred and six". */
 interface Summand {
@@ -22,7 +22,7 @@ export function readCardinal(
   startIndex: number,
   syntax: Syntax,
 ): Reading<DigitsValue> | undefined {
-  const digits = readDigits(words, startIndex, syntax);
+  const digits = readDigits(words, startIndex, syntax) ?? readHanDigits(words, startIndex);
   let index = digits?.endIndex ?? startIndex;
   if (digits && !continuesDigits(words, index)) return digits;
 
@@ -73,7 +73,8 @@ function applyScale(
   const factorIndex = summands.findLastIndex((summand) => summand.scale >= scale) + 1;
   if (summands[factorIndex - 1]?.scale === scale) return undefined;
   const factor = factorIndex < summands.length ? sumValues(summands.slice(factorIndex)) : Big(1);
-  if ((scale === 10 && factor.gte(10)) || (subunit && factor.gte(20))) return undefined;
+  if ((scale === 10 && factor.gte(10)) || (subunit && (factor.eq(10) || factor.gte(20))))
+    return undefined;
   summands.splice(factorIndex, Infinity, { value: factor.times(scale), scale, limit: scale });
   return index + 1;
 }

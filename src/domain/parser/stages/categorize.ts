@@ -16,7 +16,10 @@ export interface CategoryChoice {
 }
 
 /** A word in capitals or a reference number marks a bank's text: "SQ *BLUE BOTTLE #123". */
-const STATEMENT_PATTERN = /[A-Z]{4}|[*#]|\d{4}/;
+const STATEMENT_PATTERN = /[A-Z]{4}|[*#]/;
+/** A bank's rows for one merchant differ only in these numbers and dates. */
+const REFERENCE_NUMBER = /#\d+|\d{4,}|\d\d[./]\d\d/g;
+const MAX_CACHED_DESCRIPTION_COUNT = 10_000;
 /** The merchant comes early in a description, and the rest is references. */
 const MAX_DESCRIPTION_LENGTH = 300;
 
@@ -48,34 +51,44 @@ export function categorizeItem(
   const learned = findLearnedCategory(note, environment);
   if (learned && (direction.type ?? learned.type) === learned.type) return learned;
 
-  const matches = rankWords(words, environment);
-  const refundId = DEFAULT_CATEGORIES.refund.id;
-  // "Bought shoes 60 with cashback" is rarer than "refund for the shoes I bought".
-  const isRefund =
-    direction.impliedCategory === 'refund' || matches[0]?.term.categoryId === refundId;
-  const type = isRefund ? 'income' : (direction.type ?? inferType(matches));
+  const matches = rankWords(words, environment).filter(
+    (match) => !isRefundMatch(match) || !mentionsLoan(words, environment),
+  );
+  // "Refund for the shoes I bought" is a refund in spite of its verb.
+  const namesRefund = isRefundMatch(matches[0]);
+  const impliedCategory = namesRefund ? 'refund' : direction.impliedCategory;
+  const type = impliedCategory ? 'income' : (direction.type ?? inferType(matches, direction));
   const match = matches.find(({ term }) => term.type === type);
-  if (isRefund && match?.term.source !== 'user' && environment.user.typesById.has(refundId)) {
-    return { categoryId: refundId, type, certainty: 'high' };
-  }
-  const salaryId = DEFAULT_CATEGORIES.salary.id;
-  if (
-    !match &&
-    direction.impliedCategory === 'salary' &&
-    environment.user.typesById.has(salaryId)
-  ) {
-    return { categoryId: salaryId, type, certainty: 'high' };
+
+  const impliedId = impliedCategory && DEFAULT_CATEGORIES[impliedCategory].id;
+  const yieldsToMatch =
+    impliedCategory === 'refund' ? match?.term.source === 'user' : match !== undefined;
+  if (impliedId && !yieldsToMatch && environment.user.typesById.has(impliedId)) {
+    return { categoryId: impliedId, type, certainty: 'high' };
   }
   if (!match) return { categoryId: getFallbackCategoryId(type), type, certainty: 'none' };
   const certainty = match.score >= MIN_CERTAIN_SCORE ? 'high' : 'low';
   return { categoryId: match.term.categoryId, type, certainty };
 }
 
-/** A merchant pays as well as charges, so "Uber salary" is income. A guess never makes income. */
-function inferType(matches: readonly RankedMatch[]): CategoryType {
+function isRefundMatch(match: RankedMatch | undefined): boolean {
+  return match?.term.categoryId === DEFAULT_CATEGORIES.refund.id;
+}
+
+/** The "remboursement" of a loan is a repayment, and no refund. */
+function mentionsLoan(words: readonly Word[], { lexicon }: Environment): boolean {
+  return words.some(
+    ({ tokens }) => lexicon.meanings.values.get(tokens[0]?.text ?? '')?.accountHint === 'loan',
+  );
+}
+
+function inferType(matches: readonly RankedMatch[], { suggestsIncome }: Direction): CategoryType {
+  // A merchant pays as well as charges, so "Uber salary" is income.
   const match = matches.find(({ term }) => term.source !== 'merchant') ?? matches[0];
-  const isReliable = match && (match.score >= MIN_CERTAIN_SCORE || match.quality === 'typo');
-  return isReliable ? match.term.type : 'expense';
+  if (match && match.score >= MIN_CERTAIN_SCORE) return match.term.type;
+  if (suggestsIncome && !match) return 'income';
+  // A generic word, such as "work" or "business", is too weak to make income.
+  return match?.quality === 'typo' ? match.term.type : 'expense';
 }
 
 function findLearnedCategory(
@@ -91,12 +104,14 @@ function findLearnedCategory(
 export function categorizeNote(note: string, type: CategoryType, environment: Environment): string {
   const learned = findLearnedCategory(note, environment);
   if (learned?.type === type) return learned.categoryId;
-  const description = note.slice(0, MAX_DESCRIPTION_LENGTH);
-  const matches = rankTokens(
-    tokenize(description),
-    environment,
-    STATEMENT_PATTERN.test(description),
-  );
+  const description = note.slice(0, MAX_DESCRIPTION_LENGTH).replace(REFERENCE_NUMBER, '#');
+  const { descriptionMatches } = environment;
+  let matches = descriptionMatches.get(description);
+  if (!matches) {
+    matches = rankTokens(tokenize(description), environment, STATEMENT_PATTERN.test(description));
+    if (descriptionMatches.size < MAX_CACHED_DESCRIPTION_COUNT)
+      descriptionMatches.set(description, matches);
+  }
   return (
     matches.find(({ term }) => term.type === type)?.term.categoryId ?? getFallbackCategoryId(type)
   );

@@ -5,6 +5,7 @@ import {
   getMeaning,
   isBoundaryWord,
   isContentWord,
+  looksPlural,
   type NumberValue,
   type Reading,
   type Word,
@@ -78,12 +79,15 @@ function areCents(
   [next, afterNext]: Word[],
 ): boolean {
   const { number, hasSuffix, previous } = majorPart;
-  if (joiner.centsJoiner) return true;
+  // "cena 90 con 12 amigos"
+  if (joiner.centsJoiner) return !looksPlural(next) || next?.meaning.currencies !== undefined;
   if (word.script !== 'digits') return hasSuffix || number.isSpelled || endsItem(next);
   // "20 euros y 15 de propina"
   if (joiner.numberJoiner) return hasSuffix && endsItem(next);
   // In "20 euros 12 eggs 4", the 12 counts the eggs.
   if (hasSuffix) return !(isContentWord(next) && afterNext?.script === 'digits');
+
+  if (number.currencies) return endsItem(next);
 
   const followsItem =
     previous?.term?.source === 'word' && !(previous.meaning.label ?? previous.meaning.routeName);

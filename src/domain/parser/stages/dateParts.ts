@@ -1,6 +1,6 @@
 import { isLocalDate, type LocalDate, type Month } from '../../dates';
 import type { Environment } from '../environment';
-import { getMeaning, isNumeral, type Reading, type Word } from '../words';
+import { getMeaning, isContentWord, isNumeral, type Reading, type Word } from '../words';
 import { readSmallInteger } from './cardinals';
 
 interface DayReading extends Reading<number> {
@@ -8,6 +8,7 @@ interface DayReading extends Reading<number> {
 }
 
 const MAX_NAMED_YEARS_BACK = 15;
+const MAX_AMOUNT_DISTANCE = 20;
 
 /** Reads a month's name, or its number and unit as in "1月". */
 export function readMonth(
@@ -64,4 +65,22 @@ export function readDay(
 export function createDateInMonth(month: Month, day: number): LocalDate | undefined {
   const date = `${month}-${String(day).padStart(2, '0')}`;
   return isLocalDate(date) ? date : undefined;
+}
+
+/** Returns whether a number near the words from startIndex to endIndex can be the amount. */
+export function hasOtherNumeral(
+  words: readonly Word[],
+  startIndex: number,
+  endIndex: number,
+): boolean {
+  const wordsBefore = words.slice(Math.max(startIndex - MAX_AMOUNT_DISTANCE, 0), startIndex);
+  const wordsAfter = words.slice(endIndex, endIndex + MAX_AMOUNT_DISTANCE);
+  return wordsBefore.some(canBeAmount) || wordsAfter.some(canBeAmount);
+}
+
+/** The "dos" of "dos menús" is a quantity. */
+function canBeAmount(word: Word, index: number, words: readonly Word[]): boolean {
+  const next = words[index + 1];
+  const precedesNoun = isContentWord(next) && !isNumeral(next) && !next?.meaning.currencies;
+  return isNumeral(word) && !(precedesNoun && (word.meaning.number ?? Infinity) < 10);
 }

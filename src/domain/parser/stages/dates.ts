@@ -36,8 +36,7 @@ function readDate(
 ): Reading<LocalDate> | undefined {
   for (let index = startIndex; index <= startIndex + MAX_PREFIX_COUNT; index++) {
     const date = readBareDate(words, index, environment);
-    if (date)
-      return { value: date.value, endIndex: skipSuffixes(words, date.endIndex, environment) };
+    if (date) return { ...date, endIndex: skipSuffixes(words, date.endIndex, environment) };
     const { datePrefix, dayPrefix } = getMeaning(words, index);
     if (!datePrefix && !dayPrefix) break;
   }

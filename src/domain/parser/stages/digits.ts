@@ -19,7 +19,8 @@ const GROUPED = /^([1-9]\d{0,2}([.,'])(?:\d{2,3}\2)*\d{3})(?:(?!\2)[.,](\d+))?$/
 const DECIMAL = /^(\d*)[.,'](\d+)$/;
 const LEADING_GROUP = /^[1-9]\d{0,2}$/;
 const FOLLOWING_GROUP = /^\d{3}(?:[.,]\d{1,2})?$/;
-const MAX_PARTY_SIZE = 12;
+const MIN_HAN_DIGIT_COUNT = 3;
+export const MAX_PARTY_SIZE = 12;
 
 /** Reads a numeral in any locale's format. Returns undefined for a time, a date or a code. */
 export function parseDigits(text: string, syntax: Syntax): DigitsValue | undefined {
@@ -55,6 +56,26 @@ export function readDigits(
   const value = parseDigits(text, syntax);
   if (value && endIndex > index + 1) value.isFormatted = true;
   return value && { value, endIndex };
+}
+
+/** Reads a number that is spelled digit by digit, as "二〇五〇". Two digits are a range: "两三". */
+export function readHanDigits(
+  words: readonly Word[],
+  index: number,
+): Reading<DigitsValue> | undefined {
+  let text = '';
+  for (
+    let word = words[index];
+    word?.script === 'han' && text.length < MAX_NUMERAL_LENGTH;
+    word = words[index + text.length]
+  ) {
+    const digit = word.meaning.number;
+    if (digit === undefined || digit > 9) break;
+    text += digit;
+  }
+  const endIndex = index + text.length;
+  if (text.length < MIN_HAN_DIGIT_COUNT || getMeaning(words, endIndex).scale) return undefined;
+  return { value: { value: Big(text), isFormatted: false }, endIndex };
 }
 
 function isGroup(words: readonly Word[], index: number): boolean {

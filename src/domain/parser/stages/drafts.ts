@@ -23,7 +23,7 @@ export function createDraft(item: Item, phrase: string, environment: Environment
   const { words } = item;
   const { context, accounts } = environment;
   const note = createNote(words, phrase);
-  const direction = classifyDirection(words);
+  const direction = classifyDirection(item);
   const category = categorizeItem(words, note, direction, environment);
   const transfer = findTransfer(words, category.certainty !== 'none', accounts);
 
@@ -39,7 +39,7 @@ export function createDraft(item: Item, phrase: string, environment: Environment
   const isDoubtful: Record<DraftField, boolean> = {
     amount: !amount || isAmountDoubtful(number, currency),
     type:
-      !transfer && category.type === 'income' && !direction.type && category.certainty === 'low',
+      !transfer && category.type === 'income' && !direction.type && category.certainty !== 'high',
     category: !transfer && category.certainty !== 'high',
     account: transfer?.isGuessed ?? false,
     date: date > context.today,

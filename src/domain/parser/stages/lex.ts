@@ -22,7 +22,10 @@ export function lexPhrase(phrase: string, environment: Environment): Word[] {
   for (let index = 0, token = tokens[0]; token; token = tokens[index]) {
     const word = readWord(tokens, index, token, environment);
     index += word.tokens.length;
-    if (isInsideKanaWord(word, words.at(-1))) word.meaning = NO_MEANING;
+    if (isInsideKanaWord(word, words.at(-1))) {
+      const { number } = word.meaning;
+      word.meaning = number ? { number } : NO_MEANING;
+    }
     if (word.script === 'letters' && word.meaning === NO_MEANING) {
       words.push(...interpretUnlistedWord(word, phrase, environment.lexicon));
     } else {
@@ -69,7 +72,7 @@ function endsWithAmount(tokens: Token[], index: number, tokenCount: number): boo
 
 /** A lone hiragana after an unlisted one continues that word, and is no particle. */
 function isInsideKanaWord(word: Word, previous: Word | undefined): boolean {
-  if (word.script !== 'hiragana' || word.tokens.length > 1 || word.meaning.number) return false;
+  if (word.script !== 'hiragana' || word.tokens.length > 1) return false;
   return (
     !previous ||
     (previous.script === 'hiragana' && previous.meaning === NO_MEANING && !previous.term)

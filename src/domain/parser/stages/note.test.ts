@@ -15,6 +15,7 @@ it.each([
   ['en-US', 'iPhone 15 case 20', 'iPhone 15 case'],
   ['en-US', "dinner (Zoë's birthday) 80", "Dinner (Zoë's birthday)"],
   ['ja-JP', 'のり 200円', 'のり'],
+  ['ja-JP', 'かに 3000円', 'かに'],
 ])('keeps the spelling: %s %j', (locale, phrase, expected) => {
   expect(parseSingleDraft(phrase, locale).note).toBe(expected);
 });

@@ -35,6 +35,7 @@ it.each([
 it.each([
   ['en-US', 'laptop 1.2k', '1200'],
   ['es-MX', 'moto 15 mil', '15000'],
+  ['de-DE', 'Sofa 1,250k', '1250'],
   ['zh-CN', '电脑1万2', '12000'],
   ['ja-JP', '家賃8万5千円', '85000'],
 ])('applies a scale to digits: %s %j', (locale, phrase, expected) => {

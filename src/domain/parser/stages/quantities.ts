@@ -1,6 +1,7 @@
 import type { Meaning } from '../grammar/types';
 import { isContentWord, isSubjectWord, looksPlural, NO_MEANING, type Word } from '../words';
 import type { Candidate } from './clauses';
+import { MAX_PARTY_SIZE } from './digits';
 
 export interface Neighbors {
   /** The previous candidate, when it is an amount. */
@@ -11,7 +12,7 @@ export interface Neighbors {
 }
 
 const MAX_QUANTITY = 36;
-const MAX_PARTY_SIZE = 12;
+
 const MAX_ORDER_SIZE = 4;
 
 /** Returns whether a bare integer counts or labels something, and so is no price. */

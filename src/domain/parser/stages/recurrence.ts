@@ -45,7 +45,7 @@ function describesItem(words: readonly Word[], index: number): boolean {
   const previous = getMeaning(words, index - 1);
   if (previous.counter) return true;
   if (words[index]?.tokens.length !== 1)
-    return previous.purpose === true && words[index]?.tokens[0]?.text === 'a';
+    return (previous.purpose && getMeaning(words, index).duration) ?? false;
   const noun = words[index + 1];
   const isAdjective =
     isContentWord(noun) &&

@@ -15,6 +15,8 @@ export interface Item {
   date: LocalDate | undefined;
   /** An account that the phrase gives once for all items. */
   sharedMention: AccountMention | undefined;
+  /** The last verb before it says income: "received 100 from Ann and 50 from Bob". */
+  followsIncomeVerb: boolean;
 }
 
 /** Splits a phrase into one item for each amount, or one item when it has none. */
@@ -45,12 +47,19 @@ function findCutAfterSubject(gap: readonly Word[], datesLead: boolean, syntax: S
   const leadingWords = subjectIndex < 0 ? gap : gap.slice(0, subjectIndex);
   const separatorIndex = leadingWords.findIndex(({ meaning }) => meaning.separator);
   if (separatorIndex >= 0) return separatorIndex;
+  // The "and" of "4 at Joe's and taxi 9" separates items; that of "4 fish and chips 9" does not.
   const conjunctionIndex = leadingWords.findIndex(isBoundaryWord);
-  if (conjunctionIndex >= 0 && !gap.slice(0, conjunctionIndex).some(isContentWord)) {
-    return conjunctionIndex;
-  }
-  if (conjunctionIndex >= 0 && gap[0]?.meaning.isFunctionWord) return conjunctionIndex;
+  if (conjunctionIndex >= 0 && !isContentWord(gap[0])) return conjunctionIndex;
+  return countTrailingDetails(gap, subjectIndex, datesLead, syntax);
+}
 
+/** Counts the words at the start of gap that describe the item before it. */
+function countTrailingDetails(
+  gap: readonly Word[],
+  subjectIndex: number,
+  datesLead: boolean,
+  syntax: Syntax,
+): number {
   let cutIndex = 0;
   for (let word = gap[0]; word; word = gap[cutIndex]) {
     const isTrailingVerb = syntax.hasPostpositions && !isContentWord(word) && !word.date;
@@ -93,9 +102,12 @@ function shareFields(groups: readonly Word[][]): Item[] {
 
   const dateCount = groups.filter((words) => words.some(({ date }) => date)).length;
   let date = dateCount === 1 ? trailingWords.find((word) => word.date)?.date : undefined;
+  let lastVerb: Word | undefined;
   return groups.map((words) => {
     date = words.find((word) => word.date)?.date ?? date;
-    return { words, date, sharedMention };
+    const followsIncomeVerb = lastVerb?.meaning.incomeVerb ?? false;
+    lastVerb = words.findLast(({ meaning }) => meaning.incomeVerb ?? meaning.spendVerb) ?? lastVerb;
+    return { words, date, sharedMention, followsIncomeVerb };
   });
 }
 

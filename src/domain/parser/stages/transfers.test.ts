@@ -5,6 +5,8 @@ it.each([
   ['en-US', 'deposited 300 cash into checking', 'Cash', 'Checking'],
   ['en-US', 'took out 200 from the atm', 'Checking', 'Cash'],
   ['en-US', 'paid my visa bill 800', 'Cash', 'Visa'],
+  ['en-US', 'invested 500 in VTSAX from checking', 'Checking', 'Brokerage'],
+  ['en-US', 'saved 100', 'Cash', 'Savings'],
   ['es-ES', 'retiré 50 de Savings', 'Savings', 'Cash'],
   ['de-DE', '200 vom Girokonto aufs Sparkonto überwiesen', 'Checking', 'Savings'],
   ['pt-BR', 'paguei a fatura do Visa 900 com a Savings', 'Savings', 'Visa'],

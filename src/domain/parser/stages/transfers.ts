@@ -30,6 +30,13 @@ export function findTransfer(
   if (isTransfer && first?.marker.destination && !(hasSubject && first.marker.instrument)) {
     return guessSource(first.account, accounts);
   }
+  const impliedAccount = findImpliedDestination(words, accounts);
+  if (impliedAccount && !first?.marker.destination) {
+    const transfer = guessSource(impliedAccount, accounts);
+    return first && first.account !== impliedAccount
+      ? { ...transfer, source: first.account }
+      : transfer;
+  }
   if (hasSubject && hasCategory) return undefined;
   if (hasWordClass(words, 'withdrawalVerb')) return createWithdrawal(first?.account, accounts);
   if (hasWordClass(words, 'incomeVerb') || hasWordClass(words, 'refundVerb')) return undefined;
@@ -40,6 +47,18 @@ export function findTransfer(
   const isBare = isTransfer && !hasWordClass(words, 'spendVerb');
   return isBare
     ? { source: accounts.defaultAccount, destination: undefined, isGuessed: true }
+    : undefined;
+}
+
+/** "invested 500 in an index fund" is no spending. "saved 6 on shoes" is no transfer. */
+function findImpliedDestination(
+  words: readonly Word[],
+  { byHint }: AccountIndex,
+): ParserAccount | undefined {
+  if (hasWordClass(words, 'incomeVerb')) return undefined;
+  if (hasWordClass(words, 'investVerb')) return byHint.investment[0];
+  return hasWordClass(words, 'saveVerb') && !words.some(isContentWord)
+    ? byHint.savings[0]
     : undefined;
 }
 

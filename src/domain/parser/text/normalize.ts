@@ -14,6 +14,9 @@ const KATAKANA_TO_HIRAGANA_OFFSET = 0x60;
 /** NFKD would turn it into an ASCII comma, and "156，10" into a decimal. */
 const FULL_WIDTH_LIST_COMMA = /，(?![\d０-９]{3}(?![\d０-９]))/g;
 
+/** A few ligatures normalize to a whole sentence, which would multiply the input's length. */
+const MAX_EXPANSION_LENGTH = 4;
+
 const REPLACEMENTS: Record<string, string> = {
   '’': "'",
   '‘': "'",
@@ -49,7 +52,8 @@ function normalizeCharacter(character: string): string {
     // Kana and ideographs are already in normal form.
     if (character >= 'ぁ' && character <= '\u9fff') return character;
   }
-  return REPLACEMENTS[character] ?? normalizeText(character);
+  const normalized = REPLACEMENTS[character] ?? normalizeText(character);
+  return normalized.length > MAX_EXPANSION_LENGTH ? character : normalized;
 }
 
 /** Converts katakana to hiragana, so that either spelling of a word has the same key. */
