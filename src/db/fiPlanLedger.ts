@@ -1,4 +1,4 @@
-import { and, ne, sql } from 'drizzle-orm';
+import { and, ne, type SQL, sql } from 'drizzle-orm';
 
 import { getAccountBalances } from './balances';
 import { getFiPlan } from './fiPlan';
@@ -35,6 +35,12 @@ const IS_CASH_FLOW = sql`
       and counterpart_account_id not in (select id from accounts where kind = 'loan'),
     type <> 'transfer')`;
 
+const FLOW_COLUMNS = sql`month, type, category_id, currency, amount, is_one_off`;
+
+function buildDateCondition({ firstMonth, lastMonth }: CashFlowPeriod): SQL {
+  return sql`date between ${getMonthStart(firstMonth)} and ${getMonthEnd(lastMonth)}`;
+}
+
 async function findLedgerStartDate(session: Session): Promise<LocalDate | undefined> {
   const [first] = await session.orm
     .select({ date: transactions.date })
@@ -47,17 +53,26 @@ async function findLedgerStartDate(session: Session): Promise<LocalDate | undefi
 
 async function listMonthlyCashFlows(
   session: Session,
-  { firstMonth, lastMonth }: CashFlowPeriod,
+  period: CashFlowPeriod,
 ): Promise<MonthlyCashFlow[]> {
-  // A monthly total nets both directions of the transfers between two accounts.
+  const { firstMonth, lastMonth } = period;
+  // A monthly total nets a loan payment against money borrowed in that month, so the few payments
+  // are read from the postings. "limit -1" lets SQLite reach them through the account indexes.
   const rows = await session.orm.values<[Month, TransactionType, Currency, MinorUnits]>(sql`
     select
       month,
       iif(category_id = ${DEFAULT_CATEGORIES.refund.id}, 'expense', type) as flow_type,
       currency,
       total(amount)
-    from monthly_totals cross join accounts on accounts.id = account_id
-    where month between ${firstMonth} and ${lastMonth} and not is_one_off and ${IS_CASH_FLOW}
+    from (
+      select ${FLOW_COLUMNS} from monthly_totals cross join accounts on accounts.id = account_id
+      where month between ${firstMonth} and ${lastMonth} and kind <> 'loan' and ${IS_CASH_FLOW}
+      union all
+      select * from (
+        select ${FLOW_COLUMNS} from accounts join postings on accounts.id = account_id
+        where kind = 'loan' and ${buildDateCondition(period)} and ${IS_CASH_FLOW}
+        limit -1))
+    where not is_one_off
     group by month, flow_type, currency`);
   return rows.map(([month, type, currency, balanceChange]) => ({
     month,
@@ -83,15 +98,14 @@ export async function getFiLedger(session: Session, today: LocalDate): Promise<F
  */
 export function listOneOffCandidates(
   session: Session,
-  { firstMonth, lastMonth }: CashFlowPeriod,
+  period: CashFlowPeriod,
   limit: number,
 ): Promise<Transaction[]> {
   const condition = sql`id in (
     with flows as (
       select transaction_id, type, currency, abs(amount) as amount, is_one_off
       from postings cross join accounts on accounts.id = account_id
-      where date between ${getMonthStart(firstMonth)} and ${getMonthEnd(lastMonth)}
-        and ${IS_CASH_FLOW}
+      where ${buildDateCondition(period)} and ${IS_CASH_FLOW}
     ), counted_flows as (
       select flows.*,
         count(*) over (partition by flows.amount, normalized_note) as repeat_count

@@ -59,6 +59,10 @@ export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): numb
   return differenceInCalendarDays(toDate(endDate), toDate(startDate));
 }
 
+export function getYear(date: LocalDate): number {
+  return Number(date.slice(0, 4));
+}
+
 export function getMonth(date: LocalDate): Month {
   return date.slice(0, 7);
 }

@@ -54,7 +54,7 @@ function convertPlan(plan: FiPlanData, currency: Currency, table?: RateTable): F
   return convertedPlan;
 }
 
-function isCountedAccount({ accountIds }: FiPlanData, { id, kind }: Account): boolean {
+function isCountedAccount(accountIds: readonly string[] | null, { id, kind }: Account): boolean {
   return accountIds ? accountIds.includes(id) : kind === 'investment';
 }
 
@@ -75,7 +75,9 @@ export function resolveFiPlan(
   const latestTable = rateTables.at(-1);
   const plan = convertPlan(storedPlan, baseCurrency, latestTable);
   const { monthCount, ...cashFlow } = annualizeCashFlows(flows, plan.currency, rateTables);
-  const countedBalances = balances.filter(({ account }) => isCountedAccount(plan, account));
+  const countedBalances = balances.filter(({ account }) =>
+    isCountedAccount(plan.accountIds, account),
+  );
   const portfolio = calculateNetWorth(countedBalances, plan.currency, latestTable);
   const balance = countedBalances.length > 0 ? portfolio.netWorth : null;
 
@@ -110,6 +112,25 @@ export function createOverrideChanges(plan: FiPlanData, overrides: Partial<Figur
     changes[OVERRIDE_FIELDS[name]] = overrides[name] ?? null;
   }
   return changes;
+}
+
+/** Returns the changes that take the balance from the accounts in accountIds. */
+export function createAccountChanges(
+  accounts: readonly Account[],
+  accountIds: string[],
+): Partial<FiPlanData> {
+  // Storing the default selection as null keeps counting investment accounts that are added later.
+  const isDefault = accounts.every(
+    (account) => isCountedAccount(accountIds, account) === isCountedAccount(null, account),
+  );
+  return {
+    accountIds: isDefault ? null : accountIds,
+    ...(accountIds.length > 0 && { balanceOverride: null }),
+  };
+}
+
+export function isCashFlowFromLedger(plan: FiPlanData): boolean {
+  return plan.annualSpendingOverride === null || plan.annualSavingOverride === null;
 }
 
 export function validateFigure(

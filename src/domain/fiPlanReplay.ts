@@ -1,4 +1,6 @@
+import { toRate } from './fiPlan';
 import historicalReturns from './historicalReturns.json';
+import type { FiPlanData } from './records';
 
 type AnnualReturns = (typeof historicalReturns.years)[number];
 
@@ -60,4 +62,12 @@ export function replayWithdrawals(options: ReplayOptions): Replay {
     successCount: periods.filter(({ fundedYearCount }) => fundedYearCount === yearCount).length,
     worstPeriod: periods.reduce(selectWorsePeriod),
   };
+}
+
+export function replayPlan(plan: FiPlanData): Replay {
+  return replayWithdrawals({
+    withdrawalRate: toRate(plan.withdrawalBasisPoints),
+    stockShare: plan.stockPercent / 100,
+    yearCount: plan.retirementYearCount,
+  });
 }

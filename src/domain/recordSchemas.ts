@@ -162,9 +162,9 @@ const preferencesSchema = z.object({
 
 const fiPlanSchema = z.object({
   currency: currencySchema,
-  annualSpendingOverride: balanceSchema.nullable(),
+  annualSpendingOverride: balanceSchema.nonnegative().nullable(),
   annualSavingOverride: balanceSchema.nullable(),
-  annualLoanPaymentOverride: balanceSchema.nullable(),
+  annualLoanPaymentOverride: balanceSchema.nonnegative().nullable(),
   balanceOverride: balanceSchema.nullable(),
   willPayOffLoans: z.boolean(),
   realReturnBasisPoints: createIntegerSchema(FI_PLAN_BOUNDS.realReturnBasisPoints),

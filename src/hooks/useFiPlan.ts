@@ -4,9 +4,13 @@ import { type LedgerMutation, useLedgerMutation, useLedgerQuery } from './useLed
 import { useReferenceData } from '../contexts/referenceData';
 import { useToday } from '../contexts/today';
 import { saveFiPlan } from '../db/fiPlan';
-import { getFiLedger } from '../db/fiPlanLedger';
+import { getFiLedger, listOneOffCandidates } from '../db/fiPlanLedger';
+import { listRateTables } from '../db/rateTables';
 import { type FiLedger, type ResolvedFiPlan, resolveFiPlan } from '../domain/fiPlanFigures';
-import type { FiPlanData } from '../domain/records';
+import { sortByConvertedAmount } from '../domain/fiPlanOneOffs';
+import type { FiPlanData, Transaction } from '../domain/records';
+
+const ONE_OFF_CANDIDATE_LIMIT = 6;
 
 interface FiPlanResult {
   query: UseQueryResult<FiLedger>;
@@ -25,4 +29,18 @@ export function useFiPlan(): FiPlanResult {
 
 export function useSaveFiPlan(): LedgerMutation<Partial<FiPlanData>, void> {
   return useLedgerMutation(saveFiPlan);
+}
+
+/** The period's largest transactions, largest first. */
+export function useOneOffCandidates({
+  period,
+  plan,
+}: ResolvedFiPlan): UseQueryResult<Transaction[]> {
+  return useLedgerQuery(['oneOffCandidates', period, plan.currency], async (session) =>
+    sortByConvertedAmount(
+      await listOneOffCandidates(session, period, ONE_OFF_CANDIDATE_LIMIT),
+      plan.currency,
+      await listRateTables(session),
+    ),
+  );
 }

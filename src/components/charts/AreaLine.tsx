@@ -7,6 +7,21 @@ import { useTheme } from '../../contexts/theme';
 /** The room that LineChart leaves above a point at its full height. */
 export const LINE_TOP_PADDING = 10;
 
+/** A LineChart that fills its width, with no axes, labels or data points. */
+export const BARE_LINE_PROPS = {
+  initialSpacing: 0,
+  endSpacing: 0,
+  thickness: 2.5,
+  disableScroll: true,
+  hideDataPoints: true,
+  hideAxesAndRules: true,
+  yAxisLabelWidth: 0,
+  yAxisThickness: 0,
+  xAxisThickness: 0,
+  xAxisLabelsHeight: 0,
+  yAxisExtraHeight: 0,
+};
+
 interface AreaLineProps {
   points: readonly PlottedPoint[];
   width: number;
@@ -30,23 +45,13 @@ export const AreaLine = memo(function AreaLine({
       width={width}
       height={height}
       maxValue={height}
-      initialSpacing={0}
-      endSpacing={0}
       areaChart
       color={onGradient}
-      thickness={2.5}
       startFillColor={onGradient}
       endFillColor={onGradient}
       startOpacity={0.3}
       endOpacity={0}
-      disableScroll
-      hideDataPoints
-      hideAxesAndRules
-      yAxisLabelWidth={0}
-      yAxisThickness={0}
-      xAxisThickness={0}
-      xAxisLabelsHeight={0}
-      yAxisExtraHeight={0}
+      {...BARE_LINE_PROPS}
     />
   );
 });

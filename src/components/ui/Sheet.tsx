@@ -33,6 +33,8 @@ export interface SheetProps {
   children: ReactNode;
 }
 
+/** Only a vertical drag moves the sheet, which leaves a horizontal one to a slider inside it. */
+const DRAG_THRESHOLDS: [number, number] = [-8, 8];
 const ANIMATION_CONFIG = { duration: ANIMATION_DURATION_MS };
 
 /** Only dims the screen; the Pressable under it takes the tap, so that the owner can decline. */
@@ -122,6 +124,8 @@ function MountedSheet({
         enableDynamicSizing={!height}
         enablePanDownToClose={canSwipeToClose}
         enableContentPanningGesture={isScrollable}
+        activeOffsetY={DRAG_THRESHOLDS}
+        failOffsetX={DRAG_THRESHOLDS}
         topInset={insets.top + SPACING.md}
         keyboardBlurBehavior="restore"
         animationConfigs={ANIMATION_CONFIG}

@@ -117,4 +117,8 @@ export const common: Messages['common'] = {
     notFoundTitle: 'Das gibt es nicht mehr',
     notFoundMessage: 'Vielleicht wurde es gelöscht.',
   },
+  slider: {
+    decrease: 'Verringern: {{label}}',
+    increase: 'Erhöhen: {{label}}',
+  },
 };

@@ -115,4 +115,8 @@ export const common = {
     notFoundTitle: 'This is no longer here',
     notFoundMessage: 'It may have been deleted.',
   },
+  slider: {
+    decrease: 'Decrease: {{label}}',
+    increase: 'Increase: {{label}}',
+  },
 } as const;

@@ -117,4 +117,8 @@ export const common: Messages['common'] = {
     notFoundTitle: 'Esto ya no está aquí',
     notFoundMessage: 'Puede que se haya eliminado.',
   },
+  slider: {
+    decrease: 'Reducir: {{label}}',
+    increase: 'Aumentar: {{label}}',
+  },
 };

@@ -117,4 +117,8 @@ export const common: Messages['common'] = {
     notFoundTitle: 'Cet élément n’existe plus',
     notFoundMessage: 'Il a peut-être été supprimé.',
   },
+  slider: {
+    decrease: 'Diminuer : {{label}}',
+    increase: 'Augmenter : {{label}}',
+  },
 };

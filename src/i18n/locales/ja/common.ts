@@ -115,4 +115,8 @@ export const common: Messages['common'] = {
     notFoundTitle: '見つかりません',
     notFoundMessage: '削除された可能性があります。',
   },
+  slider: {
+    decrease: '減らす：{{label}}',
+    increase: '増やす：{{label}}',
+  },
 };

@@ -117,4 +117,8 @@ export const common: Messages['common'] = {
     notFoundTitle: 'Isto não está mais aqui',
     notFoundMessage: 'Talvez tenha sido excluído.',
   },
+  slider: {
+    decrease: 'Diminuir: {{label}}',
+    increase: 'Aumentar: {{label}}',
+  },
 };

@@ -114,4 +114,8 @@ export const common: Messages['common'] = {
     notFoundTitle: '内容已不存在',
     notFoundMessage: '它可能已被删除。',
   },
+  slider: {
+    decrease: '减少：{{label}}',
+    increase: '增加：{{label}}',
+  },
 };
