@@ -28,3 +28,6 @@ export const MAX_IMPORT_ROW_COUNT = 250_000;
 
 /** The most occurrences that one recurring rule creates at once: ten years of a weekly rule. */
 export const MAX_CATCH_UP_COUNT = 522;
+
+export const MAX_BACKUP_MEGABYTE_COUNT = 150;
+export const MAX_BACKUP_BYTE_COUNT = MAX_BACKUP_MEGABYTE_COUNT * 1024 * 1024;

@@ -2,11 +2,16 @@ import { max } from 'drizzle-orm';
 
 import { hasAccountRecords } from './accountQueries';
 import { getCategoryUsage } from './categories';
-import { isIdAmong } from './csvImportPlan';
 import { defineMetadataEntry } from './metadata';
-import { deleteRecord, findUndeletedRecord, requireRecord, saveRecord } from './records';
+import {
+  deleteRecord,
+  findUndeletedRecord,
+  isAmongIds,
+  requireRecord,
+  saveRecord,
+} from './records';
 import { type RecordInput, setRecordsDeleted, writeRecords } from './recordWrites';
-import { accounts } from './schema';
+import { accounts, transactions, valuations } from './schema';
 import type { WriteSession } from './session';
 import { DEFAULT_CATEGORIES } from '../domain/categories';
 import { CHUNK_ITEM_COUNT, reportProgress, type TaskControl } from '../domain/csv/chunks';
@@ -155,8 +160,13 @@ export async function commitImport(
 export async function undoImport(session: WriteSession): Promise<void> {
   const log = await undoLogEntry.get(session);
   if (!log) return;
-  await setRecordsDeleted(session, 'transaction', isIdAmong(log.transactionIds), true);
-  await setRecordsDeleted(session, 'valuation', isIdAmong(log.valuationIds), true);
+  await setRecordsDeleted(
+    session,
+    'transaction',
+    isAmongIds(transactions.id, log.transactionIds),
+    true,
+  );
+  await setRecordsDeleted(session, 'valuation', isAmongIds(valuations.id, log.valuationIds), true);
   for (const { accountId, previousValue, value } of log.openingBalanceEdits) {
     const account = await findUndeletedRecord(session, 'account', accountId);
     if (account?.openingBalance !== value) continue;

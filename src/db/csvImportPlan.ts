@@ -1,8 +1,9 @@
-import { and, between, eq, inArray, isNull, type SQL, sql } from 'drizzle-orm';
+import { and, between, eq, inArray, isNull } from 'drizzle-orm';
 
 import { hasAccountRecords } from './accountQueries';
 import { listCategories } from './categories';
 import type { Database } from './database';
+import { isAmongIds } from './records';
 import { getRecordColumns } from './recordTables';
 import { accounts, postings, transactions, valuations } from './schema';
 import type { Session } from './session';
@@ -26,11 +27,6 @@ import { shiftDays } from '../domain/dates';
 
 export type PlanOptions = Omit<PlanContext, 'accounts' | 'categories'>;
 
-/** The condition that a row's id is one of ids, with one parameter however many there are. */
-export function isIdAmong(ids: readonly string[]): SQL {
-  return sql`id in (select value from json_each(${JSON.stringify(ids)}))`;
-}
-
 async function markStoredRecords(
   database: Database,
   table: typeof transactions | typeof valuations,
@@ -41,7 +37,13 @@ async function markStoredRecords(
   for (let offset = 0; offset < records.length; offset += CHUNK_ITEM_COUNT) {
     if (offset > 0) await reportProgress(control, offset / records.length);
     const chunk = records.slice(offset, offset + CHUNK_ITEM_COUNT);
-    const isStored = and(isIdAmong(chunk.map(({ id }) => id)), isVisible);
+    const isStored = and(
+      isAmongIds(
+        table.id,
+        chunk.map(({ id }) => id),
+      ),
+      isVisible,
+    );
     const rows = await database.read(async ({ orm }) =>
       orm.select({ id: table.id }).from(table).where(isStored),
     );

@@ -9,7 +9,12 @@ import { DEFAULT_TRANSACTION_DETAILS } from './transactions';
 import { MAX_CATCH_UP_COUNT, MAX_DATE } from '../constants/limits';
 import { type LocalDate, shiftDays, type Timestamp } from '../domain/dates';
 import type { RecurringRule } from '../domain/records';
-import { findScheduledDate, getOccurrenceId, listDueDates } from '../domain/recurrence';
+import {
+  findScheduledDate,
+  getOccurrenceId,
+  listDueDates,
+  listRuleAccountIds,
+} from '../domain/recurrence';
 
 /**
  * The app inserts an occurrence at the epoch and revises it in steps of 1 ms, while a user's edit
@@ -103,11 +108,10 @@ async function listPendingWrites(
   const writes: PendingWrites = { insertions: [], revisions: [] };
 
   for (const rule of rules) {
-    const ruleAccounts = storedAccounts.filter(
-      ({ id }) => id === rule.accountId || id === rule.toAccountId,
-    );
+    const accountIds = listRuleAccountIds(rule);
+    const ruleAccounts = storedAccounts.filter(({ id }) => accountIds.includes(id));
     // A pull can deliver a rule before its accounts.
-    if (ruleAccounts.length < (rule.toAccountId === null ? 1 : 2)) continue;
+    if (ruleAccounts.length < accountIds.length) continue;
 
     const outdatedDates = await listOutdatedDates(session, rule);
     writes.revisions.push(...outdatedDates.map((date) => buildOccurrence(rule, date)));

@@ -1,4 +1,4 @@
-import { and, eq, gt, type SQL } from 'drizzle-orm';
+import { and, type Column, eq, gt, type SQL, sql } from 'drizzle-orm';
 
 import { getRecordColumns, RECORD_TABLES, type RecordTable } from './recordTables';
 import { type RecordInput, setRecordsDeleted, writeRecords } from './recordWrites';
@@ -14,6 +14,11 @@ export interface RecordPageOptions {
   afterId?: string;
   /** A condition on RECORD_TABLES[recordType]. */
   where?: SQL;
+}
+
+/** Binds ids as one parameter, so their number is not limited. */
+export function isAmongIds(column: Column, ids: readonly string[]): SQL {
+  return sql`${column} in (select value from json_each(${JSON.stringify(ids)}))`;
 }
 
 /** Returns a page of records in id order, deleted ones included. */

@@ -13,9 +13,7 @@ import type { RecurringRule, RecurringRuleData } from '../domain/records';
 import { listDueDates } from '../domain/recurrence';
 import { ValidationError } from '../domain/validationError';
 
-export type RecurringRuleInput = TemplateInput &
-  Pick<RecurringRuleData, 'frequency' | 'startDate'> &
-  Partial<Pick<RecurringRuleData, 'endDate'>>;
+export type RecurringRuleInput = TemplateInput & Pick<RecurringRuleData, 'frequency' | 'startDate'>;
 
 export type RecurringRuleChanges = Partial<RecurringRuleInput>;
 
@@ -55,14 +53,13 @@ export async function createRecurringRule(
   session: WriteSession,
   input: RecurringRuleInput,
 ): Promise<RecurringRule> {
-  const { frequency, startDate, endDate = null } = input;
-  if (endDate !== null && endDate < startDate) throw new ValidationError('tooSmall', 'endDate');
+  const { frequency, startDate } = input;
   const rule = await saveRule(session, session.createId(), {
     ...(await resolveTemplate(session, input)),
     frequency,
     startDate,
     activeFromDate: startDate,
-    endDate,
+    endDate: null,
     status: 'active',
     createdAt: session.createTimestamp(),
   });
@@ -73,10 +70,7 @@ export async function createRecurringRule(
   return rule;
 }
 
-/**
- * Applies changes from tomorrow, or from today if that is the new startDate. Earlier occurrences
- * stay as they are, except unedited ones after endDate.
- */
+/** Applies changes from tomorrow, or from today if that is the new startDate. */
 export async function updateRecurringRule(
   session: WriteSession,
   id: string,
@@ -109,10 +103,13 @@ export async function resumeRecurringRule(session: WriteSession, id: string): Pr
   await saveRule(session, id, { ...rule, status: 'active', activeFromDate });
 }
 
-/** Makes today the rule's last day. */
-export async function endRecurringRule(session: WriteSession, id: string): Promise<void> {
-  const rule = await prepareRuleChange(session, id);
-  await saveRule(session, id, { ...rule, endDate: getToday(session) });
+/** Deletes the unedited occurrences after endDate. null makes the rule repeat again from tomorrow. */
+export async function setRecurringRuleEnd(
+  session: WriteSession,
+  id: string,
+  endDate: LocalDate | null,
+): Promise<void> {
+  await saveRule(session, id, { ...(await prepareRuleChange(session, id)), endDate });
 }
 
 /** The occurrences up to today stay in the ledger. */

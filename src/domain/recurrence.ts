@@ -8,7 +8,7 @@ import {
   shiftDays,
   shiftMonths,
 } from './dates';
-import type { RecurringRuleData } from './records';
+import type { RecurringRule, RecurringRuleData } from './records';
 import { MAX_DATE } from '../constants/limits';
 
 export type Schedule = Pick<
@@ -59,6 +59,35 @@ export function listDueDates(schedule: Schedule, today: LocalDate): LocalDate[] 
     if (date > lastDate) return dates;
     dates.push(date);
   }
+}
+
+export const RULE_STATES = ['active', 'paused', 'ended'] as const;
+export type RuleState = (typeof RULE_STATES)[number];
+
+export function listRuleAccountIds({ accountId, toAccountId }: RecurringRuleData): string[] {
+  return toAccountId === null ? [accountId] : [accountId, toAccountId];
+}
+
+export interface RuleOverview {
+  rule: RecurringRule;
+  state: RuleState;
+  /** null once the rule has ended. */
+  nextDate: LocalDate | null;
+  /** An account of the rule is archived or deleted, which pauses it. */
+  isAccountUnavailable: boolean;
+}
+
+export function createRuleOverview(
+  rule: RecurringRule,
+  activeAccountIds: readonly string[],
+  today: LocalDate,
+): RuleOverview {
+  const nextDate = findNextDate(rule, today);
+  const isAccountUnavailable = listRuleAccountIds(rule).some(
+    (id) => !activeAccountIds.includes(id),
+  );
+  const status = isAccountUnavailable ? 'paused' : rule.status;
+  return { rule, state: nextDate === null ? 'ended' : status, nextDate, isAccountUnavailable };
 }
 
 /** The namespace of occurrence ids. Changing it would duplicate every existing occurrence. */
