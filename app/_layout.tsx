@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 
+import { AppLockGate } from '../src/components/app-lock/AppLockGate';
 import { SessionProvider } from '../src/components/auth/SessionProvider';
 import { DiagnosticsProvider } from '../src/components/diagnostics/DiagnosticsProvider';
+import { OccurrenceScheduler } from '../src/components/recurring/OccurrenceScheduler';
 import { AppProviders } from '../src/components/root/AppProviders';
 import { DatabaseProvider } from '../src/components/root/DatabaseProvider';
 import { OverlayHost } from '../src/components/root/OverlayHost';
@@ -17,9 +19,12 @@ export default function RootLayout(): ReactNode {
           <DiagnosticsProvider>
             <ReferenceDataProvider>
               <RatesRefresher />
-              <OverlayHost>
-                <RootStack />
-              </OverlayHost>
+              <OccurrenceScheduler />
+              <AppLockGate>
+                <OverlayHost>
+                  <RootStack />
+                </OverlayHost>
+              </AppLockGate>
             </ReferenceDataProvider>
           </DiagnosticsProvider>
         </SessionProvider>

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AssistantButton } from '../../src/components/assistant/AssistantButton';
+import { BackupReminder } from '../../src/components/backup/BackupReminder';
 import { EmptyLog } from '../../src/components/log/EmptyLog';
 import { MonthSummary } from '../../src/components/log/MonthSummary';
 import { TransactionList } from '../../src/components/transactions/TransactionList';
@@ -42,6 +43,7 @@ export default function LogScreen(): ReactNode {
         header={
           <View style={styles.header}>
             <MonthSummary month={month} />
+            <BackupReminder />
           </View>
         }
         emptyState={<EmptyLog month={month} />}

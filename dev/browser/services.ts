@@ -3,6 +3,7 @@ import { installBrowserPolyfills } from './polyfills';
 import { createBrowserServerServices } from './server';
 import { createBrowserSpeechRecognizer } from './speech';
 import type { Services } from '../../src/services/types';
+import { createFakeDeviceSecurity } from '../fakes/deviceSecurity';
 import { FakeDatePicker } from '../fakes/FakeDatePicker';
 import { createFakeDeviceLocale } from '../fakes/locale';
 
@@ -17,5 +18,6 @@ export function createBrowserServices(deviceServices: Services): Services {
     DatePicker: FakeDatePicker,
     files: browserFiles,
     speech: createBrowserSpeechRecognizer(),
+    security: createFakeDeviceSecurity((message) => (confirm(message) ? 'success' : 'failure')),
   };
 }

@@ -44,6 +44,24 @@ export interface ResolvedTransactionForm {
   hasChanges: boolean;
 }
 
+export function createBlankTransaction(
+  type: TransactionTemplate['type'],
+  account: Account,
+  date: LocalDate,
+): InitialTransaction {
+  return {
+    type,
+    amount: null,
+    currency: account.currency,
+    accountId: account.id,
+    toAccountId: null,
+    toAmount: null,
+    categoryId: null,
+    note: '',
+    date,
+  };
+}
+
 export function createFormValues(initial: InitialTransaction): TransactionFormValues {
   const { type, accountId, toAccountId, categoryId, date, note } = initial;
   const calculator = createCalculatorState(initial.amount, initial.currency);

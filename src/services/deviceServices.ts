@@ -4,6 +4,7 @@ import { Appearance } from 'react-native';
 
 import { createHttpApi } from './api/httpApi';
 import { NativeDatePicker } from './DatePicker';
+import { deviceSecurity } from './deviceSecurity';
 import { deviceFiles } from './files';
 import { createDeviceNetworkMonitor } from './network';
 import { deviceSpeechRecognizer } from './speechRecognizer';
@@ -20,6 +21,7 @@ export function createDeviceServices(apiUrl: string): Services {
     DatePicker: NativeDatePicker,
     files: deviceFiles,
     speech: deviceSpeechRecognizer,
+    security: deviceSecurity,
     api: createHttpApi(apiUrl),
     network: createDeviceNetworkMonitor(),
     tokenStore: secureTokenStore,

@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 
 import type { Api } from './api/types';
 import type { DatePickerProps } from './DatePicker';
+import type { DeviceSecurity } from './deviceSecurity';
 import type { FileService } from './files';
 import type { NetworkMonitor } from './network';
 import type { SpeechRecognizer } from './speech';
@@ -19,6 +20,7 @@ export interface Services {
   DatePicker: ComponentType<DatePickerProps>;
   files: FileService;
   speech: SpeechRecognizer;
+  security: DeviceSecurity;
   api: Api;
   network: NetworkMonitor;
   tokenStore: TokenStore;

@@ -5,6 +5,7 @@ import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-librar
 
 import { createTestDatabase, TEST_TODAY } from './testDatabase';
 import { createFakeApi } from '../../dev/fakes/api';
+import { createFakeDeviceSecurity } from '../../dev/fakes/deviceSecurity';
 import { FakeDatePicker } from '../../dev/fakes/FakeDatePicker';
 import { createFakeFileService } from '../../dev/fakes/files';
 import { createFakeDeviceLocale } from '../../dev/fakes/locale';
@@ -55,6 +56,7 @@ export async function createPhone({ locale = 'en-US', settings = {}, services = 
       DatePicker: FakeDatePicker,
       files: createFakeFileService(),
       speech: createFakeSpeechRecognizer(),
+      security: createFakeDeviceSecurity(),
       api,
       network: api,
       tokenStore: createFakeTokenStore(),

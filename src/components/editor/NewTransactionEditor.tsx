@@ -14,7 +14,7 @@ import {
   type Frequency,
   type TransactionType,
 } from '../../domain/records';
-import type { TransactionFormOutput } from '../../domain/transactionForm';
+import { createBlankTransaction, type TransactionFormOutput } from '../../domain/transactionForm';
 import { useLedgerMutation } from '../../hooks/useLedger';
 import { useTrackFeature } from '../../hooks/useTrackFeature';
 import { showMonth } from '../../stores/log';
@@ -48,17 +48,7 @@ export function NewTransactionEditor({
   return (
     <TransactionForm
       title={t('editor.newTitle')}
-      initial={{
-        type,
-        amount: null,
-        currency: account.currency,
-        accountId: account.id,
-        toAccountId: null,
-        toAmount: null,
-        categoryId: null,
-        note: '',
-        date: today,
-      }}
+      initial={createBlankTransaction(type, account, today)}
       hasOtherChanges={frequency !== null || isOneOff}
       isSubmitting={creation.isPending}
       onSubmit={(output, closeEditor) =>

@@ -15,6 +15,8 @@ export function RootStack(): ReactNode {
       <Stack.Screen name="(tabs)" options={{ animation: 'fade' }} />
       <Stack.Screen name="transaction" options={EDITOR_OPTIONS} />
       <Stack.Screen name="account-editor" options={EDITOR_OPTIONS} />
+      <Stack.Screen name="category-editor" options={EDITOR_OPTIONS} />
+      <Stack.Screen name="recurring-editor" options={EDITOR_OPTIONS} />
     </Stack>
   );
 }

@@ -1,1 +1,46 @@
-export const recurring = {} as const;
+export const recurring = {
+  title: 'Recurring entries',
+  add: 'Add recurring entry',
+  emptyTitle: 'Log it once',
+  emptyMessage:
+    "Rent, salary and subscriptions can log themselves. Add one here, or tell the assistant 'Rent 1500 every month'.",
+  states: {
+    active: 'Active',
+    paused: 'Paused',
+    ended: 'Ended',
+  },
+  nextOn: 'Next {{date}}',
+  accountUnavailable: 'Its account is archived or deleted',
+  newTitle: 'New recurring entry',
+  editTitle: 'Edit recurring entry',
+  edit: 'Edit',
+  editHint: 'Changes apply to future entries only.',
+  pause: 'Pause',
+  pauseHint: 'Nothing is logged until you resume.',
+  resume: 'Resume',
+  resumeHint: 'Dates during the pause are skipped.',
+  end: 'End',
+  endHint: 'Choose its last day.',
+  lastDay: 'Last day',
+  endsOn: 'Until {{date}}',
+  removeEnd: 'Keep repeating',
+  removeEndHint: 'Removes its last day.',
+  confirmEnd: {
+    title: 'End on {{date}}?',
+    message: 'Entries it logged after that day are removed, unless you edited them.',
+  },
+  delete: 'Remove from this list',
+  deleteHint: 'Entries already logged stay.',
+  deleted: 'Recurring entry removed',
+  firstDate: 'First date',
+  nextDate: 'Next date',
+  dueNow: {
+    one: 'Saving logs {{count}} entry right away.',
+    other: 'Saving logs {{count}} entries right away.',
+  },
+  errors: {
+    pastDate: "The next date can't be in the past.",
+    afterEnd: "The next date can't be after its last day.",
+    tooFarBack: "That's too far back. Choose a later first date.",
+  },
+} as const;

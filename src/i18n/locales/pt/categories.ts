@@ -1,3 +1,35 @@
 import type { Messages } from '../../messages';
 
-export const categories: Messages['categories'] = {};
+export const categories: Messages['categories'] = {
+  title: 'Categorias',
+  add: 'Adicionar categoria',
+  archived: 'Arquivadas',
+  newTitle: 'Nova categoria',
+  editTitle: 'Editar categoria',
+  name: 'Nome',
+  icon: 'Ícone',
+  iconOption: 'Ícone {{number}} de {{total}}',
+  changeIcon: 'Trocar ícone',
+  keywords: 'Palavras-chave',
+  keywordsHint: 'Quando você disser ou digitar uma delas, o assistente escolhe esta categoria.',
+  keywordPlaceholder: 'Uma palavra ou uma loja',
+  addKeyword: 'Adicionar palavra-chave',
+  removeKeyword: 'Remover {{keyword}}',
+  archive: 'Arquivar',
+  archiveHint: 'Oculta nos novos lançamentos. Os antigos a mantêm.',
+  unarchive: 'Desarquivar',
+  delete: 'Excluir categoria',
+  deleted: 'Categoria excluída',
+  usedByEntries: {
+    one: '{{count}} lançamento usa esta categoria, então ela não pode ser excluída.',
+    other: '{{count}} lançamentos usam esta categoria, então ela não pode ser excluída.',
+  },
+  usedByRules: 'Um lançamento recorrente usa esta categoria, então ela não pode ser excluída.',
+  fallbackHint: 'O que não se encaixa em outra vem para cá, então esta categoria sempre fica.',
+  errors: {
+    nameRequired: 'Digite um nome.',
+    nameTaken: 'Outra categoria já tem este nome.',
+    tooLong: 'Use no máximo {{max}} caracteres.',
+    tooManyKeywords: 'Uma categoria pode ter no máximo {{max}} palavras-chave.',
+  },
+};

@@ -1,3 +1,46 @@
 import type { Messages } from '../../messages';
 
-export const recurring: Messages['recurring'] = {};
+export const recurring: Messages['recurring'] = {
+  title: '定期记录',
+  add: '添加定期记录',
+  emptyTitle: '记一次就够了',
+  emptyMessage: '房租、工资和订阅可以自动记账。在这里添加，或对助手说“每月房租3000”。',
+  states: {
+    active: '进行中',
+    paused: '已暂停',
+    ended: '已结束',
+  },
+  nextOn: '下次 {{date}}',
+  accountUnavailable: '账户已归档或删除',
+  newTitle: '新建定期记录',
+  editTitle: '编辑定期记录',
+  edit: '编辑',
+  editHint: '更改仅适用于今后的记录。',
+  pause: '暂停',
+  pauseHint: '恢复之前不会再记账。',
+  resume: '恢复',
+  resumeHint: '暂停期间的日期将被跳过。',
+  end: '结束',
+  endHint: '选择最后一天。',
+  lastDay: '最后一天',
+  endsOn: '至 {{date}}',
+  removeEnd: '继续重复',
+  removeEndHint: '取消结束日期。',
+  confirmEnd: {
+    title: '在 {{date}} 结束？',
+    message: '该日期之后自动生成的记录将被移除，你编辑过的除外。',
+  },
+  delete: '从列表中移除',
+  deleteHint: '已生成的记录会保留。',
+  deleted: '定期记录已移除',
+  firstDate: '首次日期',
+  nextDate: '下次日期',
+  dueNow: {
+    other: '保存后会立即生成 {{count}} 条记录。',
+  },
+  errors: {
+    pastDate: '下次日期不能早于今天。',
+    afterEnd: '下次日期不能晚于最后一天。',
+    tooFarBack: '日期太早了，请选择更晚的首次日期。',
+  },
+};

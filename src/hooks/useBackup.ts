@@ -1,0 +1,107 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useRef, useState } from 'react';
+
+import { RATE_TABLES_QUERY_KEY } from './useLedger';
+import { useTrackFeature } from './useTrackFeature';
+import { MAX_BACKUP_BYTE_COUNT } from '../constants/limits';
+import { useDatabase } from '../contexts/database';
+import { useI18n } from '../contexts/i18n';
+import { useServices } from '../contexts/services';
+import { useToday } from '../contexts/today';
+import { exportBackup } from '../db/backupExport';
+import { recordBackupDate } from '../db/backupReminder';
+import { restoreBackup } from '../db/backupRestore';
+import { BackupError, type BackupErrorCode } from '../domain/backup/format';
+import { inspectBackup, type ValidatedBackup } from '../domain/backup/inspect';
+import { TaskCanceledError, type TaskControl } from '../domain/csv/chunks';
+import { playSuccessHaptic } from '../services/haptics';
+import { showToast } from '../stores/toast';
+
+export type BackupTask = 'exporting' | 'inspecting' | 'restoring';
+
+export type BackupState =
+  | { step: 'idle'; error?: BackupErrorCode | 'failed' }
+  | { step: 'running'; task: BackupTask; fraction: number }
+  | { step: 'review'; backup: ValidatedBackup };
+
+interface BackupFlow {
+  state: BackupState;
+  createBackup(): Promise<void>;
+  pickBackup(): Promise<void>;
+  applyBackup(backup: ValidatedBackup): Promise<void>;
+  /** Stops the running task, which then changes nothing, or leaves the review. */
+  cancelStep(): void;
+}
+
+const IDLE_STATE: BackupState = { step: 'idle' };
+
+export function useBackup(): BackupFlow {
+  const { t } = useI18n();
+  const { files } = useServices();
+  const database = useDatabase();
+  const queryClient = useQueryClient();
+  const today = useToday();
+  const trackFeature = useTrackFeature();
+  const [state, setState] = useState<BackupState>(IDLE_STATE);
+  const runningTask = useRef<AbortController | null>(null);
+  useEffect(() => () => runningTask.current?.abort(), []);
+
+  /** Runs one task at a time. Its progress shows from the first report; operation returns the next state. */
+  async function runTask(
+    task: BackupTask,
+    operation: (control: TaskControl) => Promise<BackupState>,
+  ): Promise<void> {
+    if (runningTask.current) return;
+    runningTask.current = new AbortController();
+    const onProgress = (fraction: number): void => setState({ step: 'running', task, fraction });
+    try {
+      setState(await operation({ signal: runningTask.current.signal, onProgress }));
+    } catch (error) {
+      if (error instanceof TaskCanceledError) setState(IDLE_STATE);
+      else setState({ step: 'idle', error: error instanceof BackupError ? error.code : 'failed' });
+    }
+    runningTask.current = null;
+  }
+
+  return {
+    state,
+
+    createBackup: () =>
+      runTask('exporting', async (control) => {
+        await files.shareFile({
+          name: `emberlog-backup-${today}.jsonl`,
+          mimeType: 'application/octet-stream',
+          writeContent: (appendText) =>
+            database.read((session) =>
+              exportBackup(session, appendText, new Date().toISOString(), control),
+            ),
+        });
+        await database.write((session) => recordBackupDate(session, today));
+        trackFeature('backup');
+        return IDLE_STATE;
+      }),
+
+    pickBackup: () =>
+      runTask('inspecting', async (control) => {
+        const file = await files.pickFile();
+        if (!file) return IDLE_STATE;
+        if (file.byteCount > MAX_BACKUP_BYTE_COUNT) throw new BackupError('tooLarge');
+        return { step: 'review', backup: await inspectBackup(await file.readBytes(), control) };
+      }),
+
+    applyBackup: (backup) =>
+      runTask('restoring', async (control) => {
+        await database.write((session) => restoreBackup(session, backup, control));
+        await queryClient.invalidateQueries({ queryKey: RATE_TABLES_QUERY_KEY });
+        trackFeature('restore');
+        playSuccessHaptic();
+        showToast({ message: t('backup.restore.done') });
+        return IDLE_STATE;
+      }),
+
+    cancelStep() {
+      if (runningTask.current) runningTask.current.abort();
+      else setState(IDLE_STATE);
+    },
+  };
+}

@@ -1,0 +1,99 @@
+import { archiveAccount } from '../../src/db/accounts';
+import { listRecurringRules } from '../../src/db/recurringRules';
+import { toDate } from '../../src/domain/dates';
+import { addAccount } from '../support/factories';
+import { addRecurringRule, readTransactionDates } from '../support/recurrence';
+import {
+  advanceTime,
+  createPhone,
+  press,
+  pressKeys,
+  renderApp,
+  screen,
+  typeText,
+} from '../support/renderApp';
+
+async function createPhoneWithRule(input = {}) {
+  const phone = await createPhone();
+  const account = await addAccount(phone.database);
+  await addRecurringRule(phone.database, {
+    accountId: account.id,
+    startDate: '2026-06-01',
+    ...input,
+  });
+  return { ...phone, account };
+}
+
+test('a new rule logs its first entry and is listed with its next date', async () => {
+  const phone = await createPhone();
+  await addAccount(phone.database);
+  await renderApp(phone, '/recurring');
+
+  await press('Add recurring entry');
+  await pressKeys('12');
+  await press('Save');
+
+  expect(await screen.findByText(/Next Jul 15/)).toBeOnTheScreen();
+  expect(await readTransactionDates(phone.database)).toEqual(['2026-06-15']);
+});
+
+test('due entries are created when the app opens', async () => {
+  const phone = await createPhoneWithRule();
+  jest.setSystemTime(toDate('2026-07-03'));
+
+  await renderApp(phone);
+
+  expect(await screen.findByText('Rent')).toBeOnTheScreen();
+});
+
+test('due entries are created when the day changes while the app is open', async () => {
+  const phone = await createPhoneWithRule({ startDate: '2026-06-16' });
+  await renderApp(phone);
+
+  jest.setSystemTime(toDate('2026-06-16'));
+  await advanceTime(60_000);
+
+  expect(await screen.findByText('Rent')).toBeOnTheScreen();
+});
+
+test('editing a rule for the 31st keeps its day', async () => {
+  const phone = await createPhoneWithRule({ startDate: '2026-05-31' });
+  await renderApp(phone, '/recurring');
+  await press(/^Rent/);
+  await press(/^Edit/);
+
+  await typeText('Note', 'Flat');
+  await press('Save');
+
+  expect(await phone.database.read(listRecurringRules)).toMatchObject([
+    { note: 'Flat', startDate: '2026-05-31' },
+  ]);
+});
+
+test('a paused rule moves under Paused', async () => {
+  await renderApp(await createPhoneWithRule(), '/recurring');
+
+  await press(/^Rent/);
+  await press(/^Pause/);
+
+  expect(await screen.findByRole('heading', { name: 'Paused' })).toBeOnTheScreen();
+});
+
+test('a rule ended today moves under Ended', async () => {
+  await renderApp(await createPhoneWithRule(), '/recurring');
+
+  await press(/^Rent/);
+  await press(/^End/);
+  await press(/^Today/, 'radio');
+
+  expect(await screen.findByRole('heading', { name: 'Ended' })).toBeOnTheScreen();
+});
+
+test('a rule on an archived account says why it is paused', async () => {
+  const phone = await createPhoneWithRule();
+  await phone.database.write((session) => archiveAccount(session, phone.account.id));
+
+  await renderApp(phone, '/recurring');
+
+  expect(await screen.findByText(/Its account is archived or deleted/)).toBeOnTheScreen();
+});
