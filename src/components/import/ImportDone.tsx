@@ -5,11 +5,11 @@ import type { ReactNode } from 'react';
 
 import { describeCounts } from './describeCounts';
 import { useI18n } from '../../contexts/i18n';
-import { useToday } from '../../contexts/today';
-import { getAccountBalances } from '../../db/balances';
+import type { AccountBalance } from '../../domain/netWorth';
+import { describeBalance } from '../accounts/balanceText';
 import type { ImportSummary } from '../../db/csvImport';
 import { useImportUndo } from '../../hooks/useImportCommit';
-import { useLedgerQuery } from '../../hooks/useLedger';
+import { useNetWorth } from '../../hooks/useNetWorth';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { IconBadge } from '../ui/IconBadge';
@@ -25,14 +25,26 @@ interface ImportDoneProps {
   onUndone(): void;
 }
 
+function BalanceRow({ account, balance }: AccountBalance): ReactNode {
+  const i18n = useI18n();
+  const { value, qualifier } = describeBalance(i18n, balance, account.currency, account.kind);
+  return (
+    <ListRow
+      leading={<IconBadge {...ACCOUNT_KIND_APPEARANCE[account.kind]} shape="square" />}
+      title={account.name}
+      subtitle={i18n.t(`common.accountKinds.${account.kind}`)}
+      value={value}
+      valueCaption={qualifier ?? undefined}
+      hasChevron
+      onPress={() => router.push(`/account/${account.id}`)}
+    />
+  );
+}
+
 export function ImportDone({ summary, onPickFile, onUndone }: ImportDoneProps): ReactNode {
-  const { t, formatMoney } = useI18n();
-  const today = useToday();
-  const allBalances = useLedgerQuery(['accountBalances', today], (session) =>
-    getAccountBalances(session, today),
-  ).data;
-  const balances =
-    allBalances?.filter(({ account }) => summary.accountIds.includes(account.id)) ?? [];
+  const { t } = useI18n();
+  const allBalances = useNetWorth().data?.accounts ?? [];
+  const balances = allBalances.filter(({ account }) => summary.accountIds.includes(account.id));
   const { requestUndo, isPending } = useImportUndo(summary, onUndone);
   return (
     <>
@@ -53,17 +65,9 @@ export function ImportDone({ summary, onPickFile, onUndone }: ImportDoneProps): 
         </EmptyState>
         {balances.length > 0 && (
           <Section title={t('csv.done.balances')}>
-            {balances.map(({ account, balance }) => (
-              <ListRow
-                key={account.id}
-                leading={<IconBadge {...ACCOUNT_KIND_APPEARANCE[account.kind]} shape="square" />}
-                title={account.name}
-                subtitle={t(`common.accountKinds.${account.kind}`)}
-                value={formatMoney(balance, account.currency)}
-                hasChevron
-                onPress={() => router.push(`/account/${account.id}`)}
-              />
-            ))}
+            {balances.map((balance) => (
+<BalanceRow key={balance.account.id} {...balance} />
+))}
           </Section>
         )}
       </ScreenScrollView>

@@ -1,4 +1,4 @@
-import { findValueColumns } from '../../domain/csv/detectColumns';
+import { findValueColumns } from '../../domain/csv/guessColumns';
 import type { TableOptions } from '../../domain/csv/readTable';
 import type {
   ColumnMapping,

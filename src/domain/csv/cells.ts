@@ -20,3 +20,18 @@ export function sampleColumn({ rows }: Table, columnIndex: number): string[] {
 export function isMostly(cells: readonly string[], isMatch: (cell: string) => unknown): boolean {
   return cells.length > 0 && cells.filter(isMatch).length * 2 >= cells.length;
 }
+
+export interface Column {
+  index: number;
+  name: string;
+  /** The result of sampleColumn. */
+  cells: string[];
+}
+
+export function listColumns(table: Table): Column[] {
+  return Array.from({ length: table.columnCount }, (_, index) => ({
+    index,
+    name: table.header[index] ?? '',
+    cells: sampleColumn(table, index),
+  }));
+}

@@ -4,7 +4,10 @@ export interface TaskControl {
   onProgress?: (fraction: number) => void;
 }
 
+/** The number of records that one database call reads or writes. */
 export const CHUNK_ITEM_COUNT = 2000;
+const TIME_SLICE_MS = 50;
+const CLOCK_CHECK_ITEM_COUNT = 100;
 
 export class TaskCanceledError extends Error {
   override name = 'TaskCanceledError';
@@ -34,13 +37,18 @@ export function createSubtaskControl(
   };
 }
 
+/** Visits every item, and yields by elapsed time, so that a slow phone still draws. */
 export async function forEachInChunks<Item>(
   items: readonly Item[],
   control: TaskControl,
   visitItem: (item: Item) => void,
 ): Promise<void> {
-  for (let offset = 0; offset < items.length; offset += CHUNK_ITEM_COUNT) {
-    if (offset > 0) await reportProgress(control, offset / items.length);
-    items.slice(offset, offset + CHUNK_ITEM_COUNT).forEach(visitItem);
+  let deadline = Date.now() + TIME_SLICE_MS;
+  for (let offset = 0; offset < items.length; offset += CLOCK_CHECK_ITEM_COUNT) {
+    if (Date.now() > deadline) {
+      await reportProgress(control, offset / items.length);
+      deadline = Date.now() + TIME_SLICE_MS;
+    }
+    items.slice(offset, offset + CLOCK_CHECK_ITEM_COUNT).forEach(visitItem);
   }
 }

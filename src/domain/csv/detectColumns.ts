@@ -1,26 +1,23 @@
-import { normalizeText } from '../text';
 import { findCurrency, isAmountCell, isBlankAmount } from './amountCells';
-import { isMostly, sampleColumn } from './cells';
+import { type Column, isMostly, listColumns } from './cells';
 import { findDirection } from './cellVocabulary';
 import { cleanDateCell, isDateCell, parseDate } from './dateCells';
-import { AMOUNT_ROLES, findHeaderMeanings, type HeaderMeaning } from './headers';
-import { DERIVED_COLUMN_PATTERN } from './headerVocabulary';
-import { findColumnIndex, findLayout } from './layouts';
 import {
-  type ColumnMapping,
-  type ColumnRole,
-  type Columns,
-  DATE_ORDERS,
-  type Table,
-} from './types';
+  findValueColumns,
+  guessAmountColumns,
+  guessDateColumn,
+  guessDirectionColumn,
+  guessNoteColumn,
+  hasAmounts,
+  isNetWorthName,
+} from './guessColumns';
+import { AMOUNT_ROLES, findHeaderMeanings, type HeaderMeaning } from './headers';
+import { SECONDARY_AMOUNT_PATTERN } from './headerVocabulary';
+import { findColumnIndex, findLayout } from './layouts';
+import { type ColumnMapping, type ColumnRole, type Columns, DATE_ORDERS, type Table } from './types';
+import { normalizeText } from '../text';
 
-interface Column {
-  index: number;
-  name: string;
-  cells: string[];
-}
-
-type Candidate = HeaderMeaning & { index: number };
+type Candidate = HeaderMeaning & Column;
 
 export interface ColumnDetection {
   columnMapping: ColumnMapping;
@@ -28,154 +25,113 @@ export interface ColumnDetection {
   isGuess: boolean;
 }
 
-const hasAmounts = (cells: string[]): boolean =>
-  isMostly(
-    cells.filter((cell) => !isBlankAmount(cell)),
-    isAmountCell,
-  );
-const hasAmountsOrNothing = (cells: string[]): boolean =>
-  cells.every(isBlankAmount) || cells.some(isAmountCell);
-const hasText = (cells: string[]): boolean => cells.some((cell) => /\p{L}/u.test(cell));
-const hasDates = (cells: string[]): boolean =>
-  cells.some(
-    (cell) =>
-      isDateCell(cell) || DATE_ORDERS.some((order) => parseDate(cleanDateCell(cell), order)),
-  );
-const hasDirections = (cells: string[]): boolean =>
-  isMostly(cells, findDirection) && cells.some((cell) => findDirection(cell) !== 'transfer');
+const ACCOUNT_NUMBER = /\d{6}|^[A-Z]{2}\d\d /;
+/** These name an amount on a statement, and a balance in a spreadsheet. */
+const BALANCE_OR_AMOUNT_NAME = /^(value|total)$/i;
+
+function hasAmountsOrNothing(cells: string[]): boolean {
+  return cells.every(isBlankAmount) || cells.some(isAmountCell);
+}
 
 /** A name alone misleads: `Valor` can be a date, `Income` a flag and `Account` a number. */
 const CELL_CHECKS: Partial<Record<ColumnRole, (cells: string[]) => boolean>> = {
-  date: hasDates,
+  date: (cells) =>
+    cells.some((cell) => isDateCell(cell) || DATE_ORDERS.some((order) => parseDate(cleanDateCell(cell), order))),
   amount: (cells) => cells.some(isAmountCell),
   debit: hasAmountsOrNothing,
   credit: hasAmountsOrNothing,
   balance: hasAmounts,
   direction: (cells) => cells.some(findDirection),
   currency: (cells) => isMostly(cells, findCurrency),
-  account: (cells) =>
-    isMostly(cells, (cell) => /\p{L}/u.test(cell) && !/\d{6}|^[A-Z]{2}\d\d /.test(cell)),
+  account: (cells) => isMostly(cells, (cell) => /\p{L}/u.test(cell) && !ACCOUNT_NUMBER.test(cell)),
   payee: (cells) => cells.length > 0,
-  description: (cells) => cells.length > 0,
+  description: (cells) => cells.some((cell) => !/^(debit|credit)$/i.test(cell)),
   // A fee is usually part of the amount already. A layout maps it where it is not.
   fee: () => false,
 };
 
-/** Returns the best column of each role that the header names. */
-function matchHeader(fileColumns: Column[]): Map<ColumnRole, Candidate> {
+function countNonZeroCells({ cells }: Column): number {
+  return cells.filter((cell) => /[1-9]/.test(cell)).length;
+}
+
+/** A currency right after a foreign amount is that amount's, not the account's. */
+function isForeignCurrency({ role, index }: Candidate, fileColumns: Column[]): boolean {
+  const previousName = normalizeText(fileColumns[index - 1]?.name ?? '');
+  return role === 'currency' && SECONDARY_AMOUNT_PATTERN.test(previousName) && !/fee|frais/.test(previousName);
+}
+
+/** Returns the best column of each role that the header names, best first. */
+function matchHeader(fileColumns: Column[]): Candidate[] {
   const candidates = fileColumns
-    .flatMap(({ index, name, cells }) =>
-      findHeaderMeanings(name)
-        .filter(({ role }) => CELL_CHECKS[role]?.(cells) ?? true)
-        .map((meaning) => ({ ...meaning, index })),
-    )
-    .sort((first, second) => first.rank - second.rank || first.index - second.index);
-  const candidateByRole = new Map<ColumnRole, Candidate>();
-  const usedIndexes = new Set<number>();
+    .flatMap((column) => findHeaderMeanings(column.name).map((meaning) => ({ ...meaning, ...column })))
+    .filter((candidate) => CELL_CHECKS[candidate.role]?.(candidate.cells) ?? true)
+    .filter((candidate) => !isForeignCurrency(candidate, fileColumns))
+    .sort(
+      (first, second) =>
+        first.rank - second.rank ||
+        Number(AMOUNT_ROLES.includes(second.role)) * countNonZeroCells(second) -
+          Number(AMOUNT_ROLES.includes(first.role)) * countNonZeroCells(first) ||
+        first.index - second.index,
+    );
+  const matches: Candidate[] = [];
   for (const candidate of candidates) {
-    if (candidateByRole.has(candidate.role) || usedIndexes.has(candidate.index)) continue;
-    candidateByRole.set(candidate.role, candidate);
-    usedIndexes.add(candidate.index);
+    const isTaken = matches.some(({ role, index }) => role === candidate.role || index === candidate.index);
+    if (!isTaken) matches.push(candidate);
   }
-  return candidateByRole;
+  return matches;
 }
 
 /** Keeps a debit and credit pair, else the single best column of amounts. */
-function selectAmountRoles(candidates: Candidate[], fileColumns: Column[]): Candidate[] {
-  const pair = candidates.filter(({ role }) => role !== 'amount');
-  const filled = candidates.filter(({ index }) => fileColumns[index]?.cells.some(isAmountCell));
-  const isPairFilled = pair.length === 2 && pair.some((candidate) => filled.includes(candidate));
+function selectAmountMatches(matches: Candidate[]): Candidate[] {
+  const amountMatches = matches.filter(({ role }) => AMOUNT_ROLES.includes(role));
+  const pair = amountMatches.filter(({ role }) => role !== 'amount');
+  const filled = amountMatches.filter(({ cells }) => cells.some(isAmountCell));
+  const isPairFilled = pair.length === 2 && pair.some((match) => filled.includes(match));
   return isPairFilled ? pair : filled.slice(0, 1);
 }
 
-/** Returns the columns of balances that a table of dates and numbers has. */
-export function findValueColumns(table: Table, dateIndex: number | undefined): number[] {
-  const numericColumns = listColumns(table).filter(
-    ({ index, cells }) => index !== dateIndex && hasAmounts(cells),
-  );
-  const accountColumns = numericColumns.filter(
-    ({ name }) => name !== '' && !DERIVED_COLUMN_PATTERN.test(normalizeText(name)),
-  );
-  return (accountColumns.length > 0 ? accountColumns : numericColumns.slice(0, 1)).map(
-    ({ index }) => index,
+function findLayoutColumns(header: string[]): Columns {
+  const entries = Object.entries(findLayout(header)?.columns ?? {});
+  return Object.fromEntries(
+    entries.map(([role, names]) => [role, findColumnIndex(header, names)]).filter(([, index]) => index !== -1),
   );
 }
 
-function listColumns(table: Table): Column[] {
-  return Array.from({ length: table.columnCount }, (_, index) => ({
-    index,
-    name: table.header[index] ?? '',
-    cells: sampleColumn(table, index),
-  }));
-}
-
-/** Prefers a column with signs or decimals to one of reference numbers. */
-function guessAmountColumn(fileColumns: Column[]): number | undefined {
-  const numericColumns = fileColumns.filter(({ cells }) => hasAmounts(cells));
-  const moneyColumn = numericColumns.find(({ cells }) => cells.some((cell) => /\D/.test(cell)));
-  return (moneyColumn ?? numericColumns[0])?.index;
-}
-
-/** Returns the text column with the most distinct content. */
-function guessNoteColumn(fileColumns: Column[]): number | undefined {
-  const textColumns = fileColumns.filter(
-    ({ cells }) => hasText(cells) && !isMostly(cells, findCurrency) && !isMostly(cells, isDateCell),
-  );
-  const lengths = textColumns.map(
-    ({ cells }) => [...new Set(cells)].join('').replace(/\P{L}/gu, '').length,
-  );
-  return textColumns[lengths.indexOf(Math.max(...lengths))]?.index;
+function createValuationMapping(table: Table, { date, account, currency, balance }: Columns): ColumnMapping {
+  const valueColumns = findValueColumns(table, date);
+  const balanceColumns = balance === undefined ? valueColumns.slice(0, 1) : [balance];
+  return {
+    content: 'valuations',
+    columns: { date, account, currency },
+    valueColumns: account === undefined ? valueColumns : balanceColumns,
+  };
 }
 
 export function detectColumns(table: Table): ColumnDetection {
   const fileColumns = listColumns(table);
-  const candidates = [...matchHeader(fileColumns).values()];
-  const amountCandidates = selectAmountRoles(
-    candidates.filter(({ role }) => AMOUNT_ROLES.includes(role)),
-    fileColumns,
-  );
-  const columns: Columns = {};
-  for (const candidate of candidates) {
-    const isUsed = !AMOUNT_ROLES.includes(candidate.role) || amountCandidates.includes(candidate);
-    if (isUsed) columns[candidate.role] = candidate.index;
-  }
-  for (const [role, names] of Object.entries(findLayout(table.header)?.columns ?? {})) {
-    const index = findColumnIndex(table.header, names);
-    if (index >= 0) columns[role as ColumnRole] = index;
-  }
-  const listUnusedColumns = (): Column[] =>
-    fileColumns.filter(({ index }) => !Object.values(columns).includes(index));
-
+  const matches = matchHeader(fileColumns);
+  const amountMatches = selectAmountMatches(matches);
+  const usedMatches = [...matches.filter(({ role }) => !AMOUNT_ROLES.includes(role)), ...amountMatches];
+  const columns: Columns = {
+    ...Object.fromEntries(usedMatches.map(({ role, index }) => [role, index])),
+    ...findLayoutColumns(table.header),
+  };
+  const listUnusedColumns = (): Column[] => fileColumns.filter(({ index }) => !Object.values(columns).includes(index));
   const hasNamedDate = columns.date !== undefined;
-  columns.date ??= fileColumns.find(({ cells }) => isMostly(cells, isDateCell))?.index;
+  columns.date ??= guessDateColumn(fileColumns);
 
-  const hasNote =
-    (columns.payee ?? columns.description ?? guessNoteColumn(listUnusedColumns())) !== undefined;
-  const hasNamedAmount = amountCandidates.some(
-    ({ language, index }) => language && !/^(value|total)$/i.test(table.header[index] ?? ''),
-  );
-  const valueColumns = findValueColumns(table, columns.date);
-  const hasOnlyBalances = !hasNamedAmount && !hasNote && columns.category === undefined;
-  if (table.header.length > 0 && hasOnlyBalances && valueColumns.length > 0) {
-    const { date, account, currency, balance } = columns;
-    return {
-      columnMapping: {
-        content: 'valuations',
-        columns: { date, account, currency },
-        valueColumns: account === undefined ? valueColumns : [balance ?? valueColumns[0] ?? 0],
-      },
-      isGuess: date === undefined,
-    };
+  const textColumn = columns.payee ?? columns.description ?? columns.category ?? guessNoteColumn(listUnusedColumns());
+  const hasNamedAmount = amountMatches.some(({ language, name }) => language && !BALANCE_OR_AMOUNT_NAME.test(name));
+  const hasOnlyBalances = textColumn === undefined && (!hasNamedAmount || table.header.some(isNetWorthName));
+  if (table.header.length > 0 && hasOnlyBalances) {
+    return { columnMapping: createValuationMapping(table, columns), isGuess: false };
   }
 
   const hasAmount = AMOUNT_ROLES.some((role) => columns[role] !== undefined);
-  if (!hasAmount) columns.amount = guessAmountColumn(listUnusedColumns());
-  columns.direction ??= listUnusedColumns().find(({ cells }) => hasDirections(cells))?.index;
+  if (!hasAmount) Object.assign(columns, guessAmountColumns(table, listUnusedColumns()));
+  columns.direction ??= guessDirectionColumn(listUnusedColumns());
   if ((columns.payee ?? columns.description ?? columns.memo) === undefined) {
     columns.description = guessNoteColumn(listUnusedColumns());
   }
-  return {
-    columnMapping: { content: 'transactions', columns, valueColumns: [] },
-    isGuess: !hasNamedDate || !hasAmount,
-  };
+  return { columnMapping: { content: 'transactions', columns, valueColumns: [] }, isGuess: !hasNamedDate || !hasAmount };
 }

@@ -31,7 +31,7 @@ export const HEADER_NAMES: Record<Language, Partial<Record<ColumnRole, string>>>
     description: `description, transaction description, title, narrative, narration, particulars,
       transaction details, details, label, item, item title, payment reference, transaction,
       transactions, text, original description`,
-    memo: 'memo, note, notes, notes and tags, comment, comments, remarks',
+    memo: 'memo, note, notes, notes and tags, comment, comments, remarks, description 2',
     category: 'category, category name, spending category, subcategory',
     account: 'account name, account label, account, wallet',
     toAccount: 'to account, destination account',
@@ -137,8 +137,8 @@ export const HEADER_NAMES: Record<Language, Partial<Record<ColumnRole, string>>>
     balance: '残高, 差引残高, 取引後残高, 現在高, 評価額',
     currency: '通貨',
     payee: '利用店名・商品名, ご利用店名, 利用店名, ご利用先, 利用先, 取引先, 店名, お店, 摘要内容',
-    description: '内容, 取引内容, お取引内容, お取り扱い内容, 入出金内容, ご利用内容, 摘要, 品目',
-    memo: 'メモ, 備考',
+    description: '内容, 取引内容, お取引内容, お取り扱い内容, 入出金内容, ご利用内容, 摘要, 品目, 詳細1',
+    memo: 'メモ, 備考, 詳細2',
     category: '大項目, カテゴリ, カテゴリー, 費目, 中項目',
     account: '保有金融機関, 口座, 口座名',
     transferFlag: '振替',
@@ -164,6 +164,8 @@ export const HEADER_STEMS: [ColumnRole, RegExp][] = [
 export const SECONDARY_AMOUNT_PATTERN =
   /foreign|original|origine|local|fremd|ursprung|extranjer|\b(fees?|tax|rate|limit)\b|外币|外貨|現地|海外|手数料/;
 
+export const NET_WORTH_PATTERN = /net ?worth|vermogen|patrimoi?n|净资产|純資産/;
+
 /** Marks a column of a net worth spreadsheet that is calculated from its other columns. */
 export const DERIVED_COLUMN_PATTERN =
-  /total|net ?worth|^(sum|assets|liabilities|debts)$|change|growth|delta|%|summe|gesamt|vermogen|veranderung|patrimoi?n|varia[ct]|合计|总|净资产|合計|純資産|増減/;
+  /total|^(sum|assets|liabilities|debts)$|change|growth|delta|%|summe|gesamt|veranderung|varia[ct]|合计|总|合計|増減/;

@@ -17,6 +17,7 @@ export interface HeaderMeaning {
 export const AMOUNT_ROLES: ColumnRole[] = ['amount', 'debit', 'credit'];
 
 const MAX_NAME_LENGTH = 80;
+const MAX_DATED_TITLE_ROW_COUNT = 4;
 const QUALIFIED_NAME_RANK = 50;
 const STEM_RANK = 100;
 const QUALIFIER = /[([].*[)\]]/;
@@ -66,7 +67,8 @@ export function findHeaderMeanings(name: string): HeaderMeaning[] {
 
   const qualifiedMeanings = findExactMeanings(text.replace(QUALIFIER, ''));
   const stems = HEADER_STEMS.filter(([, pattern]) => pattern.test(text)).map(([role]) => role);
-  const isSignedAmount = stems.includes('debit') && stems.includes('credit');
+  const isOnlyCurrency = findCurrency(text.replace(/\$$/, '')) !== null;
+  const isSignedAmount = isOnlyCurrency || (stems.includes('debit') && stems.includes('credit'));
   const [stemRole] = isSignedAmount ? (['amount'] as const) : stems;
   if (qualifiedMeanings && stemRole !== 'debit' && stemRole !== 'credit') {
     return qualifiedMeanings.map((meaning) => ({
@@ -129,12 +131,9 @@ export function findNamedHeaderIndex(rows: readonly string[][]): number {
 /** Returns the index of the header among the first rows of a file, or -1 when it has none. */
 export function findHeaderIndex(rows: readonly string[][]): number {
   const namedIndex = findNamedHeaderIndex(rows);
-  const rowsBefore = rows.slice(0, Math.max(namedIndex, 0));
-  const minCellCount = countFilledCells(rows[namedIndex] ?? []);
-  const hasDataBefore = rowsBefore.some(
-    (cells) => isDataRow(cells) && countFilledCells(cells) >= minCellCount,
-  );
-  if (namedIndex >= 0 && !hasDataBefore) return namedIndex;
+  // A title row can hold a date and a balance too, but not many in a row.
+  const dataRowCount = rows.slice(0, Math.max(namedIndex, 0)).filter(isDataRow).length;
+  if (namedIndex >= 0 && dataRowCount <= MAX_DATED_TITLE_ROW_COUNT) return namedIndex;
 
   // Unknown column names: the header is the fullest row of text above the first row of data.
   const dataIndex = rows.findIndex(isDataRow);
@@ -142,6 +141,8 @@ export function findHeaderIndex(rows: readonly string[][]): number {
     .slice(0, dataIndex < 0 ? 1 : dataIndex)
     .map((cells) => (cells.some(isDateCell) ? 0 : countFilledCells(cells)));
   const maxCount = Math.max(0, ...counts);
-  const isWideEnough = maxCount * 2 >= countFilledCells(rows[dataIndex] ?? []);
-  return maxCount > 0 && isWideEnough ? counts.lastIndexOf(maxCount) : -1;
+  const index = counts.lastIndexOf(maxCount);
+  const dataCellCount = countFilledCells(rows[dataIndex] ?? []);
+  const isWideEnough = maxCount * 2 >= dataCellCount && (rows[index]?.length ?? 0) >= dataCellCount;
+  return maxCount > 0 && isWideEnough ? index : -1;
 }

@@ -77,6 +77,8 @@ const LAYOUTS: Record<string, Layout> = {
     signature: ['Card Member|Appears On Your Statement As|Karteninhaber'],
     format: { isSignFlipped: true },
   },
+  lloyds: { signature: ['Sort Code'], format: DAY_FIRST },
+  wiseStatement: { signature: ['TransferWise ID'], format: DAY_FIRST },
   monzo: { signature: ['Notes and #tags'], format: { ...DAY_FIRST, isSignFlipped: false } },
   starling: {
     signature: ['Counter Party', 'Spending Category'],

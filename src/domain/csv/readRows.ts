@@ -3,7 +3,7 @@ import Big from 'big.js';
 import { MAX_AMOUNT, MAX_BALANCE, MAX_IMPORT_ROW_COUNT } from '../../constants/limits';
 import type { LocalDate } from '../dates';
 import { getCell } from './cells';
-import { isSummaryLabel } from './cellVocabulary';
+import { isStatementBalanceLabel, isSummaryLabel } from './cellVocabulary';
 import { forEachInChunks, type TaskControl } from './chunks';
 import { FileRefusedError, type RowError } from './errors';
 import { findHeaderMeanings } from './headers';
@@ -74,6 +74,7 @@ export async function readRows(
     const hasAmount = amountColumns.some((index) => /\d/.test(getCell(row, index)));
     const firstCell = row.cells.find((cell) => cell.trim() !== '')?.trim() ?? '';
     if (!/^\d/.test(dateCell) && isSummaryLabel(firstCell)) return;
+    if (row.cells.some((cell) => isStatementBalanceLabel(cell.trim()))) return;
     if (!hasAmount && dateCell === '') {
       const text = readNote(reader, row, false);
       if (continuableRow && text !== '')

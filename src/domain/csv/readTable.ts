@@ -5,6 +5,7 @@ import { isDateCell } from './dateCells';
 import { decodeText, listLikelyEncodings } from './decode';
 import { FileRefusedError } from './errors';
 import { findHeaderIndex, findNamedHeaderIndex, isTransactionHeader } from './headers';
+import { alignLaterSections, type Grid, joinDateParts, transposeDateColumns } from './reshapeTable';
 import { splitRows } from './splitRows';
 import type { Table, TableRow } from './types';
 import { MAX_IMPORT_BYTE_COUNT, MAX_IMPORT_ROW_COUNT } from '../../constants/limits';
@@ -59,19 +60,13 @@ function removePadding(text: string): string {
   return isPadded ? text.replace(/([,;]) +"(?![,;\n])/g, '$1"') : text;
 }
 
-/** Moves the cells under a later, different header to the columns that the first header names. */
-function alignLaterSections(header: string[], rows: TableRow[]): TableRow[] {
-  let sourceIndexes: number[] | undefined;
-  return rows.flatMap((row) => {
-    if (row.cells.some((cell) => /^\d/.test(cell)) || !isTransactionHeader(row.cells)) {
-      const cells = sourceIndexes?.map((index) => row.cells[index] ?? '');
-      return cells ? { ...row, cells } : row;
-    }
-    const names = row.cells.map((cell) => cell.trim());
-    const isRepeated = header.every((name, index) => name === names[index]);
-    sourceIndexes = isRepeated ? undefined : header.map((name) => names.indexOf(name));
-    return [];
-  });
+function separateHeader(allRows: TableRow[]): Grid {
+  const firstRows = allRows.slice(0, MAX_TITLE_ROW_COUNT).map(({ cells }) => cells.slice(0, MAX_COLUMN_COUNT));
+  const headerIndex = findHeaderIndex(firstRows);
+  const header = firstRows[headerIndex]?.map((cell) => cell.trim()) ?? [];
+  const grid = { header, rows: allRows.slice(headerIndex + 1) };
+  if (!isTransactionHeader(header)) return transposeDateColumns(allRows) ?? grid;
+  return joinDateParts(alignLaterSections(grid));
 }
 
 /** Decodes and splits a file, and finds its header. Throws FileRefusedError. */
@@ -89,16 +84,10 @@ export async function readTable(
   const delimiter = options.delimiter ?? guessDelimiter(text);
   const maxRowCount = MAX_IMPORT_ROW_COUNT + MAX_TITLE_ROW_COUNT;
   const allRows = await splitRows(removePadding(text), delimiter, maxRowCount, control);
-
-  const firstRows = allRows
-    .slice(0, MAX_TITLE_ROW_COUNT)
-    .map(({ cells }) => cells.slice(0, MAX_COLUMN_COUNT));
-  const headerIndex = findHeaderIndex(firstRows);
-  const header = firstRows[headerIndex]?.map((cell) => cell.trim()) ?? [];
-  const dataRows = allRows.slice(headerIndex + 1);
-  const rows = header.length > 0 ? alignLaterSections(header, dataRows) : dataRows;
+  const { header, rows } = separateHeader(allRows);
   if (rows.length === 0) throw new FileRefusedError('noRows');
   if (rows.length > MAX_IMPORT_ROW_COUNT) throw new FileRefusedError('tooManyRows');
-  const columnCount = header.length || Math.max(...firstRows.map((cells) => cells.length));
+  const rowLengths = rows.slice(0, MAX_TITLE_ROW_COUNT).map(({ cells }) => cells.length);
+  const columnCount = header.length || Math.min(Math.max(...rowLengths), MAX_COLUMN_COUNT);
   return { encoding, delimiter, header, columnCount, rows };
 }

@@ -33,7 +33,7 @@ export function createRowError(row: TableRow, code: RowErrorCode, cell = ''): Ro
   return { line: row.line, code, value: truncateText(value, MAX_ERROR_VALUE_LENGTH) };
 }
 
-export type Amount = AmountCell & { value: Big };
+export type Amount = Pick<AmountCell, 'currency' | 'hasDirectionMark'> & { value: Big };
 
 /** Reads the cells of a row by role. An invalid cell throws InvalidRowError. */
 export interface RowReader {
@@ -70,7 +70,7 @@ export function createRowReader(table: Table, mapping: Mapping): RowReader {
       const cell = parseAmountCell(text);
       if (!cell) throw new InvalidRowError(createRowError(row, 'invalidAmount', text));
       const currency = cell.currency ?? headerCurrencies[columnIndex] ?? null;
-      return { ...cell, currency, value: toAmountValue(cell, decimalMark) };
+      return { value: toAmountValue(cell, decimalMark), currency, hasDirectionMark: cell.hasDirectionMark };
     },
 
     readCurrency(row, role) {

@@ -17,20 +17,23 @@ function describeSides({ row, account, amount, otherAccount, otherAmount }: Reso
   const isOneSided = row.exported && row.isTransfer && !otherAccount;
   const other = isOneSided ? createPlaceholderAccount(account.currency) : otherAccount;
   const isSameCurrency = other?.currency === account.currency;
-  const ownSide = { accountId: account.id, currency: account.currency, amount: Math.abs(amount) };
-  const otherSideAmount = otherAmount || (isSameCurrency ? ownSide.amount : 0);
+  const ownAmount = Math.abs(amount);
+  const otherSideAmount = otherAmount || (isSameCurrency ? ownAmount : 0);
   if (!other || other.id === account.id || otherSideAmount === 0) {
-    return {
-      ...ownSide,
-      type: amount < 0 ? 'expense' : 'income',
-      toAccountId: null,
-      toAmount: null,
-    };
+    const type = amount < 0 ? 'expense' : 'income';
+    const { id, currency } = account;
+    return { type, amount: ownAmount, currency, accountId: id, toAccountId: null, toAmount: null };
   }
-  const otherSide = { accountId: other.id, currency: other.currency, amount: otherSideAmount };
-  const [from, to] = amount < 0 ? [ownSide, otherSide] : [otherSide, ownSide];
-  const toAmount = isSameCurrency && to.amount === from.amount ? null : to.amount;
-  return { ...from, type: 'transfer', toAccountId: to.accountId, toAmount };
+  const [source, destination] = amount < 0 ? [account, other] : [other, account];
+  const [sentAmount, receivedAmount] = amount < 0 ? [ownAmount, otherSideAmount] : [otherSideAmount, ownAmount];
+  return {
+    type: 'transfer',
+    amount: sentAmount,
+    currency: source.currency,
+    accountId: source.id,
+    toAccountId: destination.id,
+    toAmount: isSameCurrency && receivedAmount === sentAmount ? null : receivedAmount,
+  };
 }
 
 function describeOriginalAmount({
@@ -61,8 +64,6 @@ export function createTransactionPlanner(
     const { row, account, amount } = resolved;
     const sides = describeSides(resolved);
     return {
-      ...sides,
-      ...describeOriginalAmount(row),
       id: takeExportedId(row) ?? deriveRowId('transaction', account.id, row.date, amount, row.note),
       line: row.line,
       isStored: false,
@@ -73,6 +74,8 @@ export function createTransactionPlanner(
       rawPhrase: null,
       isOneOff: row.exported?.isOneOff ?? false,
       recurringRuleId: null,
+      ...sides,
+      ...describeOriginalAmount(row),
     };
   };
 }
