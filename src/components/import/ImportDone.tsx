@@ -5,11 +5,11 @@ import type { ReactNode } from 'react';
 
 import { describeCounts } from './describeCounts';
 import { useI18n } from '../../contexts/i18n';
-import type { AccountBalance } from '../../domain/netWorth';
-import { describeBalance } from '../accounts/balanceText';
 import type { ImportSummary } from '../../db/csvImport';
+import type { AccountBalance } from '../../domain/netWorth';
 import { useImportUndo } from '../../hooks/useImportCommit';
 import { useNetWorth } from '../../hooks/useNetWorth';
+import { describeBalance } from '../accounts/balanceText';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { IconBadge } from '../ui/IconBadge';
@@ -66,8 +66,8 @@ export function ImportDone({ summary, onPickFile, onUndone }: ImportDoneProps): 
         {balances.length > 0 && (
           <Section title={t('csv.done.balances')}>
             {balances.map((balance) => (
-<BalanceRow key={balance.account.id} {...balance} />
-))}
+              <BalanceRow key={balance.account.id} {...balance} />
+            ))}
           </Section>
         )}
       </ScreenScrollView>

@@ -1,3 +1,4 @@
+import { MAX_NOTE_LENGTH } from '../../constants/limits';
 import type { AccountKind } from '../records';
 import { normalizeText } from '../text';
 
@@ -53,10 +54,10 @@ const ACCOUNT_KIND_PATTERNS: [AccountKind, RegExp][] = [
   ['cash', /\bcash\b|wallet|bargeld|efectivo|especes|dinheiro|现金|現金|財布/],
 ];
 
-const MAX_KEYWORD_LENGTH = 60;
+const MAX_LABEL_LENGTH = 60;
 
 function matchesCell(pattern: RegExp, text: string): boolean {
-  return text !== '' && text.length <= MAX_KEYWORD_LENGTH && pattern.test(normalizeText(text));
+  return text !== '' && text.length <= MAX_LABEL_LENGTH && pattern.test(normalizeText(text));
 }
 
 export function findDirection(text: string): Direction | null {
@@ -90,7 +91,7 @@ export function isSummaryLabel(text: string): boolean {
 
 /** Returns whether text is how a card statement describes the payment of its bill. */
 export function isCardPaymentNote(text: string): boolean {
-  return CARD_PAYMENT.test(text);
+  return CARD_PAYMENT.test(text.slice(0, MAX_NOTE_LENGTH));
 }
 
 export function hasTransferWord(note: string): boolean {

@@ -14,7 +14,13 @@ import {
 import { AMOUNT_ROLES, findHeaderMeanings, type HeaderMeaning } from './headers';
 import { SECONDARY_AMOUNT_PATTERN } from './headerVocabulary';
 import { findColumnIndex, findLayout } from './layouts';
-import { type ColumnMapping, type ColumnRole, type Columns, DATE_ORDERS, type Table } from './types';
+import {
+  type ColumnMapping,
+  type ColumnRole,
+  type Columns,
+  DATE_ORDERS,
+  type Table,
+} from './types';
 import { normalizeText } from '../text';
 
 type Candidate = HeaderMeaning & Column;
@@ -36,7 +42,10 @@ function hasAmountsOrNothing(cells: string[]): boolean {
 /** A name alone misleads: `Valor` can be a date, `Income` a flag and `Account` a number. */
 const CELL_CHECKS: Partial<Record<ColumnRole, (cells: string[]) => boolean>> = {
   date: (cells) =>
-    cells.some((cell) => isDateCell(cell) || DATE_ORDERS.some((order) => parseDate(cleanDateCell(cell), order))),
+    cells.some(
+      (cell) =>
+        isDateCell(cell) || DATE_ORDERS.some((order) => parseDate(cleanDateCell(cell), order)),
+    ),
   amount: (cells) => cells.some(isAmountCell),
   debit: hasAmountsOrNothing,
   credit: hasAmountsOrNothing,
@@ -57,13 +66,19 @@ function countNonZeroCells({ cells }: Column): number {
 /** A currency right after a foreign amount is that amount's, not the account's. */
 function isForeignCurrency({ role, index }: Candidate, fileColumns: Column[]): boolean {
   const previousName = normalizeText(fileColumns[index - 1]?.name ?? '');
-  return role === 'currency' && SECONDARY_AMOUNT_PATTERN.test(previousName) && !/fee|frais/.test(previousName);
+  return (
+    role === 'currency' &&
+    SECONDARY_AMOUNT_PATTERN.test(previousName) &&
+    !/fee|frais/.test(previousName)
+  );
 }
 
 /** Returns the best column of each role that the header names, best first. */
 function matchHeader(fileColumns: Column[]): Candidate[] {
   const candidates = fileColumns
-    .flatMap((column) => findHeaderMeanings(column.name).map((meaning) => ({ ...meaning, ...column })))
+    .flatMap((column) =>
+      findHeaderMeanings(column.name).map((meaning) => ({ ...meaning, ...column })),
+    )
     .filter((candidate) => CELL_CHECKS[candidate.role]?.(candidate.cells) ?? true)
     .filter((candidate) => !isForeignCurrency(candidate, fileColumns))
     .sort(
@@ -75,7 +90,9 @@ function matchHeader(fileColumns: Column[]): Candidate[] {
     );
   const matches: Candidate[] = [];
   for (const candidate of candidates) {
-    const isTaken = matches.some(({ role, index }) => role === candidate.role || index === candidate.index);
+    const isTaken = matches.some(
+      ({ role, index }) => role === candidate.role || index === candidate.index,
+    );
     if (!isTaken) matches.push(candidate);
   }
   return matches;
@@ -93,11 +110,16 @@ function selectAmountMatches(matches: Candidate[]): Candidate[] {
 function findLayoutColumns(header: string[]): Columns {
   const entries = Object.entries(findLayout(header)?.columns ?? {});
   return Object.fromEntries(
-    entries.map(([role, names]) => [role, findColumnIndex(header, names)]).filter(([, index]) => index !== -1),
+    entries
+      .map(([role, names]) => [role, findColumnIndex(header, names)])
+      .filter(([, index]) => index !== -1),
   );
 }
 
-function createValuationMapping(table: Table, { date, account, currency, balance }: Columns): ColumnMapping {
+function createValuationMapping(
+  table: Table,
+  { date, account, currency, balance }: Columns,
+): ColumnMapping {
   const valueColumns = findValueColumns(table, date);
   const balanceColumns = balance === undefined ? valueColumns.slice(0, 1) : [balance];
   return {
@@ -111,18 +133,29 @@ export function detectColumns(table: Table): ColumnDetection {
   const fileColumns = listColumns(table);
   const matches = matchHeader(fileColumns);
   const amountMatches = selectAmountMatches(matches);
-  const usedMatches = [...matches.filter(({ role }) => !AMOUNT_ROLES.includes(role)), ...amountMatches];
+  const usedMatches = [
+    ...matches.filter(({ role }) => !AMOUNT_ROLES.includes(role)),
+    ...amountMatches,
+  ];
   const columns: Columns = {
     ...Object.fromEntries(usedMatches.map(({ role, index }) => [role, index])),
     ...findLayoutColumns(table.header),
   };
-  const listUnusedColumns = (): Column[] => fileColumns.filter(({ index }) => !Object.values(columns).includes(index));
+  const listUnusedColumns = (): Column[] =>
+    fileColumns.filter(({ index }) => !Object.values(columns).includes(index));
   const hasNamedDate = columns.date !== undefined;
   columns.date ??= guessDateColumn(fileColumns);
 
-  const textColumn = columns.payee ?? columns.description ?? columns.category ?? guessNoteColumn(listUnusedColumns());
-  const hasNamedAmount = amountMatches.some(({ language, name }) => language && !BALANCE_OR_AMOUNT_NAME.test(name));
-  const hasOnlyBalances = textColumn === undefined && (!hasNamedAmount || table.header.some(isNetWorthName));
+  const textColumn =
+    columns.payee ??
+    columns.description ??
+    columns.category ??
+    guessNoteColumn(listUnusedColumns());
+  const hasNamedAmount = amountMatches.some(
+    ({ language, name }) => language && !BALANCE_OR_AMOUNT_NAME.test(name),
+  );
+  const hasOnlyBalances =
+    textColumn === undefined && (!hasNamedAmount || table.header.some(isNetWorthName));
   if (table.header.length > 0 && hasOnlyBalances) {
     return { columnMapping: createValuationMapping(table, columns), isGuess: false };
   }
@@ -133,5 +166,8 @@ export function detectColumns(table: Table): ColumnDetection {
   if ((columns.payee ?? columns.description ?? columns.memo) === undefined) {
     columns.description = guessNoteColumn(listUnusedColumns());
   }
-  return { columnMapping: { content: 'transactions', columns, valueColumns: [] }, isGuess: !hasNamedDate || !hasAmount };
+  return {
+    columnMapping: { content: 'transactions', columns, valueColumns: [] },
+    isGuess: !hasNamedDate || !hasAmount,
+  };
 }

@@ -10,7 +10,10 @@ import { normalizeText } from '../text';
 // These functions judge a column by its cells, for what the header does not name.
 
 export function hasAmounts(cells: string[]): boolean {
-  return isMostly(cells.filter((cell) => !isBlankAmount(cell)), isAmountCell);
+  return isMostly(
+    cells.filter((cell) => !isBlankAmount(cell)),
+    isAmountCell,
+  );
 }
 
 export function guessDateColumn(columns: Column[]): number | undefined {
@@ -32,7 +35,8 @@ export function guessAmountColumns(table: Table, columns: Column[]): Columns {
 
 export function guessDirectionColumn(columns: Column[]): number | undefined {
   return columns.find(
-    ({ cells }) => isMostly(cells, findDirection) && cells.some((cell) => findDirection(cell) !== 'transfer'),
+    ({ cells }) =>
+      isMostly(cells, findDirection) && cells.some((cell) => findDirection(cell) !== 'transfer'),
   )?.index;
 }
 
@@ -52,13 +56,22 @@ export function isNetWorthName(name: string): boolean {
 }
 
 function isAccountName(name: string): boolean {
-  const isFlow = findHeaderMeanings(name).some(({ role, language }) => language && (role === 'debit' || role === 'credit'));
-  return name !== '' && !isFlow && !isNetWorthName(name) && !DERIVED_COLUMN_PATTERN.test(normalizeText(name));
+  const isFlow = findHeaderMeanings(name).some(
+    ({ role, language }) => language && (role === 'debit' || role === 'credit'),
+  );
+  return (
+    name !== '' &&
+    !isFlow &&
+    !isNetWorthName(name) &&
+    !DERIVED_COLUMN_PATTERN.test(normalizeText(name))
+  );
 }
 
 /** Returns the columns of accounts' balances, or that of their total when there are none. */
 export function findValueColumns(table: Table, dateIndex: number | undefined): number[] {
-  const numericColumns = listColumns(table).filter(({ index, cells }) => index !== dateIndex && hasAmounts(cells));
+  const numericColumns = listColumns(table).filter(
+    ({ index, cells }) => index !== dateIndex && hasAmounts(cells),
+  );
   const accountColumns = numericColumns.filter(({ name }) => isAccountName(name));
   if (accountColumns.length > 0) return accountColumns.map(({ index }) => index);
   const totalColumn = numericColumns.find(({ name }) => isNetWorthName(name)) ?? numericColumns[0];

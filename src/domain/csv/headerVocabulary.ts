@@ -137,7 +137,8 @@ export const HEADER_NAMES: Record<Language, Partial<Record<ColumnRole, string>>>
     balance: '残高, 差引残高, 取引後残高, 現在高, 評価額',
     currency: '通貨',
     payee: '利用店名・商品名, ご利用店名, 利用店名, ご利用先, 利用先, 取引先, 店名, お店, 摘要内容',
-    description: '内容, 取引内容, お取引内容, お取り扱い内容, 入出金内容, ご利用内容, 摘要, 品目, 詳細1',
+    description:
+      '内容, 取引内容, お取引内容, お取り扱い内容, 入出金内容, ご利用内容, 摘要, 品目, 詳細1',
     memo: 'メモ, 備考, 詳細2',
     category: '大項目, カテゴリ, カテゴリー, 費目, 中項目',
     account: '保有金融機関, 口座, 口座名',

@@ -134,22 +134,47 @@ test('a manual mapping replaces the detected columns', async () => {
 describe('columns', () => {
   test.each([
     ['a year, month and day column', 'Year,Month,Day,Item,Amount\n2026,3,4,Tea,-3'],
-    ['a foreign amount and its currency', 'Date,Item,Original Amount,Currency,Amount\n2026-03-04,Tea,450,JPY,-3'],
-    ['an empty column of the same name', 'Date,Item,Amount (billed),Amount (posted)\n2026-03-04,Tea,0,-3'],
-    ['unnamed debit and credit columns', '2026-03-04,Tea,3.00,,97.00\n2026-03-05,Pay,,50.00,147.00'],
+    [
+      'a foreign amount and its currency',
+      'Date,Item,Original Amount,Currency,Amount\n2026-03-04,Tea,450,JPY,-3',
+    ],
+    [
+      'an empty column of the same name',
+      'Date,Item,Amount (billed),Amount (posted)\n2026-03-04,Tea,0,-3',
+    ],
+    [
+      'unnamed debit and credit columns',
+      '2026-03-04,Tea,3.00,,97.00\n2026-03-05,Pay,,50.00,147.00',
+    ],
   ])('are found in a file with %s', async (_, text) => {
     const [row] = (await readCsv(text)).rows;
 
-    expect(row).toMatchObject({ date: '2026-03-04', note: 'Tea', amount: '-3', account: { currency: null } });
+    expect(row).toMatchObject({
+      date: '2026-03-04',
+      note: 'Tea',
+      amount: '-3',
+      account: { currency: null },
+    });
   });
 
   test.each([
     ['dates across the top', 'Account,2026-01-31,2026-02-28\nCash,100,200\nTotal,100,200'],
-    ['income beside the balances', 'Date,Cash,Income,Net worth\n2026-01-31,100,5,100\n2026-02-28,200,5,200'],
+    [
+      'income beside the balances',
+      'Date,Cash,Income,Net worth\n2026-01-31,100,5,100\n2026-02-28,200,5,200',
+    ],
   ])('of a spreadsheet with %s become valuations', async (_, text) => {
     expect((await readCsv(text)).rows).toMatchObject([
       { type: 'valuation', date: '2026-01-31', amount: '100', account: { name: 'Cash' } },
       { type: 'valuation', date: '2026-02-28', amount: '200', account: { name: 'Cash' } },
     ]);
   });
+});
+
+test('a line with no date or amount continues the note above it', async () => {
+  const reading = await readCsv(
+    joinLines(HEADER, '2026-03-04,DEBIT PURCHASE,-6.50', ',NOODLE BAR,'),
+  );
+
+  expect(reading).toMatchObject({ rows: [{ note: 'DEBIT PURCHASE NOODLE BAR' }], errors: [] });
 });

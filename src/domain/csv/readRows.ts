@@ -1,6 +1,11 @@
 import Big from 'big.js';
 
-import { MAX_AMOUNT, MAX_BALANCE, MAX_IMPORT_ROW_COUNT } from '../../constants/limits';
+import {
+  MAX_AMOUNT,
+  MAX_BALANCE,
+  MAX_IMPORT_ROW_COUNT,
+  MAX_NOTE_LENGTH,
+} from '../../constants/limits';
 import type { LocalDate } from '../dates';
 import { getCell } from './cells';
 import { isStatementBalanceLabel, isSummaryLabel } from './cellVocabulary';
@@ -77,8 +82,9 @@ export async function readRows(
     if (row.cells.some((cell) => isStatementBalanceLabel(cell.trim()))) return;
     if (!hasAmount && dateCell === '') {
       const text = readNote(reader, row, false);
-      if (continuableRow && text !== '')
+      if (continuableRow && continuableRow.note.length <= MAX_NOTE_LENGTH) {
         continuableRow.note = `${continuableRow.note} ${text}`.trim();
+      }
     } else if (hasAmount || hasDateLikeCell) {
       errors.push(createRowError(row, dateCell === '' ? 'missingDate' : 'invalidDate', dateCell));
       continuableRow = undefined;

@@ -61,7 +61,9 @@ function removePadding(text: string): string {
 }
 
 function separateHeader(allRows: TableRow[]): Grid {
-  const firstRows = allRows.slice(0, MAX_TITLE_ROW_COUNT).map(({ cells }) => cells.slice(0, MAX_COLUMN_COUNT));
+  const firstRows = allRows
+    .slice(0, MAX_TITLE_ROW_COUNT)
+    .map(({ cells }) => cells.slice(0, MAX_COLUMN_COUNT));
   const headerIndex = findHeaderIndex(firstRows);
   const header = firstRows[headerIndex]?.map((cell) => cell.trim()) ?? [];
   const grid = { header, rows: allRows.slice(headerIndex + 1) };

@@ -56,7 +56,9 @@ export function joinDateParts({ header, rows }: Grid): Grid {
   const isNumber = (index: number): boolean => /^\s*\d{1,4}\s*$/.test(rows[0]?.cells[index] ?? '');
   if (![year, month, day].every(isNumber)) return { header, rows };
   const joinCells = (cells: string[], date: string): string[] =>
-    cells.flatMap((cell, index) => (index === year || index === month ? [] : index === day ? date : cell));
+    cells.flatMap((cell, index) =>
+      index === year || index === month ? [] : index === day ? date : cell,
+    );
   return {
     header: joinCells(header, header[day] ?? ''),
     rows: rows.map((row) => {

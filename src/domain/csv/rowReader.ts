@@ -70,7 +70,11 @@ export function createRowReader(table: Table, mapping: Mapping): RowReader {
       const cell = parseAmountCell(text);
       if (!cell) throw new InvalidRowError(createRowError(row, 'invalidAmount', text));
       const currency = cell.currency ?? headerCurrencies[columnIndex] ?? null;
-      return { value: toAmountValue(cell, decimalMark), currency, hasDirectionMark: cell.hasDirectionMark };
+      return {
+        value: toAmountValue(cell, decimalMark),
+        currency,
+        hasDirectionMark: cell.hasDirectionMark,
+      };
     },
 
     readCurrency(row, role) {

@@ -25,7 +25,8 @@ function describeSides({ row, account, amount, otherAccount, otherAmount }: Reso
     return { type, amount: ownAmount, currency, accountId: id, toAccountId: null, toAmount: null };
   }
   const [source, destination] = amount < 0 ? [account, other] : [other, account];
-  const [sentAmount, receivedAmount] = amount < 0 ? [ownAmount, otherSideAmount] : [otherSideAmount, ownAmount];
+  const [sentAmount, receivedAmount] =
+    amount < 0 ? [ownAmount, otherSideAmount] : [otherSideAmount, ownAmount];
   return {
     type: 'transfer',
     amount: sentAmount,
