@@ -1,5 +1,6 @@
 import { createFakeCloudCopy, type FakeCloudCopy } from './cloudCopy';
 import { getFakeRateHistory, getFakeRates } from './rates';
+import type { SyncRecord } from '../../src/domain/records';
 import { syncRecordSchema } from '../../src/domain/recordSchemas';
 import { ApiError } from '../../src/services/api/apiError';
 import type { Api, LiveListener } from '../../src/services/api/types';
@@ -13,6 +14,8 @@ const MAX_BATCH_SIZE = 1000;
 export interface FakeServer extends Api {
   /** Creates the user if the address has none. */
   getCloudCopy(email: string): FakeCloudCopy;
+  /** Replace it to make the server refuse other records. */
+  isRecordValid(record: SyncRecord): boolean;
   /** Ends every session, as their expiry does. */
   endSessions(): void;
 }
@@ -61,7 +64,8 @@ export function createFakeServer(): FakeServer {
     notifyListeners(() => false);
   }
 
-  return {
+  const server: FakeServer = {
+    isRecordValid: (record) => syncRecordSchema.safeParse(record).success,
     getCloudCopy: (email) => ensureCloudCopy(ensureUserId(email)),
     endSessions: () => endSessions([...userIdByToken.keys()]),
 
@@ -91,7 +95,7 @@ export function createFakeServer(): FakeServer {
       const userId = authenticate(token);
       if (records.length > MAX_BATCH_SIZE) throw new ApiError({ kind: 'batchTooLarge' });
       const indexes = records.flatMap((record, index) =>
-        syncRecordSchema.safeParse(record).success ? [] : [index],
+        server.isRecordValid(record) ? [] : [index],
       );
       if (indexes.length > 0) throw new ApiError({ kind: 'invalidRecords', indexes });
       if (ensureCloudCopy(userId).storeRecords(records) === 0) return;
@@ -108,4 +112,5 @@ export function createFakeServer(): FakeServer {
     getRateHistory: async (fromYear) => getFakeRateHistory(fromYear),
     async sendEvents() {},
   };
+  return server;
 }

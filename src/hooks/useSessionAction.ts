@@ -1,7 +1,7 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useRef } from 'react';
 
-import { LEDGER_QUERY_KEY, RATE_TABLES_QUERY_KEY } from './useLedger';
+import { LEDGER_QUERY_KEY } from './useLedger';
 
 interface SessionAction<Input> {
   start(input: Input): void;
@@ -22,7 +22,6 @@ export function useSessionAction<Input = void>(
       isRunning.current = false;
       // A screen that opens later would show its cached rows until its refetch ends.
       queryClient.removeQueries({ queryKey: [LEDGER_QUERY_KEY], type: 'inactive' });
-      void queryClient.invalidateQueries({ queryKey: RATE_TABLES_QUERY_KEY });
     },
   });
 

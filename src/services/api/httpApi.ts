@@ -5,7 +5,7 @@ import { ApiError } from './apiError';
 import type { paths } from './generated';
 import {
   describeErrorResponse,
-  emptyBodySchema,
+  noContentSchema,
   pullPageSchema,
   pushResponseSchema,
   rateHistorySchema,
@@ -43,7 +43,7 @@ export function createHttpApi(baseUrl: string): Api {
       .finally(() => clearTimeout(timer));
 
     if (response.status >= 300) throw new ApiError(describeErrorResponse(response));
-    const body = bodySchema.safeParse(response.data);
+    const body = bodySchema.safeParse(response.status === 204 ? null : response.data);
     if (!body.success) throw new ApiError({ kind: 'invalidResponse' });
     return body.data;
   }
@@ -51,17 +51,17 @@ export function createHttpApi(baseUrl: string): Api {
   return {
     async requestCode(email, language) {
       const data: ApiSchemas['CodeRequest'] = { email, language };
-      await sendRequest({ method: 'POST', url: '/auth/code', data }, emptyBodySchema);
+      await sendRequest({ method: 'POST', url: '/auth/code', data }, noContentSchema);
     },
     verifyCode(email, code) {
       const data: ApiSchemas['VerifyRequest'] = { email, code };
       return sendRequest({ method: 'POST', url: '/auth/verify', data }, signInGrantSchema);
     },
     async revokeToken(token) {
-      await sendRequest({ method: 'DELETE', url: '/auth/session', token }, emptyBodySchema);
+      await sendRequest({ method: 'DELETE', url: '/auth/session', token }, noContentSchema);
     },
     async deleteUser(token) {
-      await sendRequest({ method: 'DELETE', url: '/users/me', token }, emptyBodySchema);
+      await sendRequest({ method: 'DELETE', url: '/users/me', token }, noContentSchema);
     },
     async pushRecords(token, records) {
       const data: ApiSchemas['PushRequest'] = { records };
@@ -92,7 +92,7 @@ export function createHttpApi(baseUrl: string): Api {
     },
     async sendEvents(events) {
       const data: ApiSchemas['EventBatch'] = { events };
-      await sendRequest({ method: 'POST', url: '/events', data }, emptyBodySchema);
+      await sendRequest({ method: 'POST', url: '/events', data }, noContentSchema);
     },
   };
 }

@@ -8,7 +8,8 @@ import { RATE_BASE_CURRENCY } from '../../domain/rates';
 
 const DEFAULT_RETRY_AFTER_SECONDS = 60;
 
-export const emptyBodySchema = z.literal('');
+/** The schema of a 204. An empty 200, as from a captive portal, confirms nothing. */
+export const noContentSchema = z.null();
 
 export const signInGrantSchema: z.ZodType<ApiSchemas['VerifyResponse']> = z.object({
   token: z.string().min(1),
