@@ -112,7 +112,7 @@ export const GRAMMAR: Grammar = {
     purpose: 'für, fürs, fuer',
     source: 'von, vom, aus',
     destination: 'auf, aufs, nach, zu, zum, zur, ins, in, an',
-    instrument: 'mit, per, über, via, in',
+    instrument: 'mit, per, via, in',
     conjunction: 'und, plus, sowie',
     separator: 'dann, danach, und dann, außerdem',
     plain: 'in der bar, an der bar, einer bar, die bar',

@@ -76,7 +76,7 @@ export const GRAMMAR: Grammar = {
   months: listNames(`january|jan february|feb march|mar april|apr may june|jun july|jul august|aug
     september|sep|sept october|oct november|nov december|dec`),
   timeUnits: {
-    day: 'day, days',
+    day: 'day, days, nights',
     week: 'week, weeks, wk, wks',
     month: 'month, months, mo',
     year: 'year, years, yr, yrs',

@@ -78,7 +78,12 @@ export const GRAMMAR: Grammar = {
   ),
   months: listNames(`enero|ene febrero|feb marzo abril|abr mayo junio|jun julio|jul agosto|ago
     septiembre|setiembre|sep|sept octubre|oct noviembre|nov diciembre|dic`),
-  timeUnits: { day: 'día, días', week: 'semana, semanas', month: 'mes, meses', year: 'año, años' },
+  timeUnits: {
+    day: 'día, días, noches',
+    week: 'semana, semanas',
+    month: 'mes, meses',
+    year: 'año, años',
+  },
   periodOffsets: {
     [-1]: 'pasado, pasada, último, última, últimos, últimas, anterior',
     0: 'este, esta',

@@ -63,7 +63,7 @@ export const GRAMMAR: Grammar = {
   months: listNames(`janvier|janv|jan février|févr|fév mars avril|avr mai juin juillet|juil août
     septembre octobre|oct novembre|nov décembre|déc`),
   timeUnits: {
-    day: 'jour, jours',
+    day: 'jour, jours, nuits',
     week: 'semaine, semaines',
     month: 'mois, mois-ci',
     year: 'an, ans, année, années',

@@ -75,7 +75,7 @@ export const GRAMMAR: Grammar = {
     yearly: '毎年, 年額, 年ごと, / 年',
   },
   accountHints: {
-    cash: '現金, キャッシュ, 財布',
+    cash: '現金, キャッシュ',
     bank: '銀行, 口座, 銀行口座, 普通預金, デビット, デビットカード',
     savings: '貯金, 貯蓄, 貯蓄口座, 貯金口座, 定期預金',
     card: 'カード',

@@ -73,7 +73,12 @@ export const GRAMMAR: Grammar = {
     sexta|sexta-feira sábado|fim-de-semana|final-de-semana|fds`),
   months: listNames(`janeiro|jan fevereiro|fev março abril|abr maio junho|jun julho|jul agosto|ago
     setembro outubro novembro|nov dezembro`),
-  timeUnits: { day: 'dia, dias', week: 'semana, semanas', month: 'mês, meses', year: 'ano, anos' },
+  timeUnits: {
+    day: 'dia, dias, noites',
+    week: 'semana, semanas',
+    month: 'mês, meses',
+    year: 'ano, anos',
+  },
   periodOffsets: {
     [-2]: 'retrasado, retrasada',
     [-1]: 'passado, passada, último, última, últimos, últimas',

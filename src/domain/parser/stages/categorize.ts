@@ -3,6 +3,7 @@ import type { CategoryType } from '../../records';
 import { normalizeText } from '../../text';
 import { findMatches } from '../categories/findMatches';
 import { MIN_CERTAIN_SCORE, type RankedMatch, rankMatches } from '../categories/rankMatches';
+import type { CategoryTerm } from '../categories/vocabularyIndex';
 import type { Environment } from '../environment';
 import { type Token, tokenize } from '../text/tokenize';
 import { isFieldWord, type Word } from '../words';
@@ -52,10 +53,10 @@ export function categorizeItem(
   if (learned && (direction.type ?? learned.type) === learned.type) return learned;
 
   const matches = rankWords(words, environment).filter(
-    (match) => !isRefundMatch(match) || !mentionsLoan(words, environment),
+    (match) => !isRefundTerm(match.term) || !mentionsLoan(words, environment),
   );
   // "Refund for the shoes I bought" is a refund in spite of its verb.
-  const namesRefund = isRefundMatch(matches[0]);
+  const namesRefund = isRefundTerm(matches[0]?.term);
   const impliedCategory = namesRefund ? 'refund' : direction.impliedCategory;
   const type = impliedCategory ? 'income' : (direction.type ?? inferType(matches, direction));
   const match = matches.find(({ term }) => term.type === type);
@@ -71,14 +72,16 @@ export function categorizeItem(
   return { categoryId: match.term.categoryId, type, certainty };
 }
 
-function isRefundMatch(match: RankedMatch | undefined): boolean {
-  return match?.term.categoryId === DEFAULT_CATEGORIES.refund.id;
+function isRefundTerm(term: CategoryTerm | undefined): boolean {
+  return term?.categoryId === DEFAULT_CATEGORIES.refund.id;
 }
 
 /** The "remboursement" of a loan is a repayment, and no refund. */
 function mentionsLoan(words: readonly Word[], { lexicon }: Environment): boolean {
   return words.some(
-    ({ tokens }) => lexicon.meanings.values.get(tokens[0]?.text ?? '')?.accountHint === 'loan',
+    ({ tokens, term }) =>
+      !isRefundTerm(term) &&
+      lexicon.meanings.values.get(tokens[0]?.text ?? '')?.accountHint === 'loan',
   );
 }
 

@@ -2,6 +2,7 @@ import { isCjkScript } from '../text/tokenize';
 import { isContentWord, type NumberValue, type Word } from '../words';
 
 const MAX_MODEL_NUMBER = 30;
+const MAX_ITEM_COUNT = 100;
 /** A longer numeral is a phone or reference number. */
 const MAX_AMOUNT_DIGIT_COUNT = 9;
 
@@ -18,7 +19,9 @@ export function gradeNumber(
   const next = words[endIndex];
   if (!word) return undefined;
   if (word.script === 'hiragana' && words.length > endIndex - startIndex) return undefined;
-  if (isCounted(words, endIndex)) return 'count';
+  // 本 counts bottles in "2本", and is a book in "タクシー1500本1200".
+  const precedesItem = next?.term !== undefined && magnitude > MAX_ITEM_COUNT;
+  if (isCounted(words, endIndex) && !precedesItem) return 'count';
   if (isFormatted) return 'money';
   if (previous?.meaning.modelName && magnitude <= MAX_MODEL_NUMBER) return 'count';
 
