@@ -42,5 +42,5 @@ export async function getAccountHistory(
   const firstDate = (await getAccountFirstDates(session, today)).get(accountId) ?? today;
   const span = getHistorySpan(range, firstDate, today);
   const [activity] = await listAccountActivities(session, new Map([[accountId, firstDate]]), span);
-  return activity ? calculateAccountPoints(activity, span, listPeriodEnds(span)) : [];
+  return activity ? calculateAccountPoints(activity, span.startDate, listPeriodEnds(span)) : [];
 }

@@ -1,5 +1,5 @@
 import { type LocalDate, toLocalDate } from './dates';
-import { getPeriod, type HistorySpan, type Period } from './historySpan';
+import type { Period, PeriodEnd } from './historySpan';
 import type { MinorUnits } from './money';
 import type { AccountBalance } from './netWorth';
 
@@ -50,21 +50,20 @@ export const EMPTY_TOTALS: PeriodTotals = {
   investmentIncome: 0,
 };
 
-/** Returns the point of span.startDate, then one for each of periodEnds, in the account's currency. */
+/** Returns the point of startDate, then one for each of periodEnds, in the account's currency. */
 export function calculateAccountPoints(
   activity: AccountActivity,
-  span: HistorySpan,
-  periodEnds: readonly LocalDate[],
+  startDate: LocalDate,
+  periodEnds: readonly PeriodEnd[],
 ): AccountPoint[] {
   const { account, firstDate, totalsByPeriod, valuationsByPeriod } = activity;
   const creationDate = toLocalDate(new Date(account.createdAt));
-  let isCounted = firstDate <= span.startDate;
+  let isCounted = firstDate <= startDate;
   let hasValuation = activity.latestValuation !== null;
   let balance = isCounted ? activity.balance : 0;
-  const points = [{ date: span.startDate, value: balance, saved: 0, market: 0, other: 0 }];
+  const points = [{ date: startDate, value: balance, saved: 0, market: 0, other: 0 }];
 
-  for (const date of periodEnds) {
-    const period = getPeriod(date, span);
+  for (const { period, date } of periodEnds) {
     const totals = totalsByPeriod.get(period) ?? EMPTY_TOTALS;
     const saved = totals.amount - totals.transferAmount - totals.investmentIncome;
     let market = totals.investmentIncome;

@@ -39,14 +39,21 @@ export function getPeriod(date: LocalDate, { resolution }: HistorySpan): Period 
   return resolution === 'day' ? date : getMonth(date);
 }
 
+export interface PeriodEnd {
+  period: Period;
+  date: LocalDate;
+}
+
 /** Returns the last date of each period after startDate; the final one is endDate. */
-export function listPeriodEnds({ startDate, endDate, resolution }: HistorySpan): LocalDate[] {
-  const dates: LocalDate[] = [];
+export function listPeriodEnds(span: HistorySpan): PeriodEnd[] {
+  const { startDate, endDate, resolution } = span;
+  const periodEnds: PeriodEnd[] = [];
   let date = startDate;
   while (date < endDate) {
     date = shiftDays(date, 1);
-    if (resolution === 'month') date = getMonthEnd(getMonth(date));
-    dates.push(date < endDate ? date : endDate);
+    const period = getPeriod(date, span);
+    if (resolution === 'month') date = getMonthEnd(period);
+    periodEnds.push({ period, date: date < endDate ? date : endDate });
   }
-  return dates;
+  return periodEnds;
 }

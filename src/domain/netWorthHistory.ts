@@ -1,6 +1,11 @@
-import { type AccountActivity, calculateAccountPoints, type HistoryPoint } from './accountHistory';
+import {
+  type AccountActivity,
+  type AccountPoint,
+  calculateAccountPoints,
+  type HistoryPoint,
+} from './accountHistory';
 import type { Currency } from './currencies';
-import { getMonth, type LocalDate } from './dates';
+import { getMonth } from './dates';
 import { type HistorySpan, listPeriodEnds } from './historySpan';
 import type { MinorUnits } from './money';
 import { convertAmount, findRateTable, type RateTable } from './rates';
@@ -28,14 +33,30 @@ export function calculateChange(points: readonly HistoryPoint[]): MinorUnits {
   return (points.at(-1)?.value ?? 0) - (points[0]?.value ?? 0);
 }
 
-/** The current month uses the latest table, as the live net worth does, even one dated next month. */
-function findPointRateTable(
-  tables: readonly RateTable[],
-  date: LocalDate,
-  today: LocalDate,
-): RateTable | undefined {
-  const month = getMonth(date);
-  return month === getMonth(today) ? tables.at(-1) : findRateTable(tables, month);
+/** Converts each point at its month's table, else at the nearest one that has both currencies. */
+function convertPoints(
+  points: AccountPoint[],
+  currency: Currency,
+  baseCurrency: Currency,
+  rateTables: readonly RateTable[],
+): AccountPoint[] {
+  if (currency === baseCurrency) return points;
+  const tables = rateTables.filter((table) => isConvertible(currency, baseCurrency, table));
+  const currentMonth = getMonth(points.at(-1)?.date ?? '');
+  return points.map(({ date, value, saved, market, other }) => {
+    const month = getMonth(date);
+    // The live net worth uses the latest table, even one that is dated next month.
+    const table = month === currentMonth ? tables.at(-1) : findRateTable(tables, month);
+    const convertToBase = (amount: MinorUnits): MinorUnits =>
+      convertAmount(amount, currency, baseCurrency, table) ?? 0;
+    return {
+      date,
+      value: convertToBase(value),
+      saved: convertToBase(saved),
+      market: convertToBase(market),
+      other: convertToBase(other),
+    };
+  });
 }
 
 /** Every account of activities must be convertible to baseCurrency at the last of rateTables. */
@@ -46,35 +67,24 @@ export function calculateNetWorthHistory(
   rateTables: readonly RateTable[],
 ): NetWorthHistory {
   const periodEnds = listPeriodEnds(span);
-  const values: MinorUnits[] = [];
-  let saved = 0;
-  let market = 0;
-  let other = 0;
+  const pointsByAccount = activities.map((activity) => {
+    const accountPoints = calculateAccountPoints(activity, span.startDate, periodEnds);
+    return convertPoints(accountPoints, activity.account.currency, baseCurrency, rateTables);
+  });
 
-  for (const activity of activities) {
-    const { currency } = activity.account;
-    // A month whose table lacks the currency takes the nearest table that has it.
-    const tables =
-      currency === baseCurrency
-        ? []
-        : rateTables.filter((table) => isConvertible(currency, baseCurrency, table));
-    const convertToBase = (amount: MinorUnits, table: RateTable | undefined): MinorUnits =>
-      convertAmount(amount, currency, baseCurrency, table) ?? 0;
-    calculateAccountPoints(activity, span, periodEnds).forEach((point, index) => {
-      const table =
-        tables.length > 0 ? findPointRateTable(tables, point.date, span.endDate) : undefined;
-      values[index] = (values[index] ?? 0) + convertToBase(point.value, table);
-      saved += convertToBase(point.saved, table);
-      market += convertToBase(point.market, table);
-      other += convertToBase(point.other, table);
+  const change = { saved: 0, market: 0, currency: 0, other: 0 };
+  const dates = [span.startDate, ...periodEnds.map(({ date }) => date)];
+  const points = dates.map((date) => ({ date, value: 0 }));
+  for (const accountPoints of pointsByAccount) {
+    accountPoints.forEach(({ value, saved, market, other }, index) => {
+      const point = points[index];
+      if (point) point.value += value;
+      change.saved += saved;
+      change.market += market;
+      change.other += other;
     });
   }
-
-  const points = [span.startDate, ...periodEnds].map((date, index) => ({
-    date,
-    value: values[index] ?? 0,
-  }));
   // What remains is rate movement, the spread of transfers between currencies, and rounding.
-  const currency = calculateChange(points) - saved - market - other;
-  return { points, change: { saved, market, currency, other } };
+  change.currency = calculateChange(points) - change.saved - change.market - change.other;
+  return { points, change };
 }

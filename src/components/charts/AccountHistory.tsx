@@ -2,8 +2,7 @@ import { type ReactNode, useState } from 'react';
 
 import { HistoryPanel } from './HistoryPanel';
 import { useReferenceData } from '../../contexts/referenceData';
-import { negateAmount } from '../../domain/money';
-import { isLiabilityKind } from '../../domain/records';
+import { applyKindSign } from '../../domain/netWorth';
 import { DEFAULT_HISTORY_RANGE, useAccountHistory } from '../../hooks/useHistory';
 
 /** An account's balance over time, for a SummaryCard. A liability is drawn as positive debt. */
@@ -13,9 +12,10 @@ export function AccountHistory({ accountId }: { accountId: string }): ReactNode 
   const query = useAccountHistory(accountId, range);
   if (!account) return null;
 
-  const points = isLiabilityKind(account.kind)
-    ? query.data?.map(({ date, value }) => ({ date, value: negateAmount(value) }))
-    : query.data;
+  const points = query.data?.map(({ date, value }) => ({
+    date,
+    value: applyKindSign(value, account.kind),
+  }));
   return (
     <HistoryPanel
       query={query}
