@@ -2,13 +2,12 @@ import type { ReactNode } from 'react';
 
 import { useI18n } from '../../contexts/i18n';
 import { useReferenceData } from '../../contexts/referenceData';
-import { negateAmount } from '../../domain/money';
 import type { KindTotal } from '../../domain/netWorth';
 import { isLiabilityKind } from '../../domain/records';
 import { useSettings } from '../../stores/settings';
-import { IconBadge } from '../ui/IconBadge';
+import { AccountIcon } from '../accounts/AccountIcon';
+import { describeBalance } from '../accounts/balanceText';
 import { ListRow } from '../ui/ListRow';
-import { ACCOUNT_KIND_APPEARANCE } from '../ui/recordAppearance';
 
 const MIN_SHOWN_SHARE = 0.01;
 
@@ -19,10 +18,10 @@ interface KindRowProps {
 }
 
 export function KindRow({ kindTotal: { kind, total, accounts }, share }: KindRowProps): ReactNode {
-  const { t, formatMoney, formatPercent } = useI18n();
+  const i18n = useI18n();
+  const { t, formatPercent } = i18n;
   const { baseCurrency } = useReferenceData();
   const areAmountsHidden = useSettings((settings) => settings.areAmountsHidden);
-  const isLiability = isLiabilityKind(kind);
   const excludedNames = accounts
     .filter(({ convertedBalance }) => convertedBalance === null)
     .map(({ account }) => account.name);
@@ -35,18 +34,19 @@ export function KindRow({ kindTotal: { kind, total, accounts }, share }: KindRow
     if (share === 0 || areAmountsHidden) return undefined;
     const percent =
       share < MIN_SHOWN_SHARE ? `<${formatPercent(MIN_SHOWN_SHARE)}` : formatPercent(share);
-    return t(`netWorth.kinds.${isLiability ? 'liabilityShare' : 'assetShare'}`, { percent });
+    return t(`netWorth.kinds.${isLiabilityKind(kind) ? 'liabilityShare' : 'assetShare'}`, {
+      percent,
+    });
   };
-  const debtCaption = t(total > 0 ? 'accounts.inCredit' : 'accounts.owed');
-  const amount = isLiability && total < 0 ? negateAmount(total) : total;
+  const { value, qualifier } = describeBalance(i18n, total, baseCurrency, kind);
   return (
     <ListRow
-      leading={<IconBadge shape="square" {...ACCOUNT_KIND_APPEARANCE[kind]} />}
+      leading={<AccountIcon kind={kind} />}
       title={t(`common.accountKinds.${kind}`)}
       subtitle={getSubtitle()}
       subtitleColor={excludedNames.length > 0 ? 'warning' : undefined}
-      value={hasTotal ? formatMoney(amount, baseCurrency) : undefined}
-      valueCaption={isLiability ? debtCaption : undefined}
+      value={hasTotal ? value : undefined}
+      valueCaption={qualifier ?? undefined}
     />
   );
 }

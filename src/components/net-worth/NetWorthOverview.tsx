@@ -9,6 +9,7 @@ import { RateBanners } from './RateBanners';
 import { useReferenceData } from '../../contexts/referenceData';
 import { DEFAULT_HISTORY_RANGE, useNetWorthHistory } from '../../hooks/useHistory';
 import { useNetWorth } from '../../hooks/useNetWorth';
+import { ValuationSection } from '../accounts/ValuationSection';
 import { HistoryPanel } from '../charts/HistoryPanel';
 import { QueryState } from '../ui/QueryState';
 
@@ -37,6 +38,7 @@ export function NetWorthOverview(): ReactNode {
       {history && <ChangeBreakdown history={history} />}
       <KindBreakdown byKind={netWorth.byKind} />
       {activeAccounts.length > 0 && <CheckInCard />}
+      <ValuationSection />
       <InsightsTile />
     </>
   );
