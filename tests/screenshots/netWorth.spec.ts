@@ -13,14 +13,18 @@ async function openDemoNetWorth(page) {
   await expect(page.getByRole('img', { name: CHART_NAME })).toBeVisible();
 }
 
+function scrollToText(page, text) {
+  return page.getByText(text).evaluate((element) => element.scrollIntoView());
+}
+
 test('net worth', async ({ page }) => {
   await openDemoNetWorth(page);
   await captureScreen(page, 'net-worth');
 
-  await page.getByText('By kind').evaluate((heading) => heading.scrollIntoView());
+  await scrollToText(page, 'What changed');
   await captureScreen(page, 'net-worth-kinds');
 
-  await page.getByText('Coming soon').scrollIntoViewIfNeeded();
+  await scrollToText(page, 'Coming soon');
   await captureScreen(page, 'net-worth-end');
 });
 

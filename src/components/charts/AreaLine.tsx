@@ -6,6 +6,8 @@ import { useTheme } from '../../contexts/theme';
 
 /** The room that LineChart leaves above a point at its full height. */
 export const LINE_TOP_PADDING = 10;
+/** LineChart draws this far above its container's bottom, and clips what passes the top. */
+const LINE_BOTTOM_OFFSET = 11;
 
 /** A LineChart that fills its width, with no axes, labels or data points. */
 export const BARE_LINE_PROPS = {
@@ -19,7 +21,7 @@ export const BARE_LINE_PROPS = {
   yAxisThickness: 0,
   xAxisThickness: 0,
   xAxisLabelsHeight: 0,
-  yAxisExtraHeight: 0,
+  yAxisExtraHeight: LINE_BOTTOM_OFFSET,
 };
 
 interface AreaLineProps {
@@ -45,6 +47,8 @@ export const AreaLine = memo(function AreaLine({
       width={width}
       height={height}
       maxValue={height}
+      // The area's right edge comes from this mean spacing, not from the points' own.
+      spacing={width / (points.length - 1)}
       areaChart
       color={onGradient}
       startFillColor={onGradient}

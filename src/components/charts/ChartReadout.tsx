@@ -38,7 +38,8 @@ export function ChartReadout({ points, selectedPoint, currency }: ChartReadoutPr
     });
   };
   return (
-    <View style={[styles.pill, { backgroundColor: colors.gradientOverlay }]}>
+    // gradientOverlay is too light under small text to keep its contrast.
+    <View style={[styles.pill, { backgroundColor: colors.gradientCircle }]}>
       {!selectedPoint && points.length > 1 && <TrendIcon size={14} color={colors.onGradient} />}
       <Text variant="captionStrong" color="onGradient" style={styles.text}>
         {getText()}

@@ -30,7 +30,7 @@ export const netWorth: Messages['netWorth'] = {
     since: 'Seit {{date}}',
     saved: {
       title: 'Gespart',
-      subtitle: 'Einnahmen minus Ausgaben',
+      subtitle: 'Einnahmen − Ausgaben',
     },
     market: {
       title: 'Markt',
