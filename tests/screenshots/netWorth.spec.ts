@@ -71,6 +71,14 @@ test('no account, then the first day', async ({ page }) => {
   await captureScreen(page, 'net-worth-first-day');
 });
 
+test("a liability's history", async ({ page }) => {
+  await openApp(page, '/accounts', { isDemo: true });
+  await getButton(page, /^Visa/).click();
+  await page.getByRole('radio', { name: '3M' }).click();
+  await expect(page.getByText(/since Oct 13, 2026$/)).toBeVisible();
+  await captureScreen(page, 'account-history-liability');
+});
+
 test.describe('German on a small phone', () => {
   test.use({ viewport: { width: 320, height: 1400 }, locale: 'de-DE' });
 

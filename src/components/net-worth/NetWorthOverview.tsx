@@ -11,6 +11,7 @@ import { DEFAULT_HISTORY_RANGE, useNetWorthHistory } from '../../hooks/useHistor
 import { useNetWorth } from '../../hooks/useNetWorth';
 import { ValuationSection } from '../accounts/ValuationSection';
 import { HistoryPanel } from '../charts/HistoryPanel';
+import { IndependenceCard } from '../independence/IndependenceCard';
 import { QueryState } from '../ui/QueryState';
 
 /** The tab's cards, for a ledger that has an account. */
@@ -35,6 +36,7 @@ export function NetWorthOverview(): ReactNode {
           onRangeChange={setRange}
         />
       </NetWorthSummary>
+      <IndependenceCard />
       {history && <ChangeBreakdown history={history} />}
       <KindBreakdown byKind={netWorth.byKind} />
       {activeAccounts.length > 0 && <CheckInCard />}
