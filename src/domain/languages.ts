@@ -17,3 +17,9 @@ export function findLanguage(locale: string): Language | undefined {
   const languageCode = locale.split('-')[0]?.toLowerCase();
   return LANGUAGES.find((language) => language === languageCode);
 }
+
+/** Returns the separator of amounts of money, which in fr-CH is not that of other numbers. */
+export function getDecimalSeparator(locale: string): string {
+  const amount = (1.5).toLocaleString(locale, { style: 'currency', currency: 'USD' });
+  return amount.charAt(amount.indexOf('1') + 1);
+}

@@ -2,6 +2,7 @@ import type { AppLocale } from './locale';
 import { loadLanguage } from './messages';
 import { type Currency, getMinorUnitDigits } from '../domain/currencies';
 import type { LocalDate } from '../domain/dates';
+import { getDecimalSeparator } from '../domain/languages';
 import { type MinorUnits, toMajorUnits } from '../domain/money';
 
 export const AMOUNT_MASK = '••••';
@@ -74,7 +75,7 @@ export function createFormats({ language, locale }: AppLocale, areAmountsHidden:
   );
 
   return {
-    decimalSeparator: getNumberFormat({}).format(1.5).charAt(1),
+    decimalSeparator: getDecimalSeparator(locale),
 
     formatMoney(amount, currency, { isSigned, isRounded, isAlwaysVisible } = {}) {
       if (areAmountsHidden && !isAlwaysVisible) return AMOUNT_MASK;

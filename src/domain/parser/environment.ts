@@ -1,4 +1,4 @@
-import { findLanguage, type Language } from '../languages';
+import { findLanguage, getDecimalSeparator, type Language } from '../languages';
 import { type AccountIndex, createAccountIndex } from './accountIndex';
 import type { RankedMatch } from './categories/rankMatches';
 import { createUserIndex, type UserIndex } from './categories/userIndex';
@@ -32,7 +32,7 @@ export function createEnvironment(context: ParserContext): Environment {
     context,
     language,
     lexicon,
-    syntax: lexicon.syntax,
+    syntax: { ...lexicon.syntax, decimalSeparator: getDecimalSeparator(context.locale) },
     vocabulary: getVocabularyIndex(language),
     accounts: createAccountIndex(context, lexicon),
     user: createUserIndex(context.categories),

@@ -8,7 +8,6 @@ const ORDINAL_STEMS = `ers zwei drit vier f√ºnf sechs sieb ach neun zehn elf zw√
 export const GRAMMAR: Grammar = {
   syntax: {
     headPosition: 'last',
-    decimalSeparator: ',',
     groupsDigitsWithSpace: true,
     hasCompounds: true,
     inflections: [

@@ -5,7 +5,6 @@ import type { Grammar } from './types';
 export const GRAMMAR: Grammar = {
   syntax: {
     headPosition: 'first',
-    decimalSeparator: ',',
     groupsDigitsWithSpace: true,
     inflections: [
       ['s', ''],

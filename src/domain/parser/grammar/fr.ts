@@ -7,7 +7,6 @@ const TEENS = 'dix onze douze treize quatorze quinze seize';
 export const GRAMMAR: Grammar = {
   syntax: {
     headPosition: 'first',
-    decimalSeparator: ',',
     groupsDigitsWithSpace: true,
     inflections: [
       ['s', ''],
@@ -124,7 +123,8 @@ export const GRAMMAR: Grammar = {
       commandé, claqué, donné, envoyé, prêté`,
     payVerb: "payé, payée, payés, payer, réglé, paiement, j'ai remboursé",
     incomeVerb: `touché, gagné, vendu, vendue, encaissé, perçu, trouvé, été payé, été payée,
-      m'a payé, m'a donné, m'ont donné, m'a versé, m'a viré, m'a envoyé, m'a offert, revenu,
+      m'a payé, m'ont payé, m'a réglé, m'ont réglé,
+      m'a donné, m'ont donné, m'a versé, m'a viré, m'a envoyé, m'a offert, revenu,
       rentrée d'argent`,
     wageVerb: 'été payé, été payée',
     receiptVerb: 'reçu, reçue, reçus',

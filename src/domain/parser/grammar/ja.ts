@@ -5,7 +5,6 @@ import type { Grammar } from './types';
 export const GRAMMAR: Grammar = {
   syntax: {
     headPosition: 'last',
-    decimalSeparator: '.',
     allowsMonthFirst: true,
     inflections: [],
     hasPostpositions: true,

@@ -1,12 +1,12 @@
 import { COMMON_WORDS, CURRENCY_SYMBOLS, PRIMARY_CURRENCIES, WORD_LIKE_CODES } from './common';
-import type { Grammar, GrammarWords, Meaning, Syntax, WordClass, WordList } from './types';
+import type { Grammar, GrammarWords, Meaning, WordClass, WordList } from './types';
 import { CURRENCIES, getLocalSymbol } from '../../currencies';
 import { createTermIndex, splitTerm, type TermIndex, updateTerm } from '../text/termIndex';
 import { createTypoIndex, type TypoIndex } from '../text/typos';
 
 /** A language's grammar, indexed for lookup. */
 export interface Lexicon {
-  syntax: Syntax;
+  syntax: Grammar['syntax'];
   meanings: TermIndex<Meaning>;
   dateWords: TypoIndex;
 }

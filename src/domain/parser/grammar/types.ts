@@ -78,7 +78,8 @@ export type WordClass =
 export interface Syntax {
   /** Which noun of "car insurance" or "seguro del coche" names the thing. */
   headPosition: 'first' | 'last';
-  decimalSeparator: '.' | ',';
+  /** From the locale, since a region can differ from its language: es-MX and de-CH use a point. */
+  decimalSeparator: string;
   /** [suffix, replacement] pairs that lead from a typed form to a listed one. */
   inflections: readonly (readonly [string, string])[];
   /** "1 200" is one number. */
@@ -126,7 +127,7 @@ export interface GrammarWords {
 }
 
 export interface Grammar extends GrammarWords {
-  syntax: Syntax;
+  syntax: Omit<Syntax, 'decimalSeparator'>;
   /** Each currency's full names, from CLDR. */
   currencyNames: Record<string, WordList>;
 }

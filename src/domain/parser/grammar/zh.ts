@@ -7,7 +7,6 @@ const WEEKDAYS = '日 一 二 三 四 五 六'.replace(/\S/g, '周$&|星期$&|�
 export const GRAMMAR: Grammar = {
   syntax: {
     headPosition: 'last',
-    decimalSeparator: '.',
     allowsMonthFirst: true,
     inflections: [],
     omitsLastUnit: true,
@@ -118,7 +117,8 @@ export const GRAMMAR: Grammar = {
       付了, 支付, 付款, 付的, 扣了, 给了, 发给`,
     payVerb: '还, 还了, 还款, 还清, 偿还',
     incomeVerb: `收了, 收入, 收款, 到账, 入账, 进账, 赚, 赚了, 挣, 挣了, 卖了, 卖掉, 卖出, 领了,
-      领到, 中奖, 中了, 捡到, 给我, 给了我, 转给我, 转我, 抢到, 抢了, 收红包, 发工资`,
+      领到, 中奖, 中了, 捡到, 给我, 给了我, 付了我,
+      付给我, 打给我, 转给我, 转我, 抢到, 抢了, 收红包, 发工资`,
     wageVerb: '发工资',
     receiptVerb: '收到',
     chargeNoun: '账单, 罚单',

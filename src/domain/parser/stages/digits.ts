@@ -18,7 +18,7 @@ const INTEGER = /^\d+$/;
 const GROUPED = /^([1-9]\d{0,2}([.,'])(?:\d{2,3}\2)*\d{3})(?:(?!\2)[.,](\d+))?$/;
 const DECIMAL = /^(\d*)[.,'](\d+)$/;
 const LEADING_GROUP = /^[1-9]\d{0,2}$/;
-const FOLLOWING_GROUP = /^\d{3}(?:[.,]\d{1,2})?$/;
+const FOLLOWING_GROUP = /^\d{3}(?:[.,]\d{1,3})?$/;
 const MIN_HAN_DIGIT_COUNT = 3;
 export const MAX_PARTY_SIZE = 12;
 

@@ -1,3 +1,4 @@
+import { DEFAULT_CATEGORIES } from '../../categories';
 import { isLiabilityKind } from '../../records';
 import type { AccountIndex } from '../accountIndex';
 import type { ParserAccount } from '../types';
@@ -37,8 +38,13 @@ export function findTransfer(
       ? { ...transfer, source: first.account }
       : transfer;
   }
+  const isWithdrawal = hasWordClass(words, 'withdrawalVerb');
+  // An account settles it: "am Automaten von Checking abgehoben" is no vending machine.
+  if (isWithdrawal && first?.marker.source && !namesFee(words)) {
+    return createWithdrawal(first.account, accounts);
+  }
   if (hasSubject && hasCategory) return undefined;
-  if (hasWordClass(words, 'withdrawalVerb')) return createWithdrawal(first?.account, accounts);
+  if (isWithdrawal) return createWithdrawal(first?.account, accounts);
   if (hasWordClass(words, 'incomeVerb') || hasWordClass(words, 'refundVerb')) return undefined;
   if (hasWordClass(words, 'depositVerb') && (first || !hasSubject))
     return createDeposit(first?.account, accounts);
@@ -60,6 +66,10 @@ function findImpliedDestination(
   return hasWordClass(words, 'saveVerb') && !words.some(isContentWord)
     ? byHint.savings[0]
     : undefined;
+}
+
+function namesFee(words: readonly Word[]): boolean {
+  return words.some(({ term }) => term?.categoryId === DEFAULT_CATEGORIES.taxesFees.id);
 }
 
 function isTransferWord({ meaning }: Word): boolean {

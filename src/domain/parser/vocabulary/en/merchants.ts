@@ -5,11 +5,12 @@ export const MERCHANTS: TermLists = {
     maccas, maccies, mickey d's, mcds, sbux, chipotle, chick-fil-a, wendys, panera, sweetgreen,
     cava, shake shack, in-n-out, jimmy johns, arbys, ihop, dennys, olive garden, panda express,
     wingstop, peets, dutch bros, grubhub, postmates, seamless, menulog, skipthedishes, pret,
-    greggs, nandos, costa, wagamama, wetherspoons, timmies, hungry jacks`,
+    greggs, nandos, costa, wagamama, wetherspoons, timmies, hungry jacks, blue bottle, philz, la colombe`,
   groceries: `
     trader joes, whole foods, kroger, safeway, publix, wegmans, albertsons, heb, sprouts,
     sams club, instacart, blue apron, tesco, sainsburys, asda, morrisons, waitrose, ocado, co-op,
-    woolies, woolworths, coles, loblaws, sobeys, no frills`,
+    woolies, woolworths, coles, loblaws, sobeys, no frills, wholefds, wm supercenter, wal-mart, samsclub,
+    costco whse`,
   transport: `
     chevron, exxon, mobil, sunoco, arco, amtrak, greyhound, megabus, zipcar, citi bike, waymo, tfl,
     mta, bart, caltrain, trainline, national express, via rail, jiffy lube, autozone, aaa`,
@@ -24,14 +25,14 @@ export const MERCHANTS: TermLists = {
   shopping: `
     target, best buy, macys, nordstrom, kohls, tj maxx, tk maxx, marshalls, old navy, gap,
     forever 21, lululemon, rei, wayfair, staples, dollar tree, argos, john lewis, currys, kmart,
-    jb hi-fi, canadian tire, goodwill`,
+    jb hi-fi, canadian tire, goodwill, amzn, amzn mktp, bestbuy`,
   entertainment: `
     amc, regal, cinemark, odeon, cineworld, fandango, stubhub, seatgeek, topgolf, six flags,
     disney world, draftkings, fanduel, gamestop`,
   travel: `
     delta, united airlines, american airlines, southwest, jetblue, alaska airlines,
     spirit airlines, air canada, westjet, qantas, jetstar, virgin atlantic, jet2, premier inn,
-    travelodge, turo`,
+    travelodge, turo, super 8, motel 6`,
   education: `barnes and noble, waterstones, chegg, kumon, sallie mae`,
   subscriptions: `
     prime, peacock, sling, espn, siriusxm, pandora music, nyt, nytimes, new york times, wsj,

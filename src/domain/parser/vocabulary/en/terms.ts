@@ -164,7 +164,7 @@ export const TERMS: TermLists = {
     campsite, campground, camping, glamping, cruise, tour, tour guide, excursion, sightseeing,
     safari, souvenir, passport, visa fee, travel visa, tourist visa, visa application, esta,
     rental car, car rental, car hire, hire car, rent a car, campervan, rv rental, duty free,
-    travel agent`,
+    travel agent, booking`,
   education: `
     education, tuition, tuition fee, school, school fee, school supplies, school trip, field trip,
     college, university, uni, semester, course, online course, class, lesson, lecture, seminar,
