@@ -19,6 +19,7 @@ function scrollToText(page, text) {
 
 test('net worth', async ({ page }) => {
   await openDemoNetWorth(page);
+  await expect(page.getByText(/^Using exchange rates/)).toBeHidden();
   await captureScreen(page, 'net-worth');
 
   await scrollToText(page, 'What changed');
