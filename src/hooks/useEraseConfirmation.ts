@@ -21,9 +21,10 @@ export function useEraseConfirmation(): (request: EraseRequest) => Promise<boole
         color: 'error',
         title,
         message,
+        // A double tap on the previous dialog's second button lands on the export, not the erase.
         actions: [
-          { id: 'export', label: t('auth.exportFirst'), variant: 'secondary' },
           { id: 'erase', label: confirmLabel, variant: 'destructive' },
+          { id: 'export', label: t('auth.exportFirst'), variant: 'secondary' },
         ],
       });
       if (actionId !== 'export') return actionId === 'erase';

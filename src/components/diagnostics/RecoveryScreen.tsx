@@ -3,6 +3,7 @@ import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import { type ReactNode, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { SPACING } from '../../constants/theme';
 import { useI18n } from '../../contexts/i18n';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
@@ -21,11 +22,14 @@ export function RecoveryScreen({ onRestart }: { onRestart(): void }): ReactNode 
           title={t('auth.recovery.title')}
           message={t('auth.recovery.message')}
         >
-          <Button label={t('common.retry')} onPress={onRestart} />
+          <Button label={t('common.retry')} onPress={onRestart} style={styles.button} />
         </EmptyState>
       </ScreenScrollView>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ content: { justifyContent: 'center' } });
+const styles = StyleSheet.create({
+  content: { justifyContent: 'center' },
+  button: { alignSelf: 'stretch', marginTop: SPACING.md },
+});
