@@ -71,13 +71,13 @@ export function resolveDraft(
   context: DraftContext,
 ): Draft {
   const { type = parsed.type, date = parsed.date, frequency = parsed.frequency } = changes;
-  const parsedAccount = findActiveAccount(parsed.accountId, context);
-  const account = findActiveAccount(changes.accountId, context) ?? parsedAccount;
+  const account =
+    findActiveAccount(changes.accountId, context) ?? findActiveAccount(parsed.accountId, context);
   const destination = findActiveAccount(changes.toAccountId ?? parsed.toAccountId, context);
   const toAccount = type === 'transfer' && destination !== account ? destination : null;
 
   const currency = account?.currency ?? parsed.currency;
-  const statedCurrency = parsed.currency === parsedAccount?.currency ? currency : parsed.currency;
+  const statedCurrency = parsed.isCurrencyNamed ? parsed.currency : currency;
   const statedText = changes.amount ?? parsed.amount;
   // An amount that rounds to zero is no amount.
   const statedAmount = (statedText && toMinorUnits(statedText, statedCurrency)) || null;

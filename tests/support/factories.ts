@@ -11,6 +11,7 @@ import {
 } from '../../src/db/transactions';
 import { createValuation, type ValuationInput } from '../../src/db/valuations';
 import { DEFAULT_CATEGORIES } from '../../src/domain/categories';
+import type { ParsedDraft } from '../../src/domain/parser/types';
 import type { Account, Transaction } from '../../src/domain/records';
 
 const TIMESTAMP = `${TEST_TODAY}T09:00:00.000Z`;
@@ -49,6 +50,24 @@ export function buildTransaction(overrides: Partial<Transaction> = {}): Transact
     date: TEST_TODAY,
     ...DEFAULT_TRANSACTION_DETAILS,
     createdAt: TIMESTAMP,
+    ...overrides,
+  };
+}
+
+export function buildParsedDraft(overrides: Partial<ParsedDraft> = {}): ParsedDraft {
+  return {
+    type: 'expense',
+    amount: '15',
+    currency: 'USD',
+    isCurrencyNamed: false,
+    categoryId: DEFAULT_CATEGORIES.food.id,
+    accountId: null,
+    toAccountId: null,
+    date: TEST_TODAY,
+    note: 'Lunch',
+    frequency: null,
+    confidence: 1,
+    doubtfulFields: [],
     ...overrides,
   };
 }

@@ -31,6 +31,7 @@ export interface ParsedDraft {
   amount: string | null;
   /** The currency that the phrase names, else the account's, else the base currency. */
   currency: Currency;
+  isCurrencyNamed: boolean;
   categoryId: string | null;
   /** null when the context has no account. */
   accountId: string | null;

@@ -49,6 +49,7 @@ export function createDraft(item: Item, phrase: string, environment: Environment
     type: transfer ? 'transfer' : category.type,
     amount: amount ?? null,
     currency,
+    isCurrencyNamed: Boolean(number?.currencies?.length),
     categoryId: transfer ? null : category.categoryId,
     accountId: account?.id ?? null,
     toAccountId: destination?.id ?? null,
