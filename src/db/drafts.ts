@@ -5,14 +5,14 @@ import type { TemplateInput } from './transactionTemplates';
 import { MAX_NOTE_LENGTH } from '../constants/limits';
 import { toLocalDate } from '../domain/dates';
 import type { CompleteDraft } from '../domain/drafts';
-import type { RecurringRule, TransactionSource } from '../domain/records';
+import type { RecurringRule } from '../domain/records';
 import { getOccurrenceId, listDueDates } from '../domain/recurrence';
 import { removeUnstorableCharacters, truncateText } from '../domain/text';
 
 export interface DraftBatch {
   drafts: readonly CompleteDraft[];
   phrase: string;
-  source: TransactionSource;
+  source: 'assistantText' | 'assistantVoice';
 }
 
 export interface SavedDrafts {

@@ -33,6 +33,7 @@ export function useRecording(onText: (text: string) => void): Recording {
   const levels = useSharedValue(SILENT_LEVELS);
   const sessionRef = useRef<SpeechSession>(null);
   const handleText = useEffectEvent(onText);
+  const showLevels = useEffectEvent((recentLevels: number[]) => levels.set(recentLevels));
 
   useEffect(() => {
     if (languageTag === null) return;
@@ -42,7 +43,7 @@ export function useRecording(onText: (text: string) => void): Recording {
       onTranscript: setTranscript,
       onVolume(level) {
         recentLevels = [...recentLevels.slice(1), level];
-        levels.set(recentLevels);
+        showLevels(recentLevels);
       },
       onEnd(text, failure) {
         setLanguageTag(null);
@@ -66,7 +67,7 @@ export function useRecording(onText: (text: string) => void): Recording {
       session.abort();
       sessionRef.current = null;
     };
-  }, [languageTag, levels, speech]);
+  }, [languageTag, speech]);
 
   return {
     isActive: languageTag !== null,

@@ -1,4 +1,5 @@
 import { type LedgerMutation, useLedgerMutation } from './useLedger';
+import { useTrackFeature } from './useTrackFeature';
 import { useI18n } from '../contexts/i18n';
 import { useToday } from '../contexts/today';
 import { deleteSavedDrafts, type DraftBatch, saveDrafts } from '../db/drafts';
@@ -11,6 +12,7 @@ import { showToast } from '../stores/toast';
 export function useSaveDrafts(): LedgerMutation<DraftBatch, void> {
   const { t } = useI18n();
   const today = useToday();
+  const trackFeature = useTrackFeature();
   const saving = useLedgerMutation(saveDrafts);
   const deletion = useLedgerMutation(deleteSavedDrafts);
   return {
@@ -21,6 +23,7 @@ export function useSaveDrafts(): LedgerMutation<DraftBatch, void> {
         const listedDraft = batch.drafts.find(({ frequency, date }) => !frequency || date <= today);
         if (listedDraft) showMonth(getMonth(listedDraft.date));
         playSuccessHaptic();
+        trackFeature(batch.source);
         showToast({
           message: t('assistant.saved', { count: batch.drafts.length }),
           action: { label: t('common.undo'), onPress: () => deletion.mutate(saved) },

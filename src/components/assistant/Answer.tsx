@@ -1,5 +1,5 @@
 import Info from 'lucide-react-native/icons/info';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 
 import { AnswerCard } from './AnswerCard';
 import { TotalAnswer } from './TotalAnswer';
@@ -8,6 +8,7 @@ import { useReferenceData } from '../../contexts/referenceData';
 import type { Question } from '../../domain/parser/types';
 import { isLiabilityKind } from '../../domain/records';
 import { useNetWorth } from '../../hooks/useNetWorth';
+import { useTrackFeature } from '../../hooks/useTrackFeature';
 import { IncompleteTotalBanner } from '../transactions/IncompleteTotalBanner';
 import { Banner } from '../ui/Banner';
 import { QueryState } from '../ui/QueryState';
@@ -56,6 +57,9 @@ function NetWorthAnswer(): ReactNode {
 /** Answers a question from the ledger on this phone. */
 export function Answer({ question }: { question: Question }): ReactNode {
   const { t } = useI18n();
+  const trackFeature = useTrackFeature();
+  useEffect(() => trackFeature('assistantQuestion'), [trackFeature]);
+
   switch (question.kind) {
     case 'total':
       return <TotalAnswer question={question} />;

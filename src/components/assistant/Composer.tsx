@@ -69,6 +69,8 @@ export function Composer({ phrase, onChangePhrase, recording }: ComposerProps): 
             onChangePhrase(text);
           }}
           autoFocus={isAutoFocused}
+          multiline
+          submitBehavior="blurAndSubmit"
           returnKeyType="done"
           style={recording.isActive ? styles.hidden : styles.field}
         />

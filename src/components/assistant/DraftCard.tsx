@@ -1,10 +1,10 @@
-import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { DraftAmount } from './DraftAmount';
 import { DraftChips } from './DraftChips';
+import { DraftIcon } from './DraftIcon';
 import { type DraftPickerName, DraftPickers } from './DraftPickers';
 import { MAX_NOTE_LENGTH } from '../../constants/limits';
 import { MIN_TARGET_SIZE, RADIUS, SPACING, TYPOGRAPHY } from '../../constants/theme';
@@ -13,9 +13,7 @@ import { useReferenceData } from '../../contexts/referenceData';
 import { useTheme } from '../../contexts/theme';
 import type { DraftChanges } from '../../domain/draftEdits';
 import type { Draft } from '../../domain/drafts';
-import { IconBadge } from '../ui/IconBadge';
 import { IconButton } from '../ui/IconButton';
-import { getCategoryColor } from '../ui/recordAppearance';
 import { Text } from '../ui/Text';
 import { TextInput } from '../ui/TextInput';
 
@@ -48,16 +46,15 @@ export function DraftCard({ draft, onChange, onRemove }: DraftCardProps): ReactN
   return (
     <View role="group" aria-label={title} style={[styles.card, { borderColor: colors.outline }]}>
       <View style={styles.header}>
-        <IconBadge
-          icon={category?.icon ?? ArrowLeftRight}
-          color={category && getCategoryColor(category)}
-        />
+        <DraftIcon category={category} />
         <View style={styles.fields}>
           <TextInput
             aria-label={t('common.fields.note')}
             placeholder={t('assistant.draft.addNote')}
             value={draft.note}
             maxLength={MAX_NOTE_LENGTH}
+            multiline
+            submitBehavior="blurAndSubmit"
             returnKeyType="done"
             onChangeText={(note) => onChange({ note })}
             style={styles.note}
@@ -105,13 +102,13 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'flex-end',
     columnGap: SPACING.sm,
     marginLeft: SPACING.md,
   },
   note: {
     flexGrow: 1,
-    width: 72,
+    width: 104,
+    paddingVertical: SPACING.md,
     minHeight: MIN_TARGET_SIZE,
     fontFamily: TYPOGRAPHY.row.fontFamily,
   },

@@ -17,20 +17,17 @@ import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
 
-function CreateCashBanner(): ReactNode {
+function CreateCashButton(): ReactNode {
   const { t } = useI18n();
   const { baseCurrency } = useReferenceData();
   const creation = useLedgerMutation(createAccount);
   const name = t('common.accountKinds.cash');
   return (
-    <Banner
-      icon={Wallet}
-      tone="primary"
-      message={t('assistant.draft.accountNeeded')}
-      action={{
-        label: t('assistant.draft.createAccount', { name }),
-        onPress: () => creation.mutate({ name, kind: 'cash', currency: baseCurrency }),
-      }}
+    <Button
+      label={t('assistant.draft.createAccount', { name })}
+      isLoading={creation.isPending}
+      onPress={() => creation.mutate({ name, kind: 'cash', currency: baseCurrency })}
+      style={styles.mainButton}
     />
   );
 }
@@ -44,7 +41,7 @@ export function DraftList({
   removeDraft,
 }: PhraseDrafts): ReactNode {
   const { t } = useI18n();
-  const { activeAccounts } = useReferenceData();
+  const hasAccount = useReferenceData().activeAccounts.length > 0;
   const saving = useSaveDrafts();
   const scrollViewRef = useRef<ScrollView>(null);
   const shownDraftCount = useRef(drafts.length);
@@ -75,7 +72,9 @@ export function DraftList({
           />
         ))}
       </ResultScrollView>
-      {activeAccounts.length === 0 && <CreateCashBanner />}
+      {!hasAccount && (
+        <Banner icon={Wallet} tone="primary" message={t('assistant.draft.accountNeeded')} />
+      )}
       <View style={styles.buttons}>
         <Button
           variant="secondary"
@@ -83,13 +82,17 @@ export function DraftList({
           onPress={() => setPhrase('')}
           style={styles.discardButton}
         />
-        <Button
-          label={t('common.save')}
-          isDisabled={completeDrafts.length < drafts.length}
-          isLoading={saving.isPending}
-          onPress={saveDrafts}
-          style={styles.saveButton}
-        />
+        {hasAccount ? (
+          <Button
+            label={t('common.save')}
+            isDisabled={completeDrafts.length < drafts.length}
+            isLoading={saving.isPending}
+            onPress={saveDrafts}
+            style={styles.mainButton}
+          />
+        ) : (
+          <CreateCashButton />
+        )}
       </View>
     </>
   );
@@ -98,5 +101,5 @@ export function DraftList({
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', gap: SPACING.sm },
   discardButton: { flexGrow: 1, flexShrink: 1 },
-  saveButton: { flexGrow: 4, flexShrink: 1 },
+  mainButton: { flexGrow: 4, flexShrink: 1 },
 });

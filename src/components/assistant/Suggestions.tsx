@@ -10,8 +10,8 @@ import { useLedgerQuery } from '../../hooks/useLedger';
 import { useSettings } from '../../stores/settings';
 import { Chip, ChipRow } from '../ui/Chip';
 
-const FREQUENT_PHRASE_COUNT = 4;
-const EXAMPLE_NAMES = ['expense', 'income', 'dated'] as const;
+const FREQUENT_PHRASE_COUNT = 3;
+const EXAMPLE_NAMES = ['expense', 'income'] as const;
 
 /** The user's frequent phrases, or examples until there are some, and a sample question. */
 export function Suggestions({ onSelect }: { onSelect(phrase: string): void }): ReactNode {

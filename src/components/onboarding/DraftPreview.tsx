@@ -1,4 +1,3 @@
-import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -9,11 +8,10 @@ import { useTheme } from '../../contexts/theme';
 import { isAmountValid } from '../../domain/drafts';
 import type { IndexedDraft } from '../../hooks/useDrafts';
 import { useFormatDay } from '../../hooks/useFormatDay';
+import { DraftIcon } from '../assistant/DraftIcon';
 import { formatDraftAmount } from '../assistant/formatDraftAmount';
 import { Card } from '../ui/Card';
-import { IconBadge } from '../ui/IconBadge';
 import { ListRow, type ListRowProps } from '../ui/ListRow';
-import { getCategoryColor } from '../ui/recordAppearance';
 
 /** Read-only rows of what the parser made of a phrase. */
 export function DraftPreview({ drafts }: { drafts: IndexedDraft[] }): ReactNode {
@@ -47,12 +45,7 @@ export function DraftPreview({ drafts }: { drafts: IndexedDraft[] }): ReactNode 
         return (
           <Card key={draft.index}>
             <ListRow
-              leading={
-                <IconBadge
-                  icon={category?.icon ?? ArrowLeftRight}
-                  color={category && getCategoryColor(category)}
-                />
-              }
+              leading={<DraftIcon category={category} />}
               title={draft.note || categoryName}
               subtitle={`${categoryName} · ${formatDay(draft.date)}`}
               {...describeAmount(draft)}

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { ANIMATION_DURATION_MS, RADIUS, SPACING } from '../../constants/theme';
@@ -11,11 +11,18 @@ import { Text } from '../ui/Text';
 export const PAGE_NAMES = ['intro', 'voice', 'sample'] as const;
 export type PageName = (typeof PAGE_NAMES)[number];
 
+const MIN_FULL_SIZE_HEIGHT = 720;
+
+/** On a short screen the illustration shrinks, so that the page's text stays in view. */
+export function useIsShortScreen(): boolean {
+  return useWindowDimensions().height < MIN_FULL_SIZE_HEIGHT;
+}
+
 interface OnboardingPageProps {
   name: PageName;
   illustration: ReactNode;
   /** Shown under the page's message. */
-  notice?: ReactNode;
+  accessory?: ReactNode;
   /** The page's buttons. */
   children: ReactNode;
 }
@@ -46,25 +53,32 @@ function PageDots({ currentName }: { currentName: PageName }): ReactNode {
 export function OnboardingPage({
   name,
   illustration,
-  notice,
+  accessory,
   children,
 }: OnboardingPageProps): ReactNode {
   const { t } = useI18n();
   const { colors } = useTheme();
+  const isShortScreen = useIsShortScreen();
   return (
     <>
       <ScreenScrollView>
         <Animated.View entering={FadeIn.duration(ANIMATION_DURATION_MS)} style={styles.content}>
-          <View style={[styles.illustration, { backgroundColor: colors.primaryContainer }]}>
+          <View
+            style={[
+              styles.illustration,
+              !isShortScreen && styles.fullSize,
+              { backgroundColor: colors.primaryContainer },
+            ]}
+          >
             {illustration}
           </View>
-          <Text role="heading" variant="title" align="center" style={styles.title}>
+          <Text role="heading" variant="title" align="center">
             {t(`onboarding.${name}.title`)}
           </Text>
           <Text color="secondaryText" align="center" style={styles.message}>
             {t(`onboarding.${name}.message`)}
           </Text>
-          {notice}
+          {accessory}
         </Animated.View>
       </ScreenScrollView>
       <ScreenFooter>
@@ -78,14 +92,12 @@ export function OnboardingPage({
 const styles = StyleSheet.create({
   content: { gap: SPACING.md },
   illustration: {
-    minHeight: 300,
     justifyContent: 'center',
     gap: 10,
-    marginBottom: SPACING.xl,
     padding: SPACING.lg,
     borderRadius: RADIUS.summary,
   },
-  title: { fontSize: 28 },
+  fullSize: { minHeight: 300, marginBottom: SPACING.xl },
   message: { fontSize: 16, lineHeight: 24, paddingHorizontal: SPACING.sm },
   dots: { flexDirection: 'row', alignSelf: 'center', gap: 6, marginBottom: SPACING.sm },
   dot: { width: 7, height: 7, borderRadius: RADIUS.pill },

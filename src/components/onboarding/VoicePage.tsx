@@ -4,7 +4,7 @@ import Mic from 'lucide-react-native/icons/mic';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { OnboardingPage } from './OnboardingPage';
+import { OnboardingPage, useIsShortScreen } from './OnboardingPage';
 import { getTint, RADIUS, SPACING } from '../../constants/theme';
 import { useI18n } from '../../contexts/i18n';
 import { useTheme } from '../../contexts/theme';
@@ -21,18 +21,21 @@ function VoiceIllustration(): ReactNode {
   const { t } = useI18n();
   const theme = useTheme();
   const { colors } = theme;
+  const isShortScreen = useIsShortScreen();
   const ringStyle = [styles.ring, { backgroundColor: getTint(theme, 'primary') }];
+  const mic = (
+    <View style={styles.mic}>
+      <GradientFill gradient="button" borderRadius={MIC_SIZE / 2} />
+      <View>
+        <Mic size={42} color={colors.onGradient} />
+      </View>
+    </View>
+  );
+  if (isShortScreen) return <View style={styles.illustration}>{mic}</View>;
   return (
     <View style={styles.illustration}>
       <View aria-hidden style={ringStyle}>
-        <View style={ringStyle}>
-          <View style={styles.mic}>
-            <GradientFill gradient="button" borderRadius={MIC_SIZE / 2} />
-            <View>
-              <Mic size={42} color={colors.onGradient} />
-            </View>
-          </View>
-        </View>
+        <View style={ringStyle}>{mic}</View>
       </View>
       <View style={[styles.privacy, { backgroundColor: colors.surface }]}>
         <Lock size={16} color={colors.income} />
@@ -55,7 +58,7 @@ export function VoicePage({ onNext }: { onNext(): void }): ReactNode {
       <SpeechSetupBanner setup={setup} />
     );
   return (
-    <OnboardingPage name="voice" illustration={<VoiceIllustration />} notice={notice}>
+    <OnboardingPage name="voice" illustration={<VoiceIllustration />} accessory={notice}>
       {availability === 'permissionNeeded' ? (
         <>
           <Button

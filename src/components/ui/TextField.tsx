@@ -69,7 +69,11 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, !trailing && styles.inputEnd]}
+          style={[
+            styles.input,
+            !trailing && styles.inputEnd,
+            inputProps.multiline && styles.multiline,
+          ]}
         />
         {trailing}
       </View>
@@ -123,5 +127,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.control,
   },
   input: { flex: 1, minHeight: 46 },
+  multiline: { maxHeight: 88, paddingVertical: 13 },
   inputEnd: { paddingRight: 14 },
 });
