@@ -1,4 +1,5 @@
 import type { Environment } from '../environment';
+import { matchCharacterTypo } from './characterTypos';
 import { type CategoryMatch, matchCompound, matchPrefix, matchTerms } from './matchTerms';
 import { type CategoryTerm, getTypoIndex, getVocabularyIndex } from './vocabularyIndex';
 import type { Token } from '../text/tokenize';
@@ -93,7 +94,8 @@ export function findMatches(
     if (matches.some(isSpecific)) break;
     matches.push(...applyGuess(guess));
   }
-  return matches;
+  if (matches.length > 0 || isStatement) return matches;
+  return matchCharacterTypo(tokens, environment.language).filter(isActive);
 }
 
 function isGeneric(word: string, { lexicon }: Environment): boolean {

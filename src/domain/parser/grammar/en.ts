@@ -62,6 +62,12 @@ export const GRAMMAR: Grammar = {
       flight, dentist, doctor`,
     100: 'rent, mortgage, salary, paycheck, got paid, tuition, laptop',
   },
+  holidays: {
+    '12-24': 'christmas eve, xmas eve',
+    '12-25': 'christmas day, xmas day',
+    '12-31': "new year's eve, new years eve, nye",
+    '01-01': "new year's day, new years day",
+  },
   relativeDays: {
     [-2]: 'day before yesterday, night before last, other day',
     [-1]: 'yesterday, yday, yest, ystd, last night, last nite, last evening, yesterdays',

@@ -65,6 +65,12 @@ export const GRAMMAR: Grammar = {
   subunits: {
     100: 'céntimo, céntimos, centavo, centavos, cent, cents, cts, ctvs, penique, peniques',
   },
+  holidays: {
+    '12-24': 'nochebuena, en nochebuena',
+    '12-25': 'día de navidad',
+    '12-31': 'nochevieja, en nochevieja',
+    '01-01': 'día de año nuevo, en año nuevo',
+  },
   relativeDays: {
     [-2]: 'anteayer, antier, antes de ayer, antesdeayer, anteanoche, antenoche, antes de anoche',
     [-1]: 'ayer, anoche',

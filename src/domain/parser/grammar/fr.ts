@@ -50,6 +50,12 @@ export const GRAMMAR: Grammar = {
     RUB: 'rouble, roubles',
   },
   subunits: { 100: 'centime, centimes, cents, cts, ct, sous, pence, penny' },
+  holidays: {
+    '12-24': 'réveillon de noël, veille de noël',
+    '12-25': 'jour de noël',
+    '12-31': 'saint-sylvestre, réveillon du nouvel an',
+    '01-01': "jour de l'an",
+  },
   relativeDays: {
     [-2]: 'avant-hier',
     [-1]: 'hier, la nuit dernière',

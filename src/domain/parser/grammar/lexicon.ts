@@ -73,6 +73,7 @@ function addGrammarWords(meanings: TermIndex<Meaning>, words: GrammarWords): voi
   addTable(words.subunits, (key) => ({ subunit: Number(key) }));
   addTable(words.minAmounts, (key) => ({ minAmount: Number(key) }));
   addTable(words.relativeDays, (key) => ({ relativeDay: Number(key) }));
+  addTable(words.holidays, (key) => ({ holiday: key }));
   addTable(words.weekdays, (key) => ({ weekday: Number(key) }));
   addTable(words.months, (key) => ({ month: Number(key) + 1 }));
   addTable(words.timeUnits, (key) => ({ timeUnit: key as Meaning['timeUnit'] }));

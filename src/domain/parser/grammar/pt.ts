@@ -36,7 +36,7 @@ export const GRAMMAR: Grammar = {
     ...listSequence(
       100,
       100,
-      `cem|cento duzentos|duzentas trezentos|trezentas quatrocentos|quatrocentas
+      `cem|cento|por-cento-e duzentos|duzentas trezentos|trezentas quatrocentos|quatrocentas
       quinhentos|quinhentas seiscentos|seiscentas setecentos|setecentas oitocentos|oitocentas
       novecentos|novecentas`,
     ),
@@ -60,6 +60,12 @@ export const GRAMMAR: Grammar = {
     CVE: 'escudos',
   },
   subunits: { 100: 'centavo, centavos, cêntimo, cêntimos, cents, pence' },
+  holidays: {
+    '12-24': 'véspera de natal',
+    '12-25': 'dia de natal',
+    '12-31': 'véspera de ano novo, virada do ano',
+    '01-01': 'dia de ano novo',
+  },
   relativeDays: {
     [-2]: 'anteontem, antes de ontem, antiontem',
     [-1]: 'ontem, ontem à noite, noite passada',

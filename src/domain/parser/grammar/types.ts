@@ -116,6 +116,8 @@ export interface GrammarWords {
   minAmounts?: Record<number, WordList>;
   /** Keyed by days from today. */
   relativeDays?: Record<number, WordList>;
+  /** Keyed by `MM-DD`. Only names of one day: "Christmas" alone is a season. */
+  holidays?: Record<string, WordList>;
   /** From Sunday. */
   weekdays?: readonly WordList[];
   months?: readonly WordList[];
@@ -142,6 +144,7 @@ export interface Meaning extends Partial<Record<WordClass, true>> {
   subunit?: number;
   minAmount?: number;
   relativeDay?: number;
+  holiday?: string;
   weekday?: number;
   month?: number;
   timeUnit?: TimeUnit;

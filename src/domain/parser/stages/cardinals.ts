@@ -138,10 +138,12 @@ function applySummand(
   }
   const mayOmitUnit = syntax.omitsLastUnit ?? (word.script === 'digits' && !word.hasSpaceBefore);
   const omitsUnit = mayOmitUnit && last && !isJoined && value < 10 && !next?.meaning.scale;
+  // German puts the tens last, so "neunundvierzig neunundneunzig" is two numbers.
+  const isComplete = omitsUnit || (syntax.hasCompounds && isTens(value));
   summands.push({
     value: omitsUnit ? Big(value).times(last.scale).div(10) : Big(value),
     scale: 1,
-    limit: omitsUnit ? 0 : getLimit(value),
+    limit: isComplete ? 0 : getLimit(value),
   });
   return valueIndex + 1;
 }

@@ -22,6 +22,7 @@ export function recognizeDates(words: readonly Word[], environment: Environment)
 /** Every date has such a word, and most phrases have none. */
 function signalsDate({ meaning, script, text }: Word): boolean {
   if (script === 'digits') return DATE_SEPARATOR.test(text);
+  if (meaning.holiday) return true;
   const { relativeDay, weekday, month, timeUnit, frequency, dayPrefix, daySuffix } = meaning;
   return (
     (relativeDay ?? weekday ?? month ?? timeUnit ?? frequency ?? dayPrefix ?? daySuffix) !==

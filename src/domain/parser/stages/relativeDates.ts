@@ -1,9 +1,16 @@
-import { getMonth, type LocalDate, shiftDays, shiftMonths, toDate } from '../../dates';
+import {
+  createLocalDate,
+  getMonth,
+  type LocalDate,
+  shiftDays,
+  shiftMonths,
+  toDate,
+} from '../../dates';
 import type { Environment } from '../environment';
 import { readSmallInteger } from './cardinals';
 import type { TimeUnit } from '../grammar/types';
 import { getMeaning, type Reading, type Word } from '../words';
-import { createDateInMonth, readDay } from './dateParts';
+import { createDateInMonth, readDay, readMonth } from './dateParts';
 
 type DateReading = Reading<LocalDate> | undefined;
 
@@ -14,6 +21,8 @@ export interface Period {
 }
 
 const MONDAY = 1;
+/** Longer after the day, "New Year's Eve tickets" are for the next one, and were bought today. */
+const MAX_DAYS_SINCE_HOLIDAY = 31;
 
 /** Reads "yesterday", "last Friday", "3 days ago" or "先月25日". */
 export function readRelativeDate(
@@ -26,10 +35,21 @@ export function readRelativeDate(
     return { value: shiftDays(environment.context.today, relativeDay), endIndex: index + 1 };
   }
   return (
+    readHoliday(words, index, environment) ??
     readWeekday(words, index, environment) ??
     readDateInPeriod(words, index, environment) ??
     readTimeAgo(words, index, environment)
   );
+}
+
+function readHoliday(words: readonly Word[], index: number, { context }: Environment): DateReading {
+  const { holiday } = getMeaning(words, index);
+  if (!holiday) return undefined;
+  const earliestDate = shiftDays(context.today, -MAX_DAYS_SINCE_HOLIDAY);
+  const date = [earliestDate, context.today]
+    .map((dateInYear) => `${dateInYear.slice(0, 4)}-${holiday}`)
+    .find((candidate) => candidate >= earliestDate && candidate <= context.today);
+  return date ? { value: date, endIndex: index + 1 } : undefined;
 }
 
 /** Reads "last week", "la semana pasada" or "先月". */
@@ -101,8 +121,12 @@ function readDateInPeriod(
     return { value: getDateInWeek(today, offset, weekday), endIndex: detailIndex + 1 };
   }
   const date = shiftDate(today, unit, offset);
-  const day = unit === 'month' ? readDay(words, detailIndex, environment) : undefined;
-  const dateInMonth = day?.isOrdinal && createDateInMonth(getMonth(date), day.value);
+  // "去年12月28号" names a month of the year, and "先月25日" only a day.
+  const month = unit === 'year' ? readMonth(words, detailIndex, environment) : undefined;
+  const hasMonth = month !== undefined || unit === 'month';
+  const day = hasMonth ? readDay(words, month?.endIndex ?? detailIndex, environment) : undefined;
+  const dateOfMonth = month ? createLocalDate(parseInt(date, 10), month.value, 1) : date;
+  const dateInMonth = day?.isOrdinal && createDateInMonth(getMonth(dateOfMonth), day.value);
   if (dateInMonth) return { value: dateInMonth, endIndex: day.endIndex };
   // "rent for next month" and "先月の電気代" say what was paid for, and not when.
   const marker = getMeaning(

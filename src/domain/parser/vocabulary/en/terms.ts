@@ -30,7 +30,7 @@ export const TERMS: TermLists = {
     icecream, gelato, froyo, frozen yogurt, sundae, popsicle, popcorn, candy, candy bar,
     chocolate bar, protein bar, gum, sweets, lollies, thai, chinese, indian, mexican, italian,
     korean, vietnamese, tip, gratuity, bday dinner, birthday dinner, business lunch, lnch, luch,
-    cofee, coffe`,
+    cofee, coffe, biscuits and gravy`,
   groceries: `
     groceries, grocery, grocer, grocery store, grocery shopping, grocery run, food shop,
     food shopping, weekly shop, big shop, supermarket, market, farmers market, corner shop,
@@ -71,7 +71,8 @@ export const TERMS: TermLists = {
     tire rotation, wheel alignment, brakes, brake pads, clutch, transmission, alternator, muffler,
     windshield, windscreen, wipers, wiper blades, coolant, antifreeze, spark plugs, headlight,
     towing, tow truck, roadside assistance, dmv, motorcycle, motorbike, moped, scooter, e-scooter,
-    bike repair, bike share, bike rental, bike tire, inner tube, airport taxi, airport parking`,
+    bike repair, bike share, bike rental, bike tire, inner tube, airport taxi, airport parking,
+    oyster top up, opal card, presto card`,
   housing: `
     rent, rental, rent payment, landlord, landlady, mortgage, home loan, house payment, lease,
     sublet, apartment, condo, housing, hoa, hoa fee, hoa dues, condo fee, strata, body corporate,

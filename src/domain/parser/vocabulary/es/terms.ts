@@ -83,7 +83,7 @@ export const TERMS: TermLists = {
     caldera, calentador, tejado, gotera, persiana, grifo, fumigación, limpieza, asistenta,
     empleada doméstica, señora de la limpieza, alarma, alquileres, mantenimiento del edificio,
     cuota de mantenimiento, portero, cerradura, tubería, desatasco, azulejos, cemento,
-    impermeabilización`,
+    impermeabilización, alkiler`,
   utilities: `
     luz, electricidad, energía, agua, gas, gas natural, butano, bombona, garrafa, calefacción,
     leña, basura, alcantarillado, internet, wifi, fibra, teléfono, móvil, celular,

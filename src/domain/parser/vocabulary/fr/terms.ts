@@ -129,7 +129,7 @@ export const TERMS: TermLists = {
     nappe, torchons, plaid, paillasson, cintres, étendoir, poubelle, balai, serpillière,
     cuisinière, hotte, climatiseur, friteuse, robot de cuisine, cocotte, saladier, bols, ciseaux,
     tournevis, marteau, scie, échelle, colle, scotch, classeur, agenda, crayons, terreau, arrosoir,
-    parasol, haltères, tapis de yoga, sac de couchage, antivol`,
+    parasol, haltères, tapis de yoga, sac de couchage, antivol, t-shirts, tee-shirts`,
   entertainment: `
     loisirs, sortie, divertissement, cinéma, ciné, cinoche, film, théâtre, opéra, concert,
     festival, spectacle, cirque, musée, expo, exposition, zoo, aquarium, parc d'attractions,
@@ -149,7 +149,7 @@ export const TERMS: TermLists = {
     location de voiture, location voiture, voiture de location, agence de voyage, taxe de séjour,
     voyage organisé, déplacement professionnel, billet avion, vol retour, aller-retour avion,
     valise en soute, bagage en soute, nuit d'hôtel, chambre d'hôtel, location de vacances,
-    mobil-home, camping-car, refuge, frais de visa, guide touristique`,
+    mobil-home, camping-car, refuge, frais de visa, guide touristique, riad`,
   education: `
     éducation, école, collège, lycée, université, fac, cégep, études, scolarité,
     frais de scolarité, frais d'inscription, inscription, cours, cours particuliers, leçon, prof,

@@ -31,7 +31,7 @@ export const TERMS: TermLists = {
     tacacá, vatapá, bobó, tropeiro, galinhada, virado, dobradinha, rabada, torresmo, carne de sol,
     frango frito, frango a passarinho, isca de peixe, alheira, caracóis, amêijoas, polvo,
     arroz de pato, cataplana, espetada, canja, risoto, macarronada, calzone, comida chinesa,
-    comida árabe`,
+    comida árabe, parrilla`,
   groceries: `
     mercado, supermercado, mercadinho, hipermercado, minimercado, mercearia, compras do mês,
     compra do mês, compras da semana, rancho, feira, sacolão, hortifruti, quitanda, frutaria,
