@@ -86,6 +86,7 @@ export function useBackup(): BackupFlow {
         const file = await files.pickFile();
         if (!file) return IDLE_STATE;
         if (file.byteCount > MAX_BACKUP_BYTE_COUNT) throw new BackupError('tooLarge');
+        control.onProgress?.(0);
         return { step: 'review', backup: await inspectBackup(await file.readBytes(), control) };
       }),
 

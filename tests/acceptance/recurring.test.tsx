@@ -1,8 +1,19 @@
+import { render } from '@testing-library/react-native';
+
+import { OccurrenceScheduler } from '../../src/components/recurring/OccurrenceScheduler';
+import { DatabaseContext } from '../../src/contexts/database';
+import { TodayContext } from '../../src/contexts/today';
 import { archiveAccount } from '../../src/db/accounts';
+import { toSyncRecord } from '../../src/db/records';
+import { applyRemoteRecords } from '../../src/db/recordWrites';
 import { listRecurringRules } from '../../src/db/recurringRules';
 import { toDate } from '../../src/domain/dates';
 import { addAccount } from '../support/factories';
-import { addRecurringRule, readTransactionDates } from '../support/recurrence';
+import {
+  addRecurringRule,
+  createLedgerWithRule,
+  readTransactionDates,
+} from '../support/recurrence';
 import {
   advanceTime,
   createPhone,
@@ -12,6 +23,7 @@ import {
   screen,
   typeText,
 } from '../support/renderApp';
+import { TEST_TODAY } from '../support/testDatabase';
 
 async function createPhoneWithRule(input = {}) {
   const phone = await createPhone();
@@ -54,6 +66,27 @@ test('due entries are created when the day changes while the app is open', async
   await advanceTime(60_000);
 
   expect(await screen.findByText('Rent')).toBeOnTheScreen();
+});
+
+test('due entries are created after a pull delivers a rule', async () => {
+  const phone = await createPhone();
+  const otherPhone = await createLedgerWithRule({ startDate: '2026-06-01' });
+  const records = [
+    toSyncRecord('account', otherPhone.account),
+    toSyncRecord('recurringRule', otherPhone.rule),
+  ];
+  render(
+    <DatabaseContext value={phone.database}>
+      <TodayContext value={TEST_TODAY}>
+        <OccurrenceScheduler />
+      </TodayContext>
+    </DatabaseContext>,
+  );
+
+  await phone.database.write((session) => applyRemoteRecords(session, records));
+  await advanceTime(2000);
+
+  expect(await readTransactionDates(phone.database)).toEqual(['2026-06-01']);
 });
 
 test('editing a rule for the 31st keeps its day', async () => {

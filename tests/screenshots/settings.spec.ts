@@ -40,6 +40,7 @@ test('categories', async ({ page }) => {
   await getButton(page, 'Add keyword').click();
   await captureScreen(page, 'category-editor');
   await getButton(page, 'Change icon').click();
+  await expect(page.getByRole('radio', { name: /^Icon 1 of/ })).toBeInViewport();
   await captureScreen(page, 'category-icons');
   await page.getByRole('radio', { name: /^Icon 1 of/ }).click();
   await getButton(page, 'Save').click();
@@ -85,6 +86,7 @@ test('backup and restore', async ({ page }) => {
 
 test('backup progress', async ({ page }) => {
   await openApp(page, '/backup', { isDemo: true });
+  await expect(getButton(page, 'Create backup')).toBeVisible();
   // The export waits on a timer after each section, so a paused clock holds it at its first one.
   await page.clock.pauseAt(new Date('2027-01-13T13:00:00'));
   await getButton(page, 'Create backup').click();

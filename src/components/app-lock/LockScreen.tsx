@@ -38,7 +38,7 @@ export function LockScreen({ onUnlock }: { onUnlock(): void }): ReactNode {
       </View>
       <ScreenFooter>
         <Button
-          variant="secondary"
+          variant="onGradient"
           icon={LockOpen}
           label={t('settings.appLock.unlock')}
           onPress={onUnlock}

@@ -12,6 +12,7 @@ const VARIANTS = {
   primary: { background: 'brand', content: 'onGradient' },
   secondary: { background: 'primaryContainer', content: 'primary' },
   destructive: { background: 'error', content: 'onError' },
+  onGradient: { background: 'onGradient', content: 'brand' },
   /** A compact solid button for a header. */
   pill: { background: 'primary', content: 'onPrimary' },
   link: { background: null, content: 'primary' },

@@ -6,12 +6,12 @@ export const backup: Messages['backup'] = {
   never: 'Noch keins',
   create: {
     title: 'Alles sichern',
-    text: 'Eine Datei mit deinen Konten, Einträgen, Kategorien und deinem Plan. Sie ist nicht verschlüsselt: Bewahre sie privat und nicht nur auf diesem Telefon auf.',
+    text: 'Eine Datei mit deinen Konten, Einträgen, Kategorien und deinem Plan. Sie ist nicht verschlüsselt: Bewahre sie privat und nicht nur auf diesem Handy auf.',
     action: 'Backup erstellen',
   },
   restore: {
     title: 'Wiederherstellen',
-    text: 'Geh zu einem Backup zurück oder zieh von einem anderen Telefon um. Du siehst den Inhalt, bevor sich etwas ändert.',
+    text: 'Geh zu einem Backup zurück oder zieh von einem anderen Handy um. Du siehst den Inhalt, bevor sich etwas ändert.',
     choose: 'Backup-Datei wählen',
     action: 'Dieses Backup einspielen',
     done: 'Backup wiederhergestellt',
@@ -25,7 +25,7 @@ export const backup: Messages['backup'] = {
   confirm: {
     title: 'Deine Daten ersetzen?',
     message:
-      'Alles wird auf den Stand vom {{date}} gesetzt. Was du seitdem hinzugefügt oder geändert hast, geht verloren. Mit Cloud-Sync folgen deine anderen Telefone.',
+      'Alles wird auf den Stand vom {{date}} gesetzt. Was du seitdem hinzugefügt oder geändert hast, geht verloren. Mit Cloud-Sync folgen deine anderen Handys.',
     action: 'Meine Daten ersetzen',
   },
   progress: {

@@ -2,7 +2,7 @@ import type { Messages } from '../../messages';
 
 export const recurring: Messages['recurring'] = {
   title: 'Wiederkehrend',
-  add: 'Wiederkehrenden Eintrag hinzufügen',
+  add: 'Wiederholung anlegen',
   emptyTitle: 'Einmal eintragen genügt',
   emptyMessage:
     'Miete, Gehalt und Abos tragen sich selbst ein. Leg hier einen Eintrag an oder sag dem Assistenten „Miete 900 jeden Monat“.',

@@ -15,7 +15,7 @@ export const settings: Messages['settings'] = {
     dark: 'Dunkel',
   },
   language: 'Sprache',
-  systemLanguage: 'Wie das Telefon',
+  systemLanguage: 'Wie das Handy',
   defaultAccount: 'Standardkonto',
   noAccount: 'Hinzufügen',
   importCsv: 'CSV importieren',
@@ -30,11 +30,11 @@ export const settings: Messages['settings'] = {
     lockedTitle: 'Emberlog ist gesperrt',
     lockedMessage: 'Weiter geht es mit Gesicht, Finger oder Code.',
     unlock: 'Entsperren',
-    passcodeNeeded: 'Lege zuerst in den Einstellungen deines Telefons einen Code fest.',
-    turnedOff: 'Die App-Sperre ist aus, weil dieses Telefon keinen Code hat.',
+    passcodeNeeded: 'Lege zuerst in den Einstellungen deines Handys einen Code fest.',
+    turnedOff: 'Die App-Sperre ist aus, weil dieses Handy keinen Code hat.',
   },
   privacy: {
-    title: 'Was dein Telefon verlässt',
+    title: 'Was dein Handy verlässt',
     summaryTitle: 'Dein Geld ist deine Sache',
     summary:
       'Keine Werbung, keine Tracker, nichts wird verkauft. Emberlog spricht nur mit dem eigenen Server, und nur wie hier beschrieben.',
@@ -45,7 +45,7 @@ export const settings: Messages['settings'] = {
     },
     voice: {
       title: 'Deine Stimme',
-      text: 'Sprache wird auf diesem Telefon erkannt und verstanden. Ton wird nie gespeichert oder gesendet.',
+      text: 'Sprache wird auf diesem Handy erkannt und verstanden. Ton wird nie gespeichert oder gesendet.',
     },
     guest: {
       title: 'Daten als Gast',
@@ -60,10 +60,10 @@ export const settings: Messages['settings'] = {
       text: 'Ein Export oder Backup geht nur dorthin, wohin du es schickst. Es ist nicht verschlüsselt: Wer die Datei hat, kann sie lesen.',
     },
     phoneBackup: {
-      title: 'Das Backup deines Telefons',
+      title: 'Das Backup deines Handys',
       ios: 'Ist das iCloud-Backup an, enthält es deine Emberlog-Daten. In den iCloud-Einstellungen kannst du Emberlog ausnehmen.',
       android:
-        'Android-Backup und Geräteumzug lassen deine Daten aus. Für ein neues Telefon melde dich an oder erstelle ein Backup.',
+        'Android-Backup und Geräteumzug lassen deine Daten aus. Für ein neues Handy melde dich an oder erstelle ein Backup.',
     },
     email: {
       title: 'Deine E-Mail-Adresse',
@@ -71,7 +71,7 @@ export const settings: Messages['settings'] = {
     },
     cloudCopy: {
       title: 'Deine Cloud-Kopie',
-      text: 'Mit Cloud-Sync liegen deine Konten, Einträge samt Notizen und Sätzen, Werte, Kategorien, Daueraufträge, dein Plan und deine Vorgaben auf dem Emberlog-Server. Sie werden verschlüsselt übertragen, aber nicht Ende-zu-Ende. Beim Löschen aller Daten kannst du sie auch dort entfernen.',
+      text: 'Mit Cloud-Sync liegen deine Konten, Einträge samt Notizen und Sätzen, Werte, Kategorien, Wiederholungen, dein Plan und deine Vorgaben auf dem Emberlog-Server. Sie werden verschlüsselt übertragen, aber nicht Ende-zu-Ende. Beim Löschen aller Daten kannst du sie auch dort entfernen.',
     },
     diagnostics: {
       title: 'Diagnosedaten',

@@ -14,7 +14,7 @@ export const categories = {
   addKeyword: 'Add keyword',
   removeKeyword: 'Remove {{keyword}}',
   archive: 'Archive',
-  archiveHint: 'Hides it from new entries. Past entries keep it.',
+  archiveHint: 'Hides it from new entries only.',
   unarchive: 'Unarchive',
   delete: 'Delete category',
   deleted: 'Category deleted',
