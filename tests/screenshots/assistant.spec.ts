@@ -6,8 +6,11 @@ async function openAssistant(page, path = '/', options = { isDemo: true }) {
   await expect(getButton(page, 'How much on food this month?')).toBeVisible();
 }
 
-function typePhrase(page, phrase) {
-  return page.getByRole('textbox', { name: 'Phrase' }).fill(phrase);
+async function typePhrase(page, phrase) {
+  const field = page.getByRole('textbox', { name: 'Phrase' });
+  await field.fill(phrase);
+  // The field is out of view until the sheet has grown around the result.
+  await expect(field).toBeInViewport({ ratio: 1 });
 }
 
 async function holdMic(page) {
