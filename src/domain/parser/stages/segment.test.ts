@@ -33,3 +33,14 @@ it.each([
 ])('gives each item its account: %s %j', (locale, phrase, expected) => {
   expect(parseDrafts(phrase, locale).map(({ accountId }) => accountId)).toEqual(expected);
 });
+
+test('an item with no amount after "and" is a draft of its own', () => {
+  expect(parseDrafts('Dinner 42 yesterday and a taxi')).toMatchObject([
+    { note: 'Dinner', amount: '42', date: '2027-01-12' },
+    { note: 'Taxi', amount: null, date: '2027-01-12' },
+  ]);
+});
+
+test('"and" inside the subject of one amount splits nothing', () => {
+  expect(parseDrafts('20 for coffee and cake')).toHaveLength(1);
+});

@@ -19,7 +19,7 @@ export interface Item {
   followsIncomeVerb: boolean;
 }
 
-/** Splits a phrase into one item for each amount, or one item when it has none. */
+/** Splits a phrase into one item for each amount, and a last one that may have none. */
 export function segmentItems(words: readonly Word[], syntax: Syntax): Item[] {
   const amountIndexes = words.flatMap((word, index) => (word.amount ? [index] : []));
   const datesLead =
@@ -37,8 +37,20 @@ export function segmentItems(words: readonly Word[], syntax: Syntax): Item[] {
     groups.push(words.slice(startIndex, amountIndex + 1 + cutIndex));
     startIndex = amountIndex + 1 + cutIndex;
   });
-  groups.push(words.slice(startIndex));
-  return shareFields(groups);
+  return shareFields([...groups, ...splitUnpricedItem(words.slice(startIndex))]);
+}
+
+/** "dinner 42 and a taxi" ends with an item whose amount is still needed. */
+function splitUnpricedItem(words: Word[]): Word[][] {
+  const amountIndex = words.findIndex(({ amount }) => amount);
+  const hasSubject = amountIndex > 0 && words.slice(0, amountIndex).some(isContentWord);
+  const cutIndex = words.findIndex(
+    (word, index) => index > amountIndex && (word.meaning.conjunction ?? isContentWord(word)),
+  );
+  if (!hasSubject || !getMeaning(words, cutIndex).conjunction) return [words];
+  const trailingWords = words.slice(cutIndex);
+  const namesItem = trailingWords.some(({ term, meaning }) => term && !meaning.generic);
+  return namesItem ? [words.slice(0, cutIndex), trailingWords] : [words];
 }
 
 /** The left item already has its subject, so it keeps only its trailing details from gap. */
