@@ -71,7 +71,8 @@ test('sync problems and another user', async ({ page, context }) => {
   await getButton(page, 'Sign in').click();
   await submitSignIn(page, EMAIL);
   await getButton(page, 'Keep my data').click();
-  await getButton(page, 'Show').click({ timeout: 60_000 });
+  await expect(page.getByText('Synced just now')).toBeVisible({ timeout: 60_000 });
+  await getButton(page, 'Show').click();
   await captureScreen(page, 'sync-rejected');
   await page.keyboard.press('Escape');
 

@@ -64,16 +64,18 @@ function UserCard({ email, isExpired }: { email: string; isExpired: boolean }): 
         )}
       </ProfileSummary>
       {rejectedCount > 0 && (
-        <Banner
-          icon={CloudAlert}
-          message={t('auth.rejected.banner', { count: rejectedCount })}
-          action={{ label: t('auth.rejected.show'), onPress: () => setIsSheetOpen(true) }}
-        />
+        <>
+          <Banner
+            icon={CloudAlert}
+            message={t('auth.rejected.banner', { count: rejectedCount })}
+            action={{ label: t('auth.rejected.show'), onPress: () => setIsSheetOpen(true) }}
+          />
+          <RejectedRecordsSheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
+        </>
       )}
       {unreadableCount > 0 && (
         <Banner icon={CloudAlert} message={t('auth.sync.unreadable', { count: unreadableCount })} />
       )}
-      <RejectedRecordsSheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
     </>
   );
 }

@@ -30,7 +30,7 @@ export function ProfileSummary({
           {avatar}
         </View>
         <View style={styles.texts}>
-          <Text variant="subheading" color="onGradient">
+          <Text variant="subheading" color="onGradient" numberOfLines={1} ellipsizeMode="middle">
             {title}
           </Text>
           {children}

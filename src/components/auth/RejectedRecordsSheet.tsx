@@ -49,10 +49,8 @@ function RejectedRecordRow({ record }: { record: SyncRecord }): ReactNode {
 /** Lists the records that the server refused. Writing one again sends it again. */
 export function RejectedRecordsSheet(props: { isOpen: boolean; onClose(): void }): ReactNode {
   const { t } = useI18n();
-  const query = useLedgerQuery(
-    [SYNC_QUERY_KEY, 'rejected'],
-    (session) => listRecordsInState(session, 'rejected', MAX_LISTED_COUNT),
-    { isEnabled: props.isOpen },
+  const query = useLedgerQuery([SYNC_QUERY_KEY, 'rejected'], (session) =>
+    listRecordsInState(session, 'rejected', MAX_LISTED_COUNT),
   );
   return (
     <Sheet {...props} title={t('auth.rejected.title')}>

@@ -1,6 +1,6 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { MIN_TARGET_SIZE, SPACING } from '../../constants/theme';
 import { useI18n } from '../../contexts/i18n';
@@ -8,6 +8,9 @@ import { BrandScreen } from '../ui/BrandScreen';
 import { IconButton } from '../ui/IconButton';
 import { Logo } from '../ui/Logo';
 import { Text } from '../ui/Text';
+
+/** On a shorter screen, the brand row would push the field under the keyboard. */
+const MIN_HEIGHT_FOR_BRAND = 700;
 
 interface SignInFrameProps {
   title: string;
@@ -18,6 +21,7 @@ interface SignInFrameProps {
 
 export function SignInFrame({ title, message, onBack, children }: SignInFrameProps): ReactNode {
   const { t } = useI18n();
+  const hasBrand = useWindowDimensions().height >= MIN_HEIGHT_FOR_BRAND;
   const header = (
     <View style={styles.header}>
       <View style={styles.buttonRow}>
@@ -30,12 +34,14 @@ export function SignInFrame({ title, message, onBack, children }: SignInFramePro
           />
         )}
       </View>
-      <View style={styles.brand}>
-        <Logo size={44} />
-        <Text variant="title" color="onGradient">
-          {t('common.appName')}
-        </Text>
-      </View>
+      {hasBrand && (
+        <View style={styles.brand}>
+          <Logo size={44} />
+          <Text variant="title" color="onGradient">
+            {t('common.appName')}
+          </Text>
+        </View>
+      )}
     </View>
   );
   return (
@@ -52,8 +58,8 @@ export function SignInFrame({ title, message, onBack, children }: SignInFramePro
 }
 
 const styles = StyleSheet.create({
-  header: { gap: SPACING.xxl, paddingBottom: SPACING.sm },
+  header: { gap: SPACING.xxl },
   buttonRow: { height: MIN_TARGET_SIZE },
-  brand: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  brand: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingBottom: SPACING.sm },
   texts: { gap: SPACING.sm },
 });
