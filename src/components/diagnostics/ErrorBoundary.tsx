@@ -17,7 +17,7 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasError: boo
 
   override render(): ReactNode {
     if (!this.state.hasError) return this.props.children;
-    return <RecoveryScreen onRestart={() => this.setState({ hasError: false })} />;
+    return <RecoveryScreen onRetry={() => this.setState({ hasError: false })} />;
   }
 
   override componentDidCatch(error: unknown): void {

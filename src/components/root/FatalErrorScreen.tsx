@@ -1,0 +1,35 @@
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { type ComponentProps, type ReactNode, useEffect } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { SPACING } from '../../constants/theme';
+import { useI18n } from '../../contexts/i18n';
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
+import { Screen, ScreenScrollView } from '../ui/Screen';
+
+interface FatalErrorScreenProps extends Omit<ComponentProps<typeof EmptyState>, 'children'> {
+  onRetry(): void;
+}
+
+/** Replaces every screen, and the splash screen if the error came first. */
+export function FatalErrorScreen({ onRetry, ...props }: FatalErrorScreenProps): ReactNode {
+  const { t } = useI18n();
+  useEffect(() => {
+    hideSplashScreen();
+  }, []);
+  return (
+    <Screen>
+      <ScreenScrollView contentContainerStyle={styles.content}>
+        <EmptyState {...props}>
+          <Button label={t('common.retry')} onPress={onRetry} style={styles.button} />
+        </EmptyState>
+      </ScreenScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { justifyContent: 'center' },
+  button: { alignSelf: 'stretch', marginTop: SPACING.md },
+});
