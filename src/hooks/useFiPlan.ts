@@ -7,10 +7,8 @@ import { saveFiPlan } from '../db/fiPlan';
 import { getFiLedger, listOneOffCandidates } from '../db/fiPlanLedger';
 import { listRateTables } from '../db/rateTables';
 import { type FiLedger, type ResolvedFiPlan, resolveFiPlan } from '../domain/fiPlanFigures';
-import { sortByConvertedAmount } from '../domain/fiPlanOneOffs';
+import { ONE_OFF_CANDIDATE_LIMIT, selectLargestTransactions } from '../domain/fiPlanOneOffs';
 import type { FiPlanData, Transaction } from '../domain/records';
-
-const ONE_OFF_CANDIDATE_LIMIT = 6;
 
 interface FiPlanResult {
   query: UseQueryResult<FiLedger>;
@@ -37,7 +35,7 @@ export function useOneOffCandidates({
   plan,
 }: ResolvedFiPlan): UseQueryResult<Transaction[]> {
   return useLedgerQuery(['oneOffCandidates', period, plan.currency], async (session) =>
-    sortByConvertedAmount(
+    selectLargestTransactions(
       await listOneOffCandidates(session, period, ONE_OFF_CANDIDATE_LIMIT),
       plan.currency,
       await listRateTables(session),

@@ -67,12 +67,14 @@ test('not reachable', async ({ page }) => {
 
 test('hidden amounts', async ({ page }) => {
   await openApp(page, '/independence', { isDemo: true, settings: { areAmountsHidden: true } });
+  await expect(page.getByRole('progressbar', { name: /%/ })).toBeVisible();
   await captureScreen(page, 'independence-hidden');
 });
 
 test('German on a narrow phone', async ({ page }) => {
   await page.setViewportSize({ width: 320, height: 1900 });
   await openApp(page, '/independence', { isDemo: true, settings: { language: 'de' } });
+  await expect(page.getByRole('progressbar', { name: /%/ })).toBeVisible();
   await captureScreen(page, 'independence-german');
 });
 

@@ -1,7 +1,7 @@
 import type { Messages } from '../../messages';
 
 export const independence: Messages['independence'] = {
-  title: 'Unabhängigkeit',
+  title: 'Freiheit',
   overline: 'Dein Plan',
   reached: 'Erreicht',
   outOfReach: 'Außer Reichweite',
