@@ -89,7 +89,7 @@ export const independence: Messages['independence'] = {
     },
   },
   figures: {
-    spending: 'Jahresausgaben',
+    spending: 'Ausgaben im Jahr',
     loanPayments: 'Kreditraten im Jahr',
     saving: 'Sparbetrag im Jahr',
     balance: 'Bisher angelegt',
