@@ -54,10 +54,11 @@ async function findLedgerStartDate(session: Session): Promise<LocalDate | undefi
 async function listMonthlyCashFlows(
   session: Session,
   period: CashFlowPeriod,
+  loanIds: readonly string[],
 ): Promise<MonthlyCashFlow[]> {
   const { firstMonth, lastMonth } = period;
   // A monthly total nets a loan payment against money borrowed in that month, so the few payments
-  // are read from the postings. "limit -1" lets SQLite reach them through the account indexes.
+  // are read from the postings. SQLite uses the account indexes only for literal loanIds.
   const rows = await session.orm.values<[Month, TransactionType, Currency, MinorUnits]>(sql`
     select
       month,
@@ -68,10 +69,8 @@ async function listMonthlyCashFlows(
       select ${FLOW_COLUMNS} from monthly_totals cross join accounts on accounts.id = account_id
       where month between ${firstMonth} and ${lastMonth} and kind <> 'loan' and ${IS_CASH_FLOW}
       union all
-      select * from (
-        select ${FLOW_COLUMNS} from accounts join postings on accounts.id = account_id
-        where kind = 'loan' and ${buildDateCondition(period)} and ${IS_CASH_FLOW}
-        limit -1))
+      select ${FLOW_COLUMNS} from postings cross join accounts on accounts.id = account_id
+      where account_id in ${loanIds} and ${buildDateCondition(period)} and ${IS_CASH_FLOW})
     where not is_one_off
     group by month, flow_type, currency`);
   return rows.map(([month, type, currency, balanceChange]) => ({
@@ -84,11 +83,13 @@ async function listMonthlyCashFlows(
 
 export async function getFiLedger(session: Session, today: LocalDate): Promise<FiLedger> {
   const period = getCashFlowPeriod((await findLedgerStartDate(session)) ?? today, today);
+  const balances = await getAccountBalances(session, today);
+  const loanIds = balances.flatMap(({ account }) => (account.kind === 'loan' ? [account.id] : []));
   return {
     plan: await getFiPlan(session),
     period,
-    flows: await listMonthlyCashFlows(session, period),
-    balances: await getAccountBalances(session, today),
+    flows: await listMonthlyCashFlows(session, period, loanIds),
+    balances,
   };
 }
 
