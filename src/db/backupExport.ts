@@ -7,7 +7,7 @@ import { transactions } from './schema';
 import type { Session } from './session';
 import { RECORDS_PER_SECTION } from '../domain/backup/format';
 import { createBackupWriter } from '../domain/backup/writer';
-import { reportProgress, type TaskControl } from '../domain/csv/chunks';
+import { reportProgress, type TaskControl } from '../domain/chunks';
 import type { Timestamp } from '../domain/dates';
 import type { RecordType } from '../domain/records';
 

@@ -28,7 +28,7 @@ import {
 } from '../../tests/support/recurrence';
 import { createTestDatabase } from '../../tests/support/testDatabase';
 import { RECORDS_PER_SECTION } from '../domain/backup/format';
-import { TaskCanceledError } from '../domain/csv/chunks';
+import { TaskCanceledError } from '../domain/chunks';
 import { getOccurrenceId } from '../domain/recurrence';
 
 const noteArbitrary = fc

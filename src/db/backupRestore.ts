@@ -11,7 +11,7 @@ import type { WriteSession } from './session';
 import { type RecordSection, RECORDS_PER_SECTION } from '../domain/backup/format';
 import type { ValidatedBackup } from '../domain/backup/inspect';
 import { readBackup } from '../domain/backup/reader';
-import { createSubtaskControl, reportProgress, type TaskControl } from '../domain/csv/chunks';
+import { createSubtaskControl, reportProgress, type TaskControl } from '../domain/chunks';
 import { toLocalDate } from '../domain/dates';
 import type { RecordMetadata, RecordType, SyncRecord } from '../domain/records';
 

@@ -3,7 +3,7 @@ import { listCategories } from './categories';
 import type { PageCursor } from './paging';
 import type { Session } from './session';
 import { listTransactions } from './transactionQueries';
-import { CHUNK_ITEM_COUNT, yieldToInterface } from '../domain/csv/chunks';
+import { CHUNK_ITEM_COUNT, yieldToInterface } from '../domain/chunks';
 import { createExportFormatter, EXPORT_HEADER } from '../domain/csv/exportFormat';
 import type { Category } from '../domain/records';
 

@@ -12,7 +12,7 @@ import {
 } from '../../tests/support/factories';
 import { createTestDatabase, TEST_TODAY } from '../../tests/support/testDatabase';
 import { DEFAULT_CATEGORIES } from '../domain/categories';
-import { TaskCanceledError } from '../domain/csv/chunks';
+import { TaskCanceledError } from '../domain/chunks';
 
 const createStatement = (...lines) => ['Date,Description,Amount', ...lines].join('\n');
 const LUNCH = createStatement('2026-06-10,NOODLE BAR,-15.00');

@@ -14,7 +14,7 @@ import { type RecordInput, setRecordsDeleted, writeRecords } from './recordWrite
 import { accounts, transactions, valuations } from './schema';
 import type { WriteSession } from './session';
 import { DEFAULT_CATEGORIES } from '../domain/categories';
-import { CHUNK_ITEM_COUNT, reportProgress, type TaskControl } from '../domain/csv/chunks';
+import { CHUNK_ITEM_COUNT, reportProgress, type TaskControl } from '../domain/chunks';
 import type { AccountChange, ImportChanges } from '../domain/csv/plan/selectChanges';
 import type {
   PlannedCategory,

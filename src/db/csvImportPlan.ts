@@ -13,7 +13,7 @@ import {
   createSubtaskControl,
   reportProgress,
   type TaskControl,
-} from '../domain/csv/chunks';
+} from '../domain/chunks';
 import { createPlan } from '../domain/csv/plan/createPlan';
 import { matchTransactions, MAX_MATCH_DAY_DISTANCE } from '../domain/csv/plan/matchTransactions';
 import type {

@@ -13,7 +13,7 @@ import { recordBackupDate } from '../db/backupReminder';
 import { restoreBackup } from '../db/backupRestore';
 import { BackupError, type BackupErrorCode } from '../domain/backup/format';
 import { inspectBackup, type ValidatedBackup } from '../domain/backup/inspect';
-import { TaskCanceledError, type TaskControl } from '../domain/csv/chunks';
+import { TaskCanceledError, type TaskControl } from '../domain/chunks';
 import { playSuccessHaptic } from '../services/haptics';
 import { showToast } from '../stores/toast';
 

@@ -9,7 +9,7 @@ import { useReferenceData } from '../contexts/referenceData';
 import { planImport } from '../db/csvImportPlan';
 import { getPreviousAccountIds } from '../db/csvImportTargets';
 import { findDefaultCategoryKey } from '../domain/categories';
-import { createSubtaskControl, type TaskControl } from '../domain/csv/chunks';
+import { createSubtaskControl, type TaskControl } from '../domain/chunks';
 import { FileRefusedError } from '../domain/csv/errors';
 import { interpretTable } from '../domain/csv/interpretTable';
 import { deriveAccountName } from '../domain/csv/plan/resolveAccounts';

@@ -7,7 +7,7 @@ import { useDatabase } from '../contexts/database';
 import { useI18n } from '../contexts/i18n';
 import { commitImport, type ImportSummary, undoImport } from '../db/csvImport';
 import { savePreviousAccountIds } from '../db/csvImportTargets';
-import { TaskCanceledError } from '../domain/csv/chunks';
+import { TaskCanceledError } from '../domain/chunks';
 import type { ImportChanges } from '../domain/csv/plan/selectChanges';
 import { playSuccessHaptic } from '../services/haptics';
 import { showDialog } from '../stores/dialog';

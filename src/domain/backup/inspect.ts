@@ -1,6 +1,6 @@
 import { BackupError } from './format';
 import { readBackup } from './reader';
-import type { TaskControl } from '../csv/chunks';
+import type { TaskControl } from '../chunks';
 import { type LocalDate, toLocalDate } from '../dates';
 import type { SyncRecord } from '../records';
 import { syncRecordSchema } from '../recordSchemas';

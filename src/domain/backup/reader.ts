@@ -10,7 +10,7 @@ import {
   type BackupSection,
   RECORDS_PER_SECTION,
 } from './format';
-import { reportProgress, type TaskControl } from '../csv/chunks';
+import { reportProgress, type TaskControl } from '../chunks';
 import { isLocalDate, type Timestamp } from '../dates';
 import type { RecordType, SyncRecord } from '../records';
 import { RECORD_DATA_SCHEMAS } from '../recordSchemas';

@@ -1,5 +1,7 @@
 import { TextDecoder } from '@exodus/bytes/encoding.js';
-import { analyse } from 'chardet';
+import { detect } from 'chardet';
+
+import { FileRefusedError } from './errors';
 
 /** The encodings that the user can choose, under chardet's names. */
 export const ENCODINGS = [
@@ -16,30 +18,38 @@ export const ENCODINGS = [
   'windows-1251',
 ];
 
-const SAMPLE_BYTE_COUNT = 32 * 1024;
+const SAMPLE_BYTE_COUNT = 4096;
+const SAMPLE_REPEAT_COUNT = 8;
+/** A byte below this is never part of a multibyte character. */
+const MIN_TRAIL_BYTE = 0x30;
 
-/** chardet gives UTF-8 at least this when the sample has multibyte sequences and all are valid. */
-const VALID_UTF8_CONFIDENCE = 80;
+/** Returns the bytes around the first that is not ASCII, since chardet takes seconds on a file. */
+function selectSample(bytes: Uint8Array): Uint8Array {
+  const startIndex = Math.max(bytes.findIndex((byte) => byte > 0x7f) - SAMPLE_BYTE_COUNT / 4, 0);
+  const sample = bytes.subarray(startIndex, startIndex + SAMPLE_BYTE_COUNT);
+  if (sample.length < SAMPLE_BYTE_COUNT) return sample;
+  return sample.subarray(0, sample.findLastIndex((byte) => byte < MIN_TRAIL_BYTE) + 1);
+}
 
-/** Returns chardet's matches, best first. It reads a sample, as a whole file takes seconds. */
-export function listLikelyEncodings(bytes: Uint8Array): string[] {
-  const firstNonAsciiIndex = bytes.findIndex((byte) => byte > 0x7f);
-  const sampleStart = firstNonAsciiIndex < SAMPLE_BYTE_COUNT / 2 ? 0 : firstNonAsciiIndex & ~0xff;
-  const matches = analyse(bytes.subarray(sampleStart, sampleStart + SAMPLE_BYTE_COUNT));
-  // On English text with one accent, the letter statistics of Latin-1 outscore valid UTF-8.
-  if (
-    matches.some(({ name, confidence }) => name === 'UTF-8' && confidence >= VALID_UTF8_CONFIDENCE)
-  ) {
-    return ['UTF-8'];
+export function detectEncoding(bytes: Uint8Array): string {
+  // chardet's confidence grows with the number of multibyte characters, which a statement has few of.
+  const sample = [...selectSample(bytes)];
+  const encoding = detect(Uint8Array.from(Array(SAMPLE_REPEAT_COUNT).fill(sample).flat()));
+  return encoding === 'ASCII' || encoding === null ? 'UTF-8' : encoding;
+}
+
+function createDecoder(encoding: string): InstanceType<typeof TextDecoder> {
+  try {
+    return new TextDecoder(encoding);
+  } catch {
+    // chardet also names encodings that TextDecoder lacks, such as UTF-32.
+    throw new FileRefusedError('notText');
   }
-  return matches
-    .map(({ name }) => (name === 'ASCII' ? 'UTF-8' : name))
-    .filter((name) => ENCODINGS.includes(name));
 }
 
 /** Returns text with `\n` line ends, and without NUL and byte order marks. */
 export function decodeText(bytes: Uint8Array, encoding: string): string {
-  return new TextDecoder(encoding)
+  return createDecoder(encoding)
     .decode(bytes)
     .replace(/\r\n?/g, '\n')
     .replace(/[\0\ufeff]/g, '');

@@ -4,7 +4,7 @@ import { normalizeText } from '../text';
 import { type AmountCell, findCurrency, parseAmountCell } from './amountCells';
 import { getCell } from './cells';
 import { findDirection, isCardPaymentNote } from './cellVocabulary';
-import { forEachInChunks, type TaskControl } from './chunks';
+import { forEachInChunks, type TaskControl } from '../chunks';
 import type { Detection } from './detectDateOrder';
 import { findHeaderCurrency } from './headers';
 import type { CellFormat, ColumnMapping, DecimalMark, Table, TableRow } from './types';

@@ -1,7 +1,7 @@
 import { countDaysBetween, type LocalDate } from '../dates';
 import type { Language } from '../languages';
 import { getCell } from './cells';
-import { forEachInChunks, type TaskControl } from './chunks';
+import { forEachInChunks, type TaskControl } from '../chunks';
 import { cleanDateCell, parseDate } from './dateCells';
 import { DATE_ORDERS, type DateOrder, type TableRow } from './types';
 

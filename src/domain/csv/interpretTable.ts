@@ -1,4 +1,4 @@
-import { createSubtaskControl, type TaskControl } from './chunks';
+import { createSubtaskControl, type TaskControl } from '../chunks';
 import { detectAmountFormat } from './detectAmountFormat';
 import { detectColumns } from './detectColumns';
 import { detectDateOrder } from './detectDateOrder';

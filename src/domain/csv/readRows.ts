@@ -9,7 +9,7 @@ import {
 import type { LocalDate } from '../dates';
 import { getCell } from './cells';
 import { isStatementBalanceLabel, isSummaryLabel } from './cellVocabulary';
-import { forEachInChunks, type TaskControl } from './chunks';
+import { forEachInChunks, type TaskControl } from '../chunks';
 import { FileRefusedError, type RowError } from './errors';
 import { findHeaderMeanings } from './headers';
 import { readNote, readTransactionRow } from './readTransactionRow';

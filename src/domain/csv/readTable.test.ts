@@ -1,4 +1,4 @@
-import { TaskCanceledError } from './chunks';
+import { TaskCanceledError } from '../chunks';
 import { readTable } from './readTable';
 import { readCsv } from '../../../tests/fixtures/csv';
 import { MAX_IMPORT_BYTE_COUNT, MAX_IMPORT_ROW_COUNT } from '../../constants/limits';

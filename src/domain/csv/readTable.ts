@@ -1,8 +1,8 @@
 import Papa from 'papaparse';
 
-import type { TaskControl } from './chunks';
+import type { TaskControl } from '../chunks';
 import { isDateCell } from './dateCells';
-import { decodeText, listLikelyEncodings } from './decode';
+import { decodeText, detectEncoding } from './decode';
 import { FileRefusedError } from './errors';
 import { findHeaderIndex, findNamedHeaderIndex, isTransactionHeader } from './headers';
 import { alignLaterSections, type Grid, joinDateParts, transposeDateColumns } from './reshapeTable';
@@ -34,15 +34,6 @@ function splitAtAnyDelimiter(line: string): string[] {
 function findHeaderLine(text: string): string | undefined {
   const lines = listFirstLines(text);
   return lines[findNamedHeaderIndex(lines.map(splitAtAnyDelimiter))];
-}
-
-/** A short file fits several encodings equally well, and only one of them spells its header. */
-function selectEncoding(bytes: Uint8Array): string {
-  const encodings = listLikelyEncodings(bytes);
-  const sample = bytes.subarray(0, SAMPLE_LENGTH);
-  return (
-    encodings.find((name) => findHeaderLine(decodeText(sample, name))) ?? encodings[0] ?? 'UTF-8'
-  );
 }
 
 /** Title rows mislead papaparse's guess, so it is shown the header line, else the dated lines. */
@@ -81,7 +72,7 @@ export async function readTable(
   if (BINARY_SIGNATURE.test(String.fromCharCode(...bytes.subarray(0, 4)))) {
     throw new FileRefusedError('notText');
   }
-  const encoding = options.encoding ?? selectEncoding(bytes);
+  const encoding = options.encoding ?? detectEncoding(bytes);
   const text = decodeText(bytes, encoding);
   const delimiter = options.delimiter ?? guessDelimiter(text);
   const maxRowCount = MAX_IMPORT_ROW_COUNT + MAX_TITLE_ROW_COUNT;

@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 
-import { reportProgress, type TaskControl } from './chunks';
+import { reportProgress, type TaskControl } from '../chunks';
 import { FileRefusedError } from './errors';
 import type { TableRow } from './types';
 

@@ -11,9 +11,9 @@ import type {
   ResolvedRow,
 } from './types';
 import { MAX_ACCOUNT_NAME_LENGTH, MAX_NOTE_LENGTH } from '../../../constants/limits';
+import { createSubtaskControl, forEachInChunks, type TaskControl } from '../../chunks';
 import { getMaxAmount, toMinorUnits } from '../../money';
 import { truncateText } from '../../text';
-import { createSubtaskControl, forEachInChunks, type TaskControl } from '../chunks';
 import type { ImportRow, Reading } from '../types';
 
 function hasLongText({ note, account }: ImportRow): boolean {

@@ -1,6 +1,6 @@
 import { createDayIndex } from './dayIndex';
 import type { ExistingPosting, PlannedTransaction } from './types';
-import { forEachInChunks, type TaskControl } from '../chunks';
+import { forEachInChunks, type TaskControl } from '../../chunks';
 
 export const MAX_MATCH_DAY_DISTANCE = 3;
 

@@ -1,7 +1,7 @@
 import { createDayIndex } from './dayIndex';
 import type { ResolvedRow } from './types';
+import { forEachInChunks, type TaskControl } from '../../chunks';
 import { hasTransferWord } from '../cellVocabulary';
-import { forEachInChunks, type TaskControl } from '../chunks';
 import { NOTE_SEPARATOR } from '../readTransactionRow';
 
 /** A card payment over a long weekend arrives this many days after it leaves. */
