@@ -45,8 +45,14 @@ test('an original amount in a foreign currency is a second currency', async () =
   expect(await readHasSecondCurrency()).toBe(true);
 });
 
-test('an FI plan in a foreign currency is a second currency', async () => {
+test('an FI plan with no amount of its own has no currency in use', async () => {
   await database.write((session) => saveFiPlan(session, { currency: 'EUR' }));
+
+  expect(await readHasSecondCurrency()).toBe(false);
+});
+
+test('an FI plan override in a foreign currency is a second currency', async () => {
+  await database.write((session) => saveFiPlan(session, { currency: 'EUR', balanceOverride: 100 }));
 
   expect(await readHasSecondCurrency()).toBe(true);
 });

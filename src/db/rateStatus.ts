@@ -9,6 +9,7 @@ import { rateTables, transactions } from './schema';
 import type { Session } from './session';
 import { FIRST_RATE_MONTH } from '../constants/limits';
 import { addToMonth, getMonth, type LocalDate, type Month } from '../domain/dates';
+import { OVERRIDE_FIELDS } from '../domain/fiPlanFigures';
 
 /** The local dates of the last successful requests. */
 export const ratesFetchDate = defineMetadataEntry<LocalDate>('ratesFetchDate');
@@ -20,10 +21,12 @@ export interface RateStatus {
   tableCount: number;
 }
 
-/** Returns whether an account, the FI plan or an original amount is outside the base currency. */
+/** Returns whether an account, a plan's override or an original amount is outside the base currency. */
 async function hasSecondCurrency(session: Session): Promise<boolean> {
   const { baseCurrency } = await getPreferences(session);
-  const records = [...(await listAccounts(session)), await getFiPlan(session)];
+  const plan = await getFiPlan(session);
+  const hasOverride = Object.values(OVERRIDE_FIELDS).some((field) => plan[field] !== null);
+  const records = [...(await listAccounts(session)), ...(hasOverride ? [plan] : [])];
   if (records.some(({ currency }) => currency !== baseCurrency)) return true;
   const convertedTransactions = await session.orm
     .select({ id: transactions.id })

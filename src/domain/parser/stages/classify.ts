@@ -42,7 +42,11 @@ function introducesGiver(words: readonly Word[], index: number): boolean {
 
 /** "Received a parking ticket" is no income. */
 function statesIncome(words: readonly Word[]): boolean {
-  const isCharge = hasWordClass(words, 'chargeNoun') && !hasWordClass(words, 'payVerb');
+  const namesCharge = words.some(
+    ({ meaning, term }) =>
+      meaning.chargeNoun ?? term?.categoryId === DEFAULT_CATEGORIES.utilities.id,
+  );
+  const isCharge = namesCharge && !hasWordClass(words, 'payVerb');
   return words.some(({ meaning }) => meaning.incomeVerb && !(isCharge && meaning.receiptVerb));
 }
 

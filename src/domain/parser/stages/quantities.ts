@@ -55,13 +55,15 @@ function isExtraAfterAmount(candidate: Candidate, next: Candidate | undefined): 
   return startsCountedItem ? true : countsPlural(candidate);
 }
 
-/** "$20 for bus 42", "60 on dinner for 2", "90 dinner with 3 friends", "two coffees" */
+/** "$20 for bus 42", "60 on dinner for 2", "90 dinner with 3 friends", "two coffees", "2 bus tickets" */
 function isExtraAtEnd(candidate: Candidate, previous: Candidate | undefined): boolean {
   const { number, wordsBefore } = candidate;
   const { label, routeName, preposition } = getMeaningBefore(candidate);
   if (!previous) {
-    const isLeadingWord = number.isSpelled && !wordsBefore.some(isContentWord);
-    return isLeadingWord && getNoun(candidate) !== undefined && number.magnitude < 10;
+    if (wordsBefore.some(isContentWord) || !getNoun(candidate)) return false;
+    if (number.isSpelled) return number.magnitude < 10;
+    const isOrder = number.magnitude <= MAX_ORDER_SIZE && wordsBefore.length === 0;
+    return isOrder && candidate.wordsAfter.slice(0, 2).some(looksPlural);
   }
   if (preposition && getNoun(candidate) && number.magnitude <= MAX_QUANTITY) return true;
   // The words between the two numbers are the previous amount's only subject.

@@ -131,7 +131,7 @@ export const TERMS: TermLists = {
     wäscheständer, mülleimer, besen, eimer, gefrierschrank, heißluftfritteuse, thermoskanne,
     brotdose, schüssel, schere, säge, zange, leiter, dübel, kleber, kugelschreiber, ordner,
     druckerpapier, kalender, blumenerde, gießkanne, hanteln, yogamatte, schläger, fahrradschloss,
-    fahrradhelm`,
+    fahrradhelm, t-shirts, gaming-pc, pc, imac`,
   entertainment: `
     freizeit, unterhaltung, ausgehen, ausgang, kino, kinokarte, kinoticket, film, theater,
     theaterkarten, oper, konzert, konzertkarte, konzertticket, festival, kabarett, zirkus,
@@ -196,7 +196,8 @@ export const TERMS: TermLists = {
     mittagsbetreuung, essensgeld, schulessen, ferienbetreuung, krabbelgruppe, babyschwimmen,
     babysachen, babymilch, milchpulver, fläschchen, strampler, babyphone, hochstuhl, laufrad,
     kinderbuch, bilderbuch, welpe, kaninchen, meerschweinchen, pferd, stallmiete, vogelfutter,
-    fischfutter, trockenfutter, nassfutter, halsband, wurmkur, hundepension`,
+    fischfutter, trockenfutter, nassfutter, halsband, wurmkur, hundepension, babysitterin,
+    tagesvater`,
   gifts: `
     geschenk, geschenke, geburtstag, geburtstagsgeschenk, weihnachtsgeschenk, hochzeitsgeschenk,
     hochzeit, taufe, mitbringsel, wichteln, gutschein, geschenkpapier, glückwunschkarte, blumen,

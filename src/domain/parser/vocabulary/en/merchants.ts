@@ -5,7 +5,9 @@ export const MERCHANTS: TermLists = {
     maccas, maccies, mickey d's, mcds, sbux, chipotle, chick-fil-a, wendys, panera, sweetgreen,
     cava, shake shack, in-n-out, jimmy johns, arbys, ihop, dennys, olive garden, panda express,
     wingstop, peets, dutch bros, grubhub, postmates, seamless, menulog, skipthedishes, pret,
-    greggs, nandos, costa, wagamama, wetherspoons, timmies, hungry jacks, blue bottle, philz, la colombe`,
+    greggs, nandos, costa, wagamama, wetherspoons, timmies, hungry jacks, blue bottle, philz,
+    la colombe, zaxby's, culver's, whataburger, raising cane's, bojangles, sonic drive-in, qdoba,
+    jersey mike's`,
   groceries: `
     trader joes, whole foods, kroger, safeway, publix, wegmans, albertsons, heb, sprouts,
     sams club, instacart, blue apron, tesco, sainsburys, asda, morrisons, waitrose, ocado, co-op,
@@ -13,7 +15,8 @@ export const MERCHANTS: TermLists = {
     costco whse`,
   transport: `
     chevron, exxon, mobil, sunoco, arco, amtrak, greyhound, megabus, zipcar, citi bike, waymo, tfl,
-    mta, bart, caltrain, trainline, national express, via rail, jiffy lube, autozone, aaa`,
+    mta, bart, caltrain, trainline, national express, via rail, jiffy lube, autozone, aaa, citgo,
+    valero, marathon gas, phillips 66, conoco`,
   housing: `home depot, lowes, b&q, bunnings, u-haul, uhaul, taskrabbit, adt`,
   utilities: `
     comcast, xfinity, verizon, at&t, t-mobile, tmobile, spectrum, cox, mint mobile, google fi,

@@ -30,7 +30,7 @@ export const TERMS: TermLists = {
     icecream, gelato, froyo, frozen yogurt, sundae, popsicle, popcorn, candy, candy bar,
     chocolate bar, protein bar, gum, sweets, lollies, thai, chinese, indian, mexican, italian,
     korean, vietnamese, tip, gratuity, bday dinner, birthday dinner, business lunch, lnch, luch,
-    cofee, coffe, biscuits and gravy`,
+    cofee, coffe, biscuits and gravy, oatmeal bowl, fondue, raclette`,
   groceries: `
     groceries, grocery, grocer, grocery store, grocery shopping, grocery run, food shop,
     food shopping, weekly shop, big shop, supermarket, market, farmers market, corner shop,

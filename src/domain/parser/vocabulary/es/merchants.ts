@@ -9,7 +9,7 @@ export const MERCHANTS: TermLists = {
     aurrera, bodega aurrera, coto, jumbo, carulla, d1, tottus, plaza vea, unimarc`,
   transport: `
     renfe, iryo, ouigo, alsa, repsol, cepsa, moeve, pemex, ypf, copec, terpel, transmilenio,
-    indriver, bicimad, ecobici`,
+    indriver, bicimad, ecobici, galp`,
   housing: `leroy merlin, sodimac, bricomart, infonavit`,
   utilities: `
     iberdrola, endesa, naturgy, movistar, orange, yoigo, jazztel, digi, másmóvil, telcel, telmex,

@@ -33,7 +33,7 @@ export const TERMS: TermLists = {
     boquerones, pescaíto, arroz negro, provoleta, matambre, fugazzeta, sorrentinos, ñoquis,
     ravioles, locro, humita, chivito, sopaipilla, cazuela, chorrillana, causa limeña, chaufa,
     chifa, patacón, mofongo, baleada, gallo pinto, pandebono, almojábana, ensaimada, torrija,
-    roscón, palmera, natillas, raspado, un té, té verde, té helado`,
+    roscón, palmera, natillas, raspado, un té, té verde, té helado, desalluno`,
   groceries: `
     supermercado, súper, hipermercado, mercado, mercadillo, tianguis, compra semanal, la compra,
     compra del mes, despensa, mandado, víveres, abarrotes, comestibles, alimentos, alimentación,
@@ -127,7 +127,7 @@ export const TERMS: TermLists = {
     polar, bata, pantuflas, alpargatas, botines, riñonera, monedero, regleta, enchufe, proyector,
     taburete, cómoda, mesita, mantel, perchas, tendedero, fregona, trapeador, termo, táper,
     tijeras, martillo, destornillador, pegamento, lápiz, agenda, pesas, mancuernas,
-    tienda de campaña`,
+    tienda de campaña, imac, ipad, macbook, pc, pc gamer`,
   entertainment: `
     ocio, entretenimiento, diversión, cine, película, peli, teatro, musical, ópera, concierto,
     recital, festival, espectáculo, monólogo, circo, entrada, entradas, museo, exposición, zoo,
@@ -200,7 +200,7 @@ export const TERMS: TermLists = {
   business: `
     honorarios, factura cobrada, consultoría, asesoría, venta, ventas, negocio, regalías,
     derechos de autor, trabajo extra, changa, chamba, facturación, de un cliente, del cliente,
-    pago de cliente, cliente me pagó, cliente pagó`,
+    pago de cliente, cliente me pagó, cliente pagó, cliente me ha pagado`,
   investmentIncome: `
     dividendo, interés, intereses, rendimiento, rentabilidad, plusvalía, ganancias, plazo fijo,
     cetes, alquiler cobrado, renta cobrada, venta de acciones, del inquilino, inquilino me pagó`,

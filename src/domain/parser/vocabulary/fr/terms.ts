@@ -129,7 +129,8 @@ export const TERMS: TermLists = {
     nappe, torchons, plaid, paillasson, cintres, étendoir, poubelle, balai, serpillière,
     cuisinière, hotte, climatiseur, friteuse, robot de cuisine, cocotte, saladier, bols, ciseaux,
     tournevis, marteau, scie, échelle, colle, scotch, classeur, agenda, crayons, terreau, arrosoir,
-    parasol, haltères, tapis de yoga, sac de couchage, antivol, t-shirts, tee-shirts`,
+    parasol, haltères, tapis de yoga, sac de couchage, antivol, t-shirts, tee-shirts, pc,
+    pc gamer, imac`,
   entertainment: `
     loisirs, sortie, divertissement, cinéma, ciné, cinoche, film, théâtre, opéra, concert,
     festival, spectacle, cirque, musée, expo, exposition, zoo, aquarium, parc d'attractions,

@@ -31,7 +31,7 @@ export const TERMS: TermLists = {
     tacacá, vatapá, bobó, tropeiro, galinhada, virado, dobradinha, rabada, torresmo, carne de sol,
     frango frito, frango a passarinho, isca de peixe, alheira, caracóis, amêijoas, polvo,
     arroz de pato, cataplana, espetada, canja, risoto, macarronada, calzone, comida chinesa,
-    comida árabe, parrilla`,
+    comida árabe, parrilla, jantou, almoçou, almosso`,
   groceries: `
     mercado, supermercado, mercadinho, hipermercado, minimercado, mercearia, compras do mês,
     compra do mês, compras da semana, rancho, feira, sacolão, hortifruti, quitanda, frutaria,
@@ -130,7 +130,7 @@ export const TERMS: TermLists = {
     projetor, banqueta, cômoda, rack, sapateira, rede de dormir, fronha, colcha, pano de prato,
     cabide, varal, lixeira, balde, rodo, freezer, cooktop, sanduicheira, chaleira, garrafa térmica,
     pote, tigela, tesoura, martelo, alicate, escada, cola, lápis, agenda, adubo, mangueira,
-    halteres, barraca`,
+    halteres, barraca, pc, pc gamer, imac`,
   entertainment: `
     lazer, diversão, entretenimento, cinema, cineminha, filme, teatro, musical, show, concerto,
     festival, espetáculo, circo, ingresso, museu, exposição, zoológico, aquário, parque,
