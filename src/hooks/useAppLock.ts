@@ -3,7 +3,7 @@ import { AppState, type AppStateStatus, Keyboard, Platform } from 'react-native'
 
 import { useI18n } from '../contexts/i18n';
 import { useServices } from '../contexts/services';
-import { isFileDialogOpen } from '../services/fileDialogs';
+import { isSystemDialogOpen } from '../services/systemDialogs';
 import { updateSettings, useSettings } from '../stores/settings';
 import { showToast } from '../stores/toast';
 
@@ -43,7 +43,7 @@ export function useAppLock(): AppLock {
   // The prompt makes iOS inactive, and Android's passcode screen sends the app to the background.
   const handleAppState = useEffectEvent((state: AppStateStatus) => {
     if (state === 'background' && !isPrompting.current) {
-      const isExempt = Platform.OS === 'android' && isFileDialogOpen() && !isLocked;
+      const isExempt = Platform.OS === 'android' && isSystemDialogOpen() && !isLocked;
       backgroundState.current = {
         exemptUntilMs: isExempt ? Date.now() + FILE_DIALOG_TIMEOUT_MS : 0,
       };

@@ -1,5 +1,5 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
-import { type ReactNode, useState } from 'react';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { Button, Platform } from 'react-native';
 
 import { type LocalDate, toDate, toLocalDate } from '../domain/dates';
@@ -15,28 +15,35 @@ export interface DatePickerProps {
   onDismiss(): void;
 }
 
-/** On Android, mounting it opens the system's dialog. On iOS it is an inline calendar. */
-export function NativeDatePicker(props: DatePickerProps): ReactNode {
+function getRange({ minDate, maxDate }: DatePickerProps): { minimumDate: Date; maximumDate: Date } {
+  return { minimumDate: toDate(minDate), maximumDate: toDate(maxDate) };
+}
+
+/** Opens the dialog once: the library's component resets the selection on every render. */
+function AndroidDatePicker(props: DatePickerProps): null {
+  const openDialog = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      ...getRange(props),
+      value: toDate(props.date),
+      onValueChange: (_, date) => props.onChange(toLocalDate(date)),
+      onDismiss: props.onDismiss,
+    }),
+  );
+  useEffect(() => {
+    openDialog();
+    return () => void DateTimePickerAndroid.dismiss('date');
+  }, []);
+  return null;
+}
+
+/** The calendar also reports a change while its month and year wheels turn, hence the button. */
+function IosDatePicker(props: DatePickerProps): ReactNode {
   const [pendingDate, setPendingDate] = useState(props.date);
-  const pickerProps = {
-    value: toDate(pendingDate),
-    minimumDate: toDate(props.minDate),
-    maximumDate: toDate(props.maxDate),
-  };
-  if (Platform.OS === 'android') {
-    return (
-      <DateTimePicker
-        {...pickerProps}
-        onValueChange={(_, date) => props.onChange(toLocalDate(date))}
-        onDismiss={props.onDismiss}
-      />
-    );
-  }
-  // The calendar also reports a change while its month and year wheels turn, hence the button.
   return (
     <>
       <DateTimePicker
-        {...pickerProps}
+        {...getRange(props)}
+        value={toDate(pendingDate)}
         display="inline"
         locale={props.locale}
         accentColor={props.accentColor}
@@ -50,3 +57,5 @@ export function NativeDatePicker(props: DatePickerProps): ReactNode {
     </>
   );
 }
+
+export const NativeDatePicker = Platform.OS === 'android' ? AndroidDatePicker : IosDatePicker;

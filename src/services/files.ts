@@ -2,7 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-import { trackFileDialog } from './fileDialogs';
+import { trackSystemDialog } from './systemDialogs';
 
 export interface PickedFile {
   name: string;
@@ -34,7 +34,7 @@ const INPUT_DIRECTORY_NAME = 'DocumentPicker';
 export const deviceFiles: FileService = {
   async pickFile() {
     // Providers label CSV files with many MIME types, so a filter would hide valid ones.
-    const asset = (await trackFileDialog(getDocumentAsync({ type: '*/*' }))).assets?.[0];
+    const asset = (await trackSystemDialog(getDocumentAsync({ type: '*/*' }))).assets?.[0];
     if (!asset) return null;
     const file = new File(asset.uri);
     return { name: asset.name, byteCount: file.size, readBytes: () => file.bytes() };
@@ -44,7 +44,7 @@ export const deviceFiles: FileService = {
     const file = new File(Paths.cache, OUTPUT_DIRECTORY_NAME, name);
     file.create({ intermediates: true, overwrite: true });
     await writeContent((text) => file.write(text, { append: true }));
-    await trackFileDialog(shareAsync(file.uri, { mimeType }));
+    await trackSystemDialog(shareAsync(file.uri, { mimeType }));
   },
 
   deleteTemporaryFiles() {

@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 
 import type { SpeechRecognizer, SpeechStatus } from './speech';
 import { startSpeechSession } from './speechSession';
+import { trackSystemDialog } from './systemDialogs';
 import { DEFAULT_LOCALES, findLanguage } from '../domain/languages';
 import type { AppLocale } from '../i18n/locale';
 
@@ -44,7 +45,7 @@ export const deviceSpeechRecognizer: SpeechRecognizer = {
   getStatus,
 
   async requestPermission() {
-    const { granted } = await requestRecordingPermissionsAsync();
+    const { granted } = await trackSystemDialog(requestRecordingPermissionsAsync());
     if (granted && Platform.OS === 'ios') {
       await ExpoSpeechRecognitionModule.requestSpeechRecognizerPermissionsAsync();
     }

@@ -2,7 +2,7 @@ import { act, fireEvent } from 'expo-router/testing-library';
 import { AppState, Platform } from 'react-native';
 
 import { FILE_DIALOG_TIMEOUT_MS } from '../../src/hooks/useAppLock';
-import { trackFileDialog } from '../../src/services/fileDialogs';
+import { trackSystemDialog } from '../../src/services/systemDialogs';
 import { useSettings } from '../../src/stores/settings';
 import { advanceTime, createPhone, press, renderApp, screen, typeText } from '../support/renderApp';
 
@@ -32,8 +32,8 @@ async function toggleAppLock(isOn) {
 }
 
 /** Leaves for the file picker, and returns after durationMs. */
-async function visitFileDialog(durationMs) {
-  void trackFileDialog(new Promise((resolve) => setTimeout(resolve, durationMs)));
+async function visitSystemDialog(durationMs) {
+  void trackSystemDialog(new Promise((resolve) => setTimeout(resolve, durationMs)));
   await emitAppStates('background');
   await advanceTime(durationMs);
   await emitAppStates('active');
@@ -134,7 +134,7 @@ describe('the lock', () => {
     const security = await launchApp();
     security.respond = () => 'failure';
 
-    await visitFileDialog(5000);
+    await visitSystemDialog(5000);
 
     expect(isLocked()).toBe(Platform.OS === 'ios');
   });
@@ -143,7 +143,7 @@ describe('the lock', () => {
     const security = await launchApp();
     security.respond = () => 'failure';
 
-    await visitFileDialog(FILE_DIALOG_TIMEOUT_MS + 1);
+    await visitSystemDialog(FILE_DIALOG_TIMEOUT_MS + 1);
 
     expect(isLocked()).toBe(true);
   });

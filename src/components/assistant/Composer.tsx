@@ -42,13 +42,15 @@ export function Composer({ phrase, onChangePhrase, recording }: ComposerProps): 
   const { t } = useI18n();
   const setup = useSpeechSetup();
   const [isHeld, setIsHeld] = useState(false);
-  const [isAutoFocused] = useState(phrase === '');
+  const [isAutoFocused, setIsAutoFocused] = useState(phrase === '');
   const availability = setup.status?.availability ?? 'ready';
   const isVoiceOff = availability !== 'ready' && availability !== 'permissionNeeded';
 
   function startRecording(): void {
     if (availability === 'permissionNeeded') return void setup.requestPermission();
     if (!setup.status) return;
+    // iOS recreates the hidden field after the recording, and would focus it again.
+    setIsAutoFocused(false);
     Keyboard.dismiss();
     playKeyHaptic();
     recording.start(setup.status.languageTag);

@@ -60,7 +60,7 @@ export function DraftList({
   return (
     <>
       <ResultScrollView ref={scrollViewRef} onContentSizeChange={revealNewDraft}>
-        <Text role="heading" aria-live="polite" variant="heading">
+        <Text role="heading" accessibilityLiveRegion="polite" variant="heading">
           {t('common.entryCount', { count: drafts.length })}
         </Text>
         {drafts.map((draft) => (

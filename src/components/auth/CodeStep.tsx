@@ -9,6 +9,7 @@ import { useBackButton } from '../../hooks/useBackButton';
 import { useCountdown } from '../../hooks/useCountdown';
 import type { SignInForm } from '../../hooks/useSignIn';
 import { Button } from '../ui/Button';
+import { ErrorText } from '../ui/ErrorText';
 import { Text } from '../ui/Text';
 
 const RESEND_DELAY_SECONDS = 45;
@@ -60,11 +61,7 @@ export function CodeStep({ form }: { form: SignInForm }): ReactNode {
   return (
     <SignInFrame title={t('auth.code.title')} message={message} onBack={form.returnToEmail}>
       <CodeField code={code} hasError={isCodeRefused} onChange={changeCode} />
-      {failure && (
-        <Text role="alert" variant="caption" color="error">
-          {describeSignInFailure(t, failure)}
-        </Text>
-      )}
+      {failure && <ErrorText>{describeSignInFailure(t, failure)}</ErrorText>}
       <Button
         label={t('auth.code.verify')}
         isDisabled={code.length < CODE_LENGTH || isCodeRefused}

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { MAX_NOTE_LENGTH } from '../../constants/limits';
 import { SPACING } from '../../constants/theme';
 import { useI18n } from '../../contexts/i18n';
+import { ErrorText } from '../ui/ErrorText';
 import { FIELD_ICON_SIZE } from '../ui/FieldRow';
 import { IconBadge } from '../ui/IconBadge';
 import { Text } from '../ui/Text';
@@ -37,9 +38,9 @@ export function NoteRow({ note, isTooLong, onChange, onFocus }: NoteRowProps): R
         />
       </View>
       {isTooLong && (
-        <Text role="alert" variant="caption" color="error" align="right">
+        <ErrorText align="right">
           {t('editor.errors.tooLong', { count: MAX_NOTE_LENGTH })}
-        </Text>
+        </ErrorText>
       )}
     </View>
   );

@@ -6,7 +6,7 @@ import { type FigureError, type FigureName, validateFigure } from '../../domain/
 import type { MinorUnits } from '../../domain/money';
 import { useSettings } from '../../stores/settings';
 import { AmountForm } from '../pickers/AmountSheet';
-import { Text } from '../ui/Text';
+import { ErrorText } from '../ui/ErrorText';
 
 interface FigureFormProps {
   name: FigureName;
@@ -47,11 +47,7 @@ export function FigureForm({
       range="balance"
       onSubmit={submitAmount}
     >
-      {error && (
-        <Text role="alert" variant="caption" color="error" align="center">
-          {t(`independence.figureErrors.${error}`)}
-        </Text>
-      )}
+      {error && <ErrorText align="center">{t(`independence.figureErrors.${error}`)}</ErrorText>}
     </AmountForm>
   );
 }

@@ -62,7 +62,7 @@ function ParameterForm({
           onChange={(newValue) => setDraft((current) => ({ ...current, [name]: newValue }))}
         />
       ))}
-      <View aria-live="polite">
+      <View collapsable={false} aria-live="polite">
         <Banner tone="primary" icon={Sparkles} message={describeEffect({ ...plan, ...draft })} />
       </View>
       <Button

@@ -49,7 +49,7 @@ export function SetupQuestions({ resolvedPlan: { plan, figures } }: PlanProps): 
     <>
       <Card isPadded>
         <ProgressBar label={stepText} fraction={(index + 1) / questions.length} />
-        <View aria-live="polite" style={styles.texts}>
+        <View collapsable={false} aria-live="polite" style={styles.texts}>
           <Text variant="overline" color="secondaryText">
             {stepText}
           </Text>

@@ -63,7 +63,7 @@ export function WhatIfCard({ resolvedPlan, forecast }: ForecastProps): ReactNode
           step={1}
           onChange={setStepIndex}
         />
-        <View aria-live="polite">
+        <View collapsable={false} aria-live="polite">
           <Banner tone="primary" icon={Sparkles} message={describeEffect()} />
         </View>
       </View>

@@ -34,7 +34,7 @@ export function MonthGrid({ month, currentMonth, lastMonth, onSelect }: MonthGri
           isDisabled={year <= parseInt(MIN_DATE, 10)}
           onPress={() => setYear(year - 1)}
         />
-        <Text variant="subheading" aria-live="polite">
+        <Text variant="subheading" accessibilityLiveRegion="polite">
           {year}
         </Text>
         <IconButton

@@ -45,7 +45,7 @@ function SearchTotal({ filter }: { filter: TransactionFilter }): ReactNode {
   return (
     <View style={styles.total}>
       <SummaryCard>
-        <Text variant="captionStrong" color="onGradient" aria-live="polite">
+        <Text variant="captionStrong" color="onGradient" accessibilityLiveRegion="polite">
           {t('common.entryCount', { count })}
         </Text>
         <FittedText color="onGradient">

@@ -11,6 +11,7 @@ import {
 } from '../../domain/calculator';
 import type { Currency } from '../../domain/currencies';
 import { getMaxAmount, getMaxBalance } from '../../domain/money';
+import { ErrorText } from '../ui/ErrorText';
 import { FittedText } from '../ui/FittedText';
 import { Text } from '../ui/Text';
 
@@ -54,7 +55,7 @@ export function AmountDisplay({
   const isInvalid = error === 'divisionByZero' || error === 'tooLarge';
   const isPlainResult = state.isEvaluated && /^-?[\d.]*$/.test(state.expression);
   return (
-    <View aria-live="polite">
+    <View collapsable={false} aria-live="polite">
       <Text color="secondaryText" align="center" numberOfLines={1} ellipsizeMode="head">
         {(!isPlainResult && formatExpression(state.expression, i18n.decimalSeparator)) || ' '}
       </Text>
@@ -70,9 +71,7 @@ export function AmountDisplay({
         </FittedText>
       </View>
       {error && (isInvalid || isSubmitted) && (
-        <Text role="alert" variant="caption" color="error" align="center">
-          {getAmountErrorMessage(i18n, error, currency, range)}
-        </Text>
+        <ErrorText align="center">{getAmountErrorMessage(i18n, error, currency, range)}</ErrorText>
       )}
     </View>
   );

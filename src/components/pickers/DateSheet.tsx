@@ -58,11 +58,7 @@ function DateOptions({
             locale={locale}
             accentColor={colors.primary}
             confirmLabel={t('common.done')}
-            onChange={(pickedDate) => {
-              // Android would open its dialog again on the next render.
-              setIsPickerShown(false);
-              onSelect(pickedDate);
-            }}
+            onChange={onSelect}
             onDismiss={() => setIsPickerShown(false)}
           />
         </View>

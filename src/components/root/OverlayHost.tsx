@@ -11,11 +11,12 @@ import { ToastHost } from '../ui/ToastHost';
 export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
   const isDialogOpen = useDialog(({ dialog }) => dialog !== null);
   const isSheetOpen = useOpenSheets(({ ids }) => ids.length > 0);
+  // A flattened view becomes a native one when aria-hidden turns on, which would reparent the stack.
   return (
     <>
-      <View aria-hidden={isDialogOpen} style={styles.fill}>
+      <View aria-hidden={isDialogOpen} collapsable={false} style={styles.fill}>
         <Portal.Host>
-          <View aria-hidden={isSheetOpen} style={styles.fill}>
+          <View aria-hidden={isSheetOpen} collapsable={false} style={styles.fill}>
             {children}
           </View>
         </Portal.Host>

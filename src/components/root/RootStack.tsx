@@ -10,7 +10,12 @@ export function RootStack(): ReactNode {
   const { colors } = useTheme();
   return (
     <Stack
-      screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
+      screenOptions={{
+        headerShown: false,
+        // Swipe back stays at the edge, clear of sliders and charts.
+        fullScreenGestureEnabled: false,
+        contentStyle: { backgroundColor: colors.background },
+      }}
     >
       <Stack.Screen name="(tabs)" options={{ animation: 'fade' }} />
       <Stack.Screen name="transaction" options={EDITOR_OPTIONS} />

@@ -6,6 +6,7 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { getTint, MIN_TARGET_SIZE, RADIUS, SPACING } from '../../constants/theme';
 import { useTheme } from '../../contexts/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 
 interface BannerProps {
   icon: LucideIcon;
@@ -16,6 +17,7 @@ interface BannerProps {
 
 export function Banner({ icon: Icon, message, tone = 'warning', action }: BannerProps): ReactNode {
   const theme = useTheme();
+  useAnnouncement(tone === 'error' ? message : undefined);
   const color = tone === 'neutral' ? 'secondaryText' : tone;
   const backgroundColor = tone === 'neutral' ? theme.colors.surfaceVariant : getTint(theme, tone);
   return (

@@ -9,6 +9,7 @@ import { Text } from './Text';
 import { ANIMATION_DURATION_MS, SPACING } from '../../constants/theme';
 import { useI18n } from '../../contexts/i18n';
 import { useTheme } from '../../contexts/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useBackButton } from '../../hooks/useBackButton';
 import { closeDialog, useDialog } from '../../stores/dialog';
 
@@ -22,6 +23,7 @@ export function DialogHost(): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const dialog = useDialog((state) => state.dialog);
+  useAnnouncement(dialog?.title);
   useBackButton(dialog !== null, cancelDialog);
   useEffect(() => {
     if (dialog) Keyboard.dismiss();
@@ -37,6 +39,7 @@ export function DialogHost(): ReactNode {
         contentContainerStyle={[styles.content, { paddingVertical: insets.top + SPACING.lg }]}
       >
         <View
+          collapsable={false}
           role="alertdialog"
           aria-modal
           aria-label={dialog.title}

@@ -102,6 +102,7 @@ function MountedSheet({
   );
   return (
     <View
+      collapsable={false}
       role="dialog"
       aria-label={title}
       aria-modal={isTopmost}

@@ -59,7 +59,7 @@ export function SliderField({
         {/* The native slider would announce a percentage of its track, and move by tenths of it. */}
         <View
           accessible
-          role="slider"
+          accessibilityRole="adjustable"
           aria-label={label}
           aria-valuetext={valueText}
           accessibilityActions={ACCESSIBILITY_ACTIONS}

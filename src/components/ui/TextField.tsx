@@ -10,6 +10,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { ErrorText } from './ErrorText';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { TextInput } from './TextInput';
@@ -77,11 +78,7 @@ export function TextField({
         />
         {trailing}
       </View>
-      {!!error && (
-        <Text role="alert" variant="caption" color="error" style={styles.caption}>
-          {error}
-        </Text>
-      )}
+      {!!error && <ErrorText style={styles.caption}>{error}</ErrorText>}
     </View>
   );
 }

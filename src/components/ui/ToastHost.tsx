@@ -1,6 +1,6 @@
 import { useSegments } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,6 +8,8 @@ import { Text } from './Text';
 import { UNDO_TIMEOUT_MS } from '../../constants/limits';
 import { RADIUS, SPACING, TAB_BAR_HEIGHT, TYPOGRAPHY } from '../../constants/theme';
 import { useTheme } from '../../contexts/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
 import { hideToast, useToast } from '../../stores/toast';
 
 /** Clears the floating button on a tab, and a footer button elsewhere. */
@@ -19,6 +21,9 @@ export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
   const isOnTab = useSegments()[0] === '(tabs)';
   const { toast, sequenceNumber } = useToast();
+  const keyboardHeight = useKeyboardHeight();
+  // On Android, Snackbar is a live region.
+  useAnnouncement(Platform.OS === 'ios' ? toast?.message : undefined);
   if (!toast) return null;
   return (
     <Snackbar
@@ -35,7 +40,8 @@ export function ToastHost(): ReactNode {
         }
       }
       wrapperStyle={{
-        paddingBottom: insets.bottom + BUTTON_CLEARANCE + (isOnTab ? TAB_BAR_HEIGHT : 0),
+        paddingBottom:
+          insets.bottom + BUTTON_CLEARANCE + Math.max(keyboardHeight, isOnTab ? TAB_BAR_HEIGHT : 0),
       }}
       style={[styles.toast, { backgroundColor: colors.toast }]}
     >
