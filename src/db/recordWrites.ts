@@ -69,15 +69,19 @@ function encodeRows(table: RecordTable, records: SyncRecord[], syncState: SyncSt
 
 function buildUpsert(table: RecordTable, records: SyncRecord[], options: UpsertOptions): SQL {
   const names = Object.values(getTableColumns(table)).map((column) => column.name);
-  const values = names.map((_, index) => `value ->> ${index}`);
+  const values = names.map((_, index) => `cells ->> ${index}`);
   const assignments = names
     .filter((name) => name !== 'id' && name !== 'updated_at')
     .map((name) => `${name} = excluded.${name}`);
+  // The offset keeps the subquery from being merged, so each row is parsed once, not once a column.
   // Without "where true", SQLite would parse "on conflict" as a join constraint.
   return sql`
     insert into ${sql.raw(`${getTableName(table)} (${names.join()})`)}
     select ${sql.raw(values.join())}
-    from json_each(${encodeRows(table, records, options.syncState)}) where true
+    from (
+      select jsonb(value) as cells from json_each(${encodeRows(table, records, options.syncState)})
+      limit -1 offset 0)
+    where true
     on conflict (id) ${sql.raw(CONFLICT_ACTIONS[options.onConflict](assignments.join()))}`;
 }
 
