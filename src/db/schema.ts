@@ -19,6 +19,8 @@ export const SYNC_STATES = ['clean', 'dirty', 'rejected'] as const;
 export type SyncState = (typeof SYNC_STATES)[number];
 
 const IS_NOT_DELETED = sql`deleted_at is null`;
+/** A query must repeat this exact condition to use the partial index that has it. */
+export const IS_USER_ENTERED = sql`source not in ('import', 'recurring')`;
 
 const recordColumns = {
   id: text('id').primaryKey(),
@@ -88,10 +90,16 @@ export const transactions = sqliteTable(
     index('transactions_by_date')
       .on(table.date, table.createdAt, table.id, table.normalizedNote)
       .where(IS_NOT_DELETED),
-    index('transactions_by_account').on(table.accountId, table.date).where(IS_NOT_DELETED),
+    // With the amounts in these two, a sum of postings reads no row from the table.
+    index('transactions_by_account')
+      .on(table.accountId, table.date, table.type, table.amount)
+      .where(IS_NOT_DELETED),
     index('transactions_by_to_account')
-      .on(table.toAccountId, table.date)
+      .on(table.toAccountId, table.date, table.amount, table.toAmount)
       .where(sql`${IS_NOT_DELETED} and to_account_id is not null`),
+    index('user_entered_transactions_by_date')
+      .on(table.date, table.createdAt, table.id)
+      .where(sql`${IS_NOT_DELETED} and ${IS_USER_ENTERED}`),
     index('transactions_by_source').on(table.source, table.updatedAt).where(IS_NOT_DELETED),
     index('transactions_by_recurring_rule')
       .on(table.recurringRuleId, table.date)

@@ -1,7 +1,7 @@
-import { and, desc, eq, lte, ne, notInArray, sql } from 'drizzle-orm';
+import { and, desc, eq, lte, ne, sql } from 'drizzle-orm';
 
 import { orderNewestFirst } from './paging';
-import { transactions } from './schema';
+import { IS_USER_ENTERED, transactions } from './schema';
 import type { Session } from './session';
 import { IS_VISIBLE_TRANSACTION } from './transactionFilter';
 import { getFallbackCategoryId } from '../domain/categories';
@@ -51,7 +51,7 @@ export async function listFrequentPhrases(
         lte(transactions.date, today),
         eq(transactions.type, 'expense'),
         ne(transactions.note, ''),
-        notInArray(transactions.source, ['import', 'recurring']),
+        IS_USER_ENTERED,
         IS_VISIBLE_TRANSACTION,
       ),
     )

@@ -137,8 +137,9 @@ CREATE TABLE `transactions` (
 --> statement-breakpoint
 CREATE INDEX `transactions_by_sync_state` ON `transactions` (`sync_state`);--> statement-breakpoint
 CREATE INDEX `transactions_by_date` ON `transactions` (`date`,`created_at`,`id`,`normalized_note`) WHERE deleted_at is null;--> statement-breakpoint
-CREATE INDEX `transactions_by_account` ON `transactions` (`account_id`,`date`) WHERE deleted_at is null;--> statement-breakpoint
-CREATE INDEX `transactions_by_to_account` ON `transactions` (`to_account_id`,`date`) WHERE deleted_at is null and to_account_id is not null;--> statement-breakpoint
+CREATE INDEX `transactions_by_account` ON `transactions` (`account_id`,`date`,`type`,`amount`) WHERE deleted_at is null;--> statement-breakpoint
+CREATE INDEX `transactions_by_to_account` ON `transactions` (`to_account_id`,`date`,`amount`,`to_amount`) WHERE deleted_at is null and to_account_id is not null;--> statement-breakpoint
+CREATE INDEX `user_entered_transactions_by_date` ON `transactions` (`date`,`created_at`,`id`) WHERE deleted_at is null and source not in ('import', 'recurring');--> statement-breakpoint
 CREATE INDEX `transactions_by_source` ON `transactions` (`source`,`updated_at`) WHERE deleted_at is null;--> statement-breakpoint
 CREATE INDEX `transactions_by_recurring_rule` ON `transactions` (`recurring_rule_id`,`date`) WHERE recurring_rule_id is not null;--> statement-breakpoint
 CREATE INDEX `transactions_by_original_currency` ON `transactions` (`original_currency`) WHERE original_currency is not null;--> statement-breakpoint
