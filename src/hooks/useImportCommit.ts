@@ -3,6 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 
 import type { ImportAnalysis } from './useImportAnalysis';
 import { useLedgerMutation } from './useLedger';
+import { useTrackFeature } from './useTrackFeature';
 import { useDatabase } from '../contexts/database';
 import { useI18n } from '../contexts/i18n';
 import { commitImport, type ImportSummary, undoImport } from '../db/csvImport';
@@ -27,6 +28,7 @@ export function useImportCommit(
 ): ImportCommit {
   const { t } = useI18n();
   const database = useDatabase();
+  const trackFeature = useTrackFeature();
   const controllerRef = useRef<AbortController>(null);
   const [progress, setProgress] = useState<number | null>(null);
   const cancel = (): void => controllerRef.current?.abort();
@@ -47,6 +49,7 @@ export function useImportCommit(
           control,
         );
       });
+      trackFeature('csvImport');
       playSuccessHaptic();
       onSuccess(summary);
     } catch (error) {

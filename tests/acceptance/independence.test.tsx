@@ -43,7 +43,7 @@ async function switchOn(name) {
 }
 
 async function adjustSlider(name, actionName) {
-  const slider = await screen.findByRole('slider', { name });
+  const slider = await screen.findByRole('adjustable', { name });
   fireEvent(slider, 'accessibilityAction', { nativeEvent: { actionName } });
   await advanceTime(0);
 }
@@ -154,7 +154,7 @@ test('the what-if slider moves the goal', async () => {
 
   await adjustSlider('Monthly spending', 'decrement');
 
-  expect(await screen.findByRole('slider')).toHaveAccessibilityValue({ text: '$250 less' });
+  expect(await screen.findByRole('adjustable')).toHaveAccessibilityValue({ text: '$250 less' });
   expect(await findFiNumber('$825,000')).toBeOnTheScreen();
 });
 

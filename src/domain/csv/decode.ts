@@ -2,6 +2,7 @@ import { TextDecoder } from '@exodus/bytes/encoding.js';
 import { detect } from 'chardet';
 
 import { FileRefusedError } from './errors';
+import { reportProgress, type TaskControl } from '../chunks';
 
 /** The encodings that the user can choose, under chardet's names. */
 export const ENCODINGS = [
@@ -18,6 +19,7 @@ export const ENCODINGS = [
   'windows-1251',
 ];
 
+const CHUNK_BYTE_COUNT = 512 * 1024;
 const SAMPLE_BYTE_COUNT = 4096;
 const SAMPLE_REPEAT_COUNT = 8;
 /** A byte below this is never part of a multibyte character. */
@@ -48,9 +50,17 @@ function createDecoder(encoding: string): InstanceType<typeof TextDecoder> {
 }
 
 /** Returns text with `\n` line ends, and without NUL and byte order marks. */
-export function decodeText(bytes: Uint8Array, encoding: string): string {
-  return createDecoder(encoding)
-    .decode(bytes)
-    .replace(/\r\n?/g, '\n')
-    .replace(/[\0\ufeff]/g, '');
+export async function decodeText(
+  bytes: Uint8Array,
+  encoding: string,
+  control: TaskControl,
+): Promise<string> {
+  const decoder = createDecoder(encoding);
+  let text = '';
+  for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTE_COUNT) {
+    if (offset > 0) await reportProgress(control, 0);
+    const endOffset = offset + CHUNK_BYTE_COUNT;
+    text += decoder.decode(bytes.subarray(offset, endOffset), { stream: endOffset < bytes.length });
+  }
+  return text.replace(/\r\n?/g, '\n').replace(/[\0\ufeff]/g, '');
 }

@@ -73,7 +73,7 @@ export async function readTable(
     throw new FileRefusedError('notText');
   }
   const encoding = options.encoding ?? detectEncoding(bytes);
-  const text = decodeText(bytes, encoding);
+  const text = await decodeText(bytes, encoding, control);
   const delimiter = options.delimiter ?? guessDelimiter(text);
   const maxRowCount = MAX_IMPORT_ROW_COUNT + MAX_TITLE_ROW_COUNT;
   const allRows = await splitRows(removePadding(text), delimiter, maxRowCount, control);

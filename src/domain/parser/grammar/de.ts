@@ -128,7 +128,7 @@ export const GRAMMAR: Grammar = {
     ordinalSuffix: '., ten, ter',
     counter: `uhr, nacht, nächte, stunde, stunden, std, minuten, person, personen, leute, mal,
       prozent, liter, gramm, meter, kilometer, stück, stk, paar, flaschen, dosen, packungen,
-      kisten, kugeln, zoll, er, aktien`,
+      kisten, kugeln, zoll, er, aktien, übernachtungen`,
     label: 'um, nummer, linie, buslinie, autobahn, größe, gleis, ice, rechnung nr',
     routeName: 'flug, zimmer, tisch, super',
     modelName: 's, u, re, rb',

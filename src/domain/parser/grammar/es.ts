@@ -31,7 +31,7 @@ export const GRAMMAR: Grammar = {
     ...listSequence(
       100,
       100,
-      `cien|ciento doscientos|doscientas trescientos|trescientas cuatrocientos|cuatrocientas
+      `cien|ciento|por-ciento doscientos|doscientas trescientos|trescientas cuatrocientos|cuatrocientas
       quinientos|quinientas seiscientos|seiscientas setecientos|setecientas
       ochocientos|ochocientas novecientos|novecientas`,
     ),

@@ -135,7 +135,7 @@ export const GRAMMAR: Grammar = {
     wageVerb: 'été payé, été payée',
     receiptVerb: 'reçu, reçue, reçus',
     chargeNoun: 'facture, amende, pv, contravention',
-    refundVerb: "remboursé, remboursée, remboursés, m'a remboursé, m'a rendu",
+    refundVerb: "remboursé, remboursée, remboursés, m'a remboursé, m'a rendu, recrédité",
     transferVerb: `virement, viré, virer, vire, transfert, transféré, transférer, déplacé, envoyé,
       versé, versement`,
     investVerb: 'investi',

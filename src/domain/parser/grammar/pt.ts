@@ -36,7 +36,7 @@ export const GRAMMAR: Grammar = {
     ...listSequence(
       100,
       100,
-      `cem|cento|por-cento-e duzentos|duzentas trezentos|trezentas quatrocentos|quatrocentas
+      `cem|cento|por-cento duzentos|duzentas trezentos|trezentas quatrocentos|quatrocentas
       quinhentos|quinhentas seiscentos|seiscentas setecentos|setecentas oitocentos|oitocentas
       novecentos|novecentas`,
     ),

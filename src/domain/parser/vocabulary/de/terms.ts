@@ -26,7 +26,7 @@ export const TERMS: TermLists = {
     käsekuchen, apfelkuchen, apfelstrudel, berliner, lebkuchen, spaghettieis, kugel eis, softeis,
     rührei, spiegelei, bratkartoffeln, kartoffelsalat, reibekuchen, schweinebraten, sauerbraten,
     rippchen, eisbein, backfisch, matjes, gnocchi, tortellini, börek, pide, köfte, frühlingsrollen,
-    gebratene nudeln, türke, vietnamese, mexikaner, in der bar, an der bar, pizzen`,
+    gebratene nudeln, türke, vietnamese, mexikaner, in der bar, an der bar, pizzen, gebruncht`,
   groceries: `
     lebensmittel, einkauf, einkäufe, einkaufen, eingekauft, wocheneinkauf, großeinkauf, supermarkt,
     discounter, markt, wochenmarkt, bioladen, hofladen, getränkemarkt, metzger, metzgerei,

@@ -12,11 +12,11 @@ export const MERCHANTS: TermLists = {
     trader joes, whole foods, kroger, safeway, publix, wegmans, albertsons, heb, sprouts,
     sams club, instacart, blue apron, tesco, sainsburys, asda, morrisons, waitrose, ocado, co-op,
     woolies, woolworths, coles, loblaws, sobeys, no frills, wholefds, wm supercenter, wal-mart, samsclub,
-    costco whse`,
+    costco whse, h-e-b`,
   transport: `
     chevron, exxon, mobil, sunoco, arco, amtrak, greyhound, megabus, zipcar, citi bike, waymo, tfl,
     mta, bart, caltrain, trainline, national express, via rail, jiffy lube, autozone, aaa, citgo,
-    valero, marathon gas, phillips 66, conoco`,
+    valero, marathon gas, phillips 66, conoco, speedway`,
   housing: `home depot, lowes, b&q, bunnings, u-haul, uhaul, taskrabbit, adt`,
   utilities: `
     comcast, xfinity, verizon, at&t, t-mobile, tmobile, spectrum, cox, mint mobile, google fi,

@@ -233,7 +233,8 @@ export const TERMS: TermLists = {
     finance charge, interest charge, card interest, credit card interest, loan interest, fine,
     penalty, citation, parking ticket, parking fine, speeding ticket, speeding fine,
     traffic ticket, accountant, cpa, bookkeeper, lawyer, attorney, solicitor, legal fee, notary,
-    court fee, permit, license, licence, license renewal, union dues, interest paid, paid interest`,
+    court fee, permit, license, licence, license renewal, union dues, interest paid,
+    paid interest, bank fees, bank charges`,
   other: `
     misc, miscellaneous, sundries, postage, stamps, post office, shipping, courier, parcel,
     printing, photocopy, cigarettes, cigs, smokes, tobacco, cigar, vape, lighter, key cutting`,
@@ -246,7 +247,7 @@ export const TERMS: TermLists = {
     contract work, client payment, customer payment, invoice paid, side hustle, side gig, side job,
     side project, business income, revenue, sales, commission, royalty, royalties, honorarium,
     speaking fee, affiliate, ad revenue, adsense, payout, etsy sale, self employment, from client,
-    from a client, client paid, client invoice, client project, client work`,
+    from a client, client paid, client invoice, client project, client work, my etsy shop, my shop`,
   investmentIncome: `
     dividend, divs, interest, interest earned, interest income, savings interest, bank interest,
     capital gain, investment income, investment return, stock gain, stock sale, trading profit,

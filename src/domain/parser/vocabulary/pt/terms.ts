@@ -31,7 +31,7 @@ export const TERMS: TermLists = {
     tacacá, vatapá, bobó, tropeiro, galinhada, virado, dobradinha, rabada, torresmo, carne de sol,
     frango frito, frango a passarinho, isca de peixe, alheira, caracóis, amêijoas, polvo,
     arroz de pato, cataplana, espetada, canja, risoto, macarronada, calzone, comida chinesa,
-    comida árabe, parrilla, jantou, almoçou, almosso`,
+    comida árabe, parrilla, jantou, almoçou, almosso, lámen, lamen`,
   groceries: `
     mercado, supermercado, mercadinho, hipermercado, minimercado, mercearia, compras do mês,
     compra do mês, compras da semana, rancho, feira, sacolão, hortifruti, quitanda, frutaria,
@@ -150,7 +150,7 @@ export const TERMS: TermLists = {
     guia turístico, pacote de viagem, passaporte, visto, aluguel de carro, aluguel do carro,
     aluguer de carro, carro alugado, agência de viagens, viajem, escapadinha, bate-volta,
     intercâmbio, mala despachada, taxa de embarque, taxa turística, estalagem, albergaria, turismo,
-    parque de campismo, locadora`,
+    parque de campismo, locadora, passagens de avião`,
   education: `
     educação, escola, colégio, faculdade, facul, universidade, propina, matrícula,
     mensalidade escolar, mensalidade da escola, mensalidade da faculdade, pós-graduação, mestrado,
