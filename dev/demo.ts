@@ -1,10 +1,12 @@
 import { seedDemoLedger } from './demoLedger';
+import { seedStressLedger } from './stressLedger';
 import { openDatabase } from '../src/db/database';
 import { toLocalDate } from '../src/domain/dates';
 import type { Services } from '../src/services/types';
 
-/** Fills a new database with the demo ledger before the app opens it. An existing one is kept. */
-export function addDemoData(services: Services): Services {
+/** Fills a new database with the demo or `stress` ledger before the app opens it. */
+export function addDemoData(services: Services, ledgerName: string | null): Services {
+  const seedLedger = ledgerName === 'stress' ? seedStressLedger : seedDemoLedger;
   return {
     ...services,
     async openSqliteConnection() {
@@ -15,7 +17,7 @@ export function addDemoData(services: Services): Services {
         getNow: () => new Date(),
         regionCurrency: 'USD',
       });
-      if (database.isNew) await seedDemoLedger(database, toLocalDate(new Date()));
+      if (database.isNew) await seedLedger(database, toLocalDate(new Date()));
       return connection;
     },
   };

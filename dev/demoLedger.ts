@@ -8,9 +8,11 @@ import {
   MONTHLY_ITEMS,
   MONTHLY_TRANSFERS,
   OCCASIONAL_ITEMS,
+  RECURRING_NOTES,
 } from './demoProfile';
 import { createSeededRandom } from './seededRandom';
 import { listAccounts } from '../src/db/accountQueries';
+import { recordBackupDate } from '../src/db/backupReminder';
 import type { Database } from '../src/db/database';
 import { updatePreferences } from '../src/db/preferences';
 import { saveRateTables } from '../src/db/rateTables';
@@ -34,6 +36,7 @@ import type { TransactionTemplate } from '../src/domain/records';
 
 const MONTH_COUNT = 37;
 const TRANSFER_DAY = 2;
+const BACKUP_AGE_DAYS = 3;
 const ACCOUNT_KEYS = Object.keys(DEMO_ACCOUNTS) as DemoAccountKey[];
 
 type DatedTemplate = TransactionTemplate & { date: LocalDate };
@@ -124,6 +127,29 @@ function generateValuations(startDate: LocalDate, today: LocalDate): RecordInput
   });
 }
 
+/** The rules start next month, after the last of the generated monthly items. */
+function generateRecurringRules(today: LocalDate): RecordInput[] {
+  const nextMonthStart = getMonthStart(addToMonth(getMonth(today), 1));
+  const items = MONTHLY_ITEMS.filter(([, note]) => RECURRING_NOTES.includes(note));
+  return items.map(([day, ...item], index): RecordInput => {
+    const startDate = shiftDays(nextMonthStart, day - 1);
+    return {
+      recordType: 'recurringRule',
+      id: createDemoId(9, index),
+      deletedAt: null,
+      data: {
+        ...buildItem(item),
+        frequency: 'monthly',
+        startDate,
+        activeFromDate: startDate,
+        endDate: null,
+        status: 'active',
+        createdAt: createTimestamp(today, index),
+      },
+    };
+  });
+}
+
 function generateRateTables(today: LocalDate): RateTable[] {
   return Array.from({ length: MONTH_COUNT }, (_, age) => ({
     date: getMonthStart(addToMonth(getMonth(today), -age)),
@@ -153,7 +179,12 @@ function generateRecords(today: LocalDate): RecordInput[] {
       createdAt: createTimestamp(template.date, index),
     },
   }));
-  return [...accounts, ...generateValuations(startDate, today), ...transactions];
+  return [
+    ...accounts,
+    ...generateValuations(startDate, today),
+    ...transactions,
+    ...generateRecurringRules(today),
+  ];
 }
 
 /** Writes three years of a saver's ledger, ending on today. Does nothing if an account exists. */
@@ -162,6 +193,7 @@ export function seedDemoLedger(database: Database, today: LocalDate): Promise<vo
     if ((await listAccounts(session)).length > 0) return;
     await writeRecords(session, generateRecords(today));
     await saveRateTables(session, generateRateTables(today));
+    await recordBackupDate(session, shiftDays(today, -BACKUP_AGE_DAYS));
     await updatePreferences(session, {
       baseCurrency: 'USD',
       defaultAccountId: getAccountId('cash'),

@@ -48,6 +48,9 @@ export const MONTHLY_ITEMS: [dayOfMonth: number, ...DemoItem][] = [
   [28, 'Interest', 58_40, 'investmentIncome', 'savings'],
 ];
 
+/** The monthly items that also have a recurring rule. */
+export const RECURRING_NOTES = ['Salary', 'Rent', 'Gym', 'Netflix', 'Internet'];
+
 /** Transfers from Checking on the second of each month. */
 export const MONTHLY_TRANSFERS: [note: string, amount: MinorUnits, account: DemoAccountKey][] = [
   ['Index funds', 2_000_00, 'brokerage'],

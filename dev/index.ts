@@ -8,8 +8,8 @@ import { createDeviceServices } from '../src/services/deviceServices';
 
 const deviceServices = createDeviceServices(getDevApiUrl());
 const services = Platform.OS === 'web' ? createBrowserServices(deviceServices) : deviceServices;
-const isDemo =
-  process.env.EXPO_PUBLIC_DEMO === 'true' ||
-  (Platform.OS === 'web' && new URLSearchParams(location.search).has('demo'));
+const demoParameter =
+  Platform.OS === 'web' ? new URLSearchParams(location.search).get('demo') : null;
+const isDemo = process.env.EXPO_PUBLIC_DEMO === 'true' || demoParameter !== null;
 
-registerApp(isDemo ? addDemoData(services) : services);
+registerApp(isDemo ? addDemoData(services, demoParameter) : services);

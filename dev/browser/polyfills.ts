@@ -1,15 +1,15 @@
 import { BackHandler, TextInput } from 'react-native';
 
+import { installFontScaling } from './fontScale';
+import { BROWSER_STYLES } from './styles';
+
 /** Fills what react-native-web lacks. */
 export function installBrowserPolyfills(): void {
   // BottomSheetTextInput calls this on blur.
   TextInput.State.currentlyFocusedInput ??= TextInput.State.currentlyFocusedField as never;
 
-  // A phone's multiline input grows with its text.
-  document.head.insertAdjacentHTML(
-    'beforeend',
-    '<style>textarea { field-sizing: content }</style>',
-  );
+  document.head.insertAdjacentHTML('beforeend', `<style>${BROWSER_STYLES}</style>`);
+  installFontScaling();
 
   // A browser scrolls even a clipped view to reveal the focus, which displaces a sheet as it opens.
   addEventListener(

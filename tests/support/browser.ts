@@ -1,5 +1,7 @@
 import { expect, test } from '@playwright/test';
 
+import { listAxeViolations, listLayoutProblems, listVisibleAmounts } from './audit';
+
 /** The date of the design boards and of every browser test. */
 const NOW = new Date('2027-01-13T12:00:00');
 
@@ -25,15 +27,51 @@ export function getButton(page, name) {
   return page.getByRole('button', { name, exact: typeof name === 'string' });
 }
 
-const ANIMATION_WAIT_MS = 600;
+const ANIMATION_WAIT_MS = 500;
+const VARIANTS = {
+  light: {},
+  dark: { colorScheme: 'dark' },
+  german: { language: 'de', viewport: { width: 320, height: 640 } },
+  japanese: { language: 'ja', viewport: { width: 430, height: 932 }, colorScheme: 'dark' },
+  large: { fontScale: 2 },
+  hidden: { areAmountsHidden: true },
+};
+const variantNames = (process.env.SCREENSHOT_VARIANTS ?? 'light,dark').split(',');
 
-/** Writes screenshots/<name>-light.png and screenshots/<name>-dark.png of the current state. */
+async function applyVariant(page, { viewport, colorScheme = 'light', fontScale = 1, ...settings }) {
+  await page.setViewportSize(viewport);
+  await page.emulateMedia({ colorScheme });
+  await page.evaluate(
+    ([fontScale, settings]) => {
+      window.preview.setFontScale(fontScale);
+      window.preview.settingsStore.setState(settings);
+    },
+    [fontScale, settings],
+  );
+  await page.waitForTimeout(ANIMATION_WAIT_MS);
+}
+
+/**
+ * Writes screenshots/<name>-<variant>.png of the current state, for each of VARIANTS that
+ * SCREENSHOT_VARIANTS lists. With SCREENSHOT_AUDIT set, also prints the problems of each.
+ */
 export async function captureScreen(page, name) {
-  for (const colorScheme of ['light', 'dark']) {
-    await page.emulateMedia({ colorScheme });
-    await page.waitForTimeout(ANIMATION_WAIT_MS);
-    await page.screenshot({ path: `screenshots/${name}-${colorScheme}.png` });
+  const { language, areAmountsHidden } = await page.evaluate(() =>
+    window.preview.settingsStore.getState(),
+  );
+  const original = { viewport: page.viewportSize(), language, areAmountsHidden };
+  for (const variantName of variantNames) {
+    await applyVariant(page, { ...original, ...VARIANTS[variantName] });
+    await page.screenshot({ path: `screenshots/${name}-${variantName}.png` });
+    if (!process.env.SCREENSHOT_AUDIT) continue;
+    const problems = await listLayoutProblems(page);
+    if (variantName === 'hidden') problems.push(...(await listVisibleAmounts(page)));
+    if (['light', 'dark', 'japanese'].includes(variantName)) {
+      problems.push(...(await listAxeViolations(page)));
+    }
+    for (const problem of problems) console.log(`${name}-${variantName}: ${problem}`);
   }
+  await applyVariant(page, original);
 }
 
 export { expect, test };

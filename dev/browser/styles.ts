@@ -1,0 +1,18 @@
+const SWITCH = 'div:has(> input[role=switch])';
+
+/** Gives the browser's controls a phone's behavior and proportions. */
+export const BROWSER_STYLES = `
+  svg { flex-shrink: 0 }
+  textarea { field-sizing: content }
+  ${SWITCH} { width: 51px !important; height: 31px !important }
+  ${SWITCH} > :first-child { height: 100%; border-radius: 16px !important }
+  ${SWITCH} > :nth-child(2) {
+    inset-inline-start: 0;
+    width: 27px !important;
+    height: 27px !important;
+    margin: 2px !important;
+    background-color: white !important;
+  }
+  ${SWITCH}:has(:checked) > :nth-child(2) { transform: translateX(20px) }
+  input[role=switch] { top: -7px; height: 45px }
+`;
