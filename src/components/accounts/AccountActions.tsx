@@ -27,10 +27,14 @@ interface ActionProps {
 }
 
 function Action({ icon, color, label, onPress }: ActionProps): ReactNode {
-  const flexBasis = useIsNarrow() ? '50%' : '25%';
+  const isNarrow = useIsNarrow();
   return (
-    <Touchable aria-label={label} onPress={onPress} style={[styles.action, { flexBasis }]}>
-      <IconBadge icon={icon} color={color} size={52} shape="square" />
+    <Touchable
+      aria-label={label}
+      onPress={onPress}
+      style={[styles.action, isNarrow ? styles.inlineAction : styles.stackedAction]}
+    >
+      <IconBadge icon={icon} color={color} size={isNarrow ? 40 : 52} shape="square" />
       <Text variant="captionStrong" align="center">
         {label}
       </Text>
@@ -92,8 +96,14 @@ const styles = StyleSheet.create({
   action: {
     flexGrow: 1,
     alignItems: 'center',
-    gap: SPACING.xs,
     paddingVertical: SPACING.xs,
     borderRadius: RADIUS.control,
+  },
+  stackedAction: { flexBasis: '25%', gap: SPACING.xs },
+  inlineAction: {
+    minWidth: '50%',
+    flexDirection: 'row',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.xs,
   },
 });

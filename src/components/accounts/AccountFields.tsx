@@ -30,8 +30,7 @@ export function AccountFields({ values, isLocked, onChange }: AccountFieldsProps
   });
 
   const { kind, currency, openingBalance, marketValue } = values;
-  const formatAmount = (amount: number): string =>
-    formatMoney(amount, currency, { isAlwaysVisible: true });
+  const formatAmount = (amount: number): string => formatMoney(amount, currency);
   const openingLabel = t(
     isLiabilityKind(kind) ? 'accounts.editor.openingDebt' : 'accounts.editor.openingBalance',
   );

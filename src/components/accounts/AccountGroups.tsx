@@ -60,7 +60,7 @@ function KindSection({
   const { value, qualifier } = describeBalance(i18n, subtotal, baseCurrency, kind);
   return (
     <Section
-      title={i18n.t(`common.accountKinds.${kind}`)}
+      title={i18n.t(`common.accountGroups.${kind}`)}
       detail={joinCaptions(
         qualifier ? `${value} ${qualifier}` : value,
         isIncomplete && i18n.t('accounts.incomplete'),

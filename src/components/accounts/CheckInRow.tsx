@@ -11,6 +11,7 @@ import { useTheme } from '../../contexts/theme';
 import type { MinorUnits } from '../../domain/money';
 import { type AccountBalance, applyKindSign } from '../../domain/netWorth';
 import { useFormatDay } from '../../hooks/useFormatDay';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { AmountSheet } from '../pickers/AmountSheet';
 import { ListRow } from '../ui/ListRow';
 import { Touchable } from '../ui/Touchable';
@@ -31,6 +32,7 @@ export function CheckInRow({
   const i18n = useI18n();
   const { t, formatMoney } = i18n;
   const { colors } = useTheme();
+  const isNarrow = useIsNarrow();
   const formatDay = useFormatDay();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { kind, currency, name } = account;
@@ -44,7 +46,7 @@ export function CheckInRow({
     <View style={styles.row}>
       <View style={styles.account}>
         <ListRow
-          leading={<AccountIcon kind={kind} />}
+          leading={!isNarrow && <AccountIcon kind={kind} />}
           title={name}
           subtitle={
             latestValuation

@@ -9,8 +9,11 @@ import { useI18n } from '../../contexts/i18n';
 import { useTheme } from '../../contexts/theme';
 import { isAmountValid } from '../../domain/drafts';
 import { Chip } from '../ui/Chip';
-import { Text } from '../ui/Text';
+import { MAX_LARGE_FONT_SCALE, Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+
+/** A longer amount would overflow the card on a small phone. */
+const MAX_HEADING_LENGTH = 12;
 
 /** The amount in the account's currency, or a chip that asks for it. */
 export function DraftAmount({ draft, onOpenPicker }: DraftFieldProps): ReactNode {
@@ -40,7 +43,8 @@ export function DraftAmount({ draft, onOpenPicker }: DraftFieldProps): ReactNode
     >
       {isDoubtful && <CircleQuestionMark size={16} color={colors.warning} />}
       <Text
-        variant="heading"
+        variant={value.length > MAX_HEADING_LENGTH ? 'figure' : 'heading'}
+        maxFontSizeMultiplier={MAX_LARGE_FONT_SCALE}
         color={isDoubtful ? 'warning' : draft.type === 'income' ? 'income' : 'text'}
         style={styles.amount}
       >

@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { DraftAmount } from './DraftAmount';
 import { DraftChips } from './DraftChips';
@@ -16,6 +16,10 @@ import type { Draft } from '../../domain/drafts';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 import { TextInput } from '../ui/TextInput';
+
+/** A short note leaves more of its line to the amount. */
+const NOTE_WIDTHS = { short: 68, long: 112 };
+const MAX_SHORT_NOTE_LENGTH = 7;
 
 interface DraftCardProps {
   draft: Draft;
@@ -43,6 +47,9 @@ export function DraftCard({ draft, onChange, onRemove }: DraftCardProps): ReactN
   const hint = useDraftHint(draft);
   const [pickerName, setPickerName] = useState<DraftPickerName | null>(null);
   const title = draft.note || (category?.name ?? t('common.transactionTypes.transfer'));
+  const { fontScale } = useWindowDimensions();
+  const isNoteShort = draft.note !== '' && draft.note.length <= MAX_SHORT_NOTE_LENGTH;
+  const noteWidth = NOTE_WIDTHS[isNoteShort ? 'short' : 'long'] * fontScale;
   return (
     <View role="group" aria-label={title} style={[styles.card, { borderColor: colors.outline }]}>
       <View style={styles.header}>
@@ -57,7 +64,7 @@ export function DraftCard({ draft, onChange, onRemove }: DraftCardProps): ReactN
             submitBehavior="blurAndSubmit"
             returnKeyType="done"
             onChangeText={(note) => onChange({ note })}
-            style={styles.note}
+            style={[styles.note, { width: noteWidth }]}
           />
           <DraftAmount draft={draft} onOpenPicker={setPickerName} />
         </View>
@@ -107,7 +114,7 @@ const styles = StyleSheet.create({
   },
   note: {
     flexGrow: 1,
-    width: 104,
+    maxWidth: '100%',
     paddingVertical: SPACING.md,
     minHeight: MIN_TARGET_SIZE,
     fontFamily: TYPOGRAPHY.row.fontFamily,

@@ -99,7 +99,7 @@ export function DraftList({
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: SPACING.sm },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   discardButton: { flexGrow: 1, flexShrink: 1 },
   mainButton: { flexGrow: 4, flexShrink: 1 },
 });

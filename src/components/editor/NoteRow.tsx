@@ -33,6 +33,8 @@ export function NoteRow({ note, isTooLong, onChange, onFocus }: NoteRowProps): R
           value={note}
           onChangeText={onChange}
           onFocus={onFocus}
+          multiline
+          submitBehavior="blurAndSubmit"
           returnKeyType="done"
           style={styles.input}
         />
@@ -49,5 +51,5 @@ export function NoteRow({ note, isTooLong, onChange, onFocus }: NoteRowProps): R
 const styles = StyleSheet.create({
   container: { paddingHorizontal: SPACING.lg },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  input: { flex: 1, minHeight: 48, fontSize: 15, textAlign: 'right' },
+  input: { flex: 1, minHeight: 48, paddingVertical: 14, fontSize: 15, textAlign: 'right' },
 });

@@ -52,7 +52,7 @@ function LoadedEditor({ transaction }: { transaction: Transaction }): ReactNode 
           {originalAmount !== null && originalCurrency !== null && (
             <Text variant="caption" color="secondaryText" align="center">
               {t('editor.originalAmount', {
-                amount: formatMoney(originalAmount, originalCurrency, { isAlwaysVisible: true }),
+                amount: formatMoney(originalAmount, originalCurrency),
               })}
             </Text>
           )}

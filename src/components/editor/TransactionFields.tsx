@@ -99,9 +99,7 @@ export function TransactionFields({
           color="violet"
           title={t('editor.amountReceived')}
           value={
-            form.toAmount === null
-              ? form.toCurrency
-              : formatMoney(form.toAmount, form.toCurrency, { isAlwaysVisible: true })
+            form.toAmount === null ? form.toCurrency : formatMoney(form.toAmount, form.toCurrency)
           }
           error={getError('toAmount')}
           onPress={() => setPicker('toAmount')}

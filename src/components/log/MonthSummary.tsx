@@ -13,6 +13,7 @@ import { useToday } from '../../contexts/today';
 import { getMonthTotals } from '../../db/totals';
 import { getMonth, type Month } from '../../domain/dates';
 import { convertTotals } from '../../domain/totals';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useLedgerQuery } from '../../hooks/useLedger';
 import { IncompleteTotalBanner } from '../transactions/IncompleteTotalBanner';
 import { FittedText } from '../ui/FittedText';
@@ -20,18 +21,21 @@ import { IconBadge } from '../ui/IconBadge';
 import { SummaryCard } from '../ui/SummaryCard';
 import { Text } from '../ui/Text';
 
+/** A longer total needs the width of its icon. */
+const MAX_LENGTH_BESIDE_ICON = 12;
+
 function Total({
   icon,
   label,
   value,
 }: {
-  icon: LucideIcon;
+  icon: LucideIcon | null;
   label: string;
   value: string;
 }): ReactNode {
   return (
     <View accessible style={styles.total}>
-      <IconBadge icon={icon} color="onGradient" size={32} />
+      {icon && <IconBadge icon={icon} color="onGradient" size={32} />}
       <View style={styles.totalTexts}>
         <Text variant="caption" color="onGradient" maxFontSizeMultiplier={1.3}>
           {label}
@@ -63,6 +67,9 @@ export function MonthSummary({ month }: { month: Month }): ReactNode {
   );
   const formatTotal = (amount: number, isSigned = false): string =>
     data ? formatMoney(amount, baseCurrency, { isSigned }) : '–';
+  const isNarrow = useIsNarrow();
+  const hasIcons =
+    !isNarrow && formatTotal(Math.max(income, expense)).length <= MAX_LENGTH_BESIDE_ICON;
 
   return (
     <>
@@ -77,8 +84,16 @@ export function MonthSummary({ month }: { month: Month }): ReactNode {
           </FittedText>
         </View>
         <View style={[styles.totals, { borderColor: colors.gradientOverlay }]}>
-          <Total icon={ArrowDownLeft} label={t('log.income')} value={formatTotal(income)} />
-          <Total icon={ArrowUpRight} label={t('log.expenses')} value={formatTotal(expense)} />
+          <Total
+            icon={hasIcons ? ArrowDownLeft : null}
+            label={t('log.income')}
+            value={formatTotal(income)}
+          />
+          <Total
+            icon={hasIcons ? ArrowUpRight : null}
+            label={t('log.expenses')}
+            value={formatTotal(expense)}
+          />
         </View>
       </SummaryCard>
       <IncompleteTotalBanner currencies={missingCurrencies} />

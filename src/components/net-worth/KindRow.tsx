@@ -42,7 +42,7 @@ export function KindRow({ kindTotal: { kind, total, accounts }, share }: KindRow
   return (
     <ListRow
       leading={<AccountIcon kind={kind} />}
-      title={t(`common.accountKinds.${kind}`)}
+      title={t(`common.accountGroups.${kind}`)}
       subtitle={getSubtitle()}
       subtitleColor={excludedNames.length > 0 ? 'warning' : undefined}
       value={hasTotal ? value : undefined}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { OPERATOR_SYMBOLS } from './Keypad';
@@ -52,6 +52,9 @@ export function AmountDisplay({
 }: AmountDisplayProps): ReactNode {
   const i18n = useI18n();
   const { amount, error } = evaluateAmount(state, currency, range);
+  // "Hide amounts" masks a prefilled amount until the first key press.
+  const [initialState] = useState(state);
+  const isAlwaysVisible = state !== initialState;
   const isInvalid = error === 'divisionByZero' || error === 'tooLarge';
   const isPlainResult = state.isEvaluated && /^-?[\d.]*$/.test(state.expression);
   return (
@@ -67,7 +70,7 @@ export function AmountDisplay({
         >
           {isInvalid
             ? i18n.t('common.keypad.error')
-            : i18n.formatMoney(amount ?? 0, currency, { isAlwaysVisible: true })}
+            : i18n.formatMoney(amount ?? 0, currency, { isAlwaysVisible })}
         </FittedText>
       </View>
       {error && (isInvalid || isSubmitted) && (

@@ -4,6 +4,7 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useControlStyle } from './useControlStyle';
 import { getTint, MIN_TARGET_SIZE, RADIUS, SPACING } from '../../constants/theme';
 import { useTheme } from '../../contexts/theme';
 
@@ -26,10 +27,10 @@ export function Chip({
   tone = 'neutral',
 }: ChipProps): ReactNode {
   const theme = useTheme();
-  const backgroundColors = {
-    neutral: theme.colors.surfaceVariant,
-    selected: theme.colors.primary,
-    warning: getTint(theme, 'warning'),
+  const toneStyles = {
+    neutral: useControlStyle(),
+    selected: { backgroundColor: theme.colors.primary },
+    warning: { backgroundColor: getTint(theme, 'warning') },
   };
   return (
     <Touchable
@@ -38,12 +39,12 @@ export function Chip({
       onPress={onPress}
       style={styles.target}
     >
-      <View style={[styles.chip, { backgroundColor: backgroundColors[tone] }]}>
+      <View style={[styles.chip, toneStyles[tone]]}>
         {Icon && <Icon size={14} color={theme.colors[TEXT_COLORS[tone]]} />}
         <Text
           variant="captionStrong"
           color={TEXT_COLORS[tone]}
-          numberOfLines={1}
+          numberOfLines={2}
           style={styles.label}
         >
           {label}
@@ -62,6 +63,7 @@ const styles = StyleSheet.create({
     minHeight: MIN_TARGET_SIZE,
     maxWidth: '100%',
     justifyContent: 'center',
+    paddingVertical: SPACING.xs,
     borderRadius: RADIUS.pill,
   },
   chip: {
@@ -71,8 +73,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.xs,
-    paddingHorizontal: SPACING.md,
-    borderRadius: RADIUS.pill,
+    paddingHorizontal: SPACING.md - 1,
+    paddingVertical: SPACING.xs,
+    borderWidth: 1,
+    borderColor: 'transparent',
+    borderRadius: RADIUS.card,
   },
   label: { flexShrink: 1 },
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },

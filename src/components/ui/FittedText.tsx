@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Text, type TextProps } from './Text';
+import { getMaxFontScale, Text, type TextProps } from './Text';
 import { TYPOGRAPHY } from '../../constants/theme';
 
 /** The width of a bold Inter digit, as a fraction of the font size. */
@@ -16,7 +16,11 @@ interface FittedTextProps extends TextProps {
 export function FittedText({ fontSize, style, ...props }: FittedTextProps): ReactNode {
   const [width, setWidth] = useState(Infinity);
   const variant = props.variant ?? 'amount';
-  const fittingFontSize = Math.floor(width / (props.children.length * CHARACTER_WIDTH_RATIO));
+  const fittingFontSize = Math.max(
+    1,
+    Math.floor(width / (props.children.length * CHARACTER_WIDTH_RATIO)),
+  );
+  const baseFontSize = Math.min(fontSize ?? TYPOGRAPHY[variant].fontSize, fittingFontSize);
   return (
     <View
       style={styles.container}
@@ -27,10 +31,8 @@ export function FittedText({ fontSize, style, ...props }: FittedTextProps): Reac
         variant={variant}
         numberOfLines={1}
         adjustsFontSizeToFit
-        style={[
-          { fontSize: Math.min(fontSize ?? TYPOGRAPHY[variant].fontSize, fittingFontSize) },
-          style,
-        ]}
+        maxFontSizeMultiplier={Math.min(getMaxFontScale(variant), fittingFontSize / baseFontSize)}
+        style={[{ fontSize: baseFontSize }, style]}
       />
     </View>
   );

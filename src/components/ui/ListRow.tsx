@@ -1,8 +1,8 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Text } from './Text';
+import { MAX_LARGE_FONT_SCALE, Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 import { type ColorName, SPACING } from '../../constants/theme';
 import { useTheme } from '../../contexts/theme';
@@ -23,6 +23,17 @@ export interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-checke
   onPress?(): void;
 }
 
+const MIN_TITLE_WIDTH = 84;
+const TITLE_CHARACTER_WIDTH = 8.2;
+/** A longer figure would break between its digits at the largest text size. */
+const MAX_FULLY_SCALED_FIGURE_LENGTH = 12;
+
+/** The width below which title would break inside a word, at the normal text size. */
+function getMinTitleWidth(title: string): number {
+  const wordWidths = title.split(' ').map((word) => word.length * TITLE_CHARACTER_WIDTH);
+  return Math.max(MIN_TITLE_WIDTH, ...wordWidths);
+}
+
 export function ListRow({
   title,
   titleColor,
@@ -39,13 +50,17 @@ export function ListRow({
   ...accessibilityProps
 }: ListRowProps): ReactNode {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const isItem = variant === 'item';
+  const isLongFigure = isItem && (value?.length ?? 0) > MAX_FULLY_SCALED_FIGURE_LENGTH;
+  const valueFontScale = isLongFigure ? { maxFontSizeMultiplier: MAX_LARGE_FONT_SCALE } : null;
+  const flexBasis = isItem || subtitle ? getMinTitleWidth(title) * fontScale : 'auto';
   const rowStyle = [styles.row, isItem && styles.itemRow];
   const content = (
     <>
       {leading}
-      <View style={styles.texts}>
-        <View style={styles.titles}>
+      <View style={[styles.texts, isItem && styles.itemTexts]}>
+        <View style={[styles.titles, { flexBasis }]}>
           <Text
             variant={isItem ? 'row' : 'label'}
             color={titleColor}
@@ -54,18 +69,27 @@ export function ListRow({
             {title}
           </Text>
           {!!subtitle && (
-            <Text variant="caption" color={subtitleColor}>
+            <Text
+              variant="caption"
+              color={subtitleColor}
+              numberOfLines={isItem && onPress ? 3 : undefined}
+            >
               {subtitle}
             </Text>
           )}
         </View>
         {!!value && (
           <View style={styles.values}>
-            <Text variant={isItem ? 'figure' : 'body'} color={valueColor} align="right">
+            <Text
+              variant={isItem ? 'figure' : 'body'}
+              color={valueColor}
+              align={isItem ? 'right' : 'left'}
+              {...valueFontScale}
+            >
               {value}
             </Text>
             {!!valueCaption && (
-              <Text variant="caption" color="secondaryText" align="right">
+              <Text variant="caption" color="secondaryText" align="right" {...valueFontScale}>
                 {valueCaption}
               </Text>
             )}
@@ -105,9 +129,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'flex-end',
     columnGap: SPACING.sm,
   },
-  titles: { flexGrow: 1, flexShrink: 1, flexBasis: '45%' },
+  itemTexts: { justifyContent: 'flex-end' },
+  titles: { flexGrow: 1, flexShrink: 1 },
   values: { maxWidth: '100%' },
 });

@@ -1,5 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import type { ReactNode } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { type ReactNode, useCallback, useState } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -12,6 +13,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '../../constants/theme';
 import { useTheme } from '../../contexts/theme';
+import { useToast } from '../../stores/toast';
 
 /** The bottom padding that lets a list scroll clear of the floating button. */
 export const FLOATING_BUTTON_CLEARANCE = 96;
@@ -51,7 +53,20 @@ export function ScreenScrollView({ contentContainerStyle, ...props }: ScrollView
 export function ScreenFooter({ style, ...props }: ViewProps): ReactNode {
   const insets = useSafeAreaInsets();
   const paddingBottom = Math.max(insets.bottom, SPACING.lg);
-  return <View {...props} style={[styles.footer, { paddingBottom }, style]} />;
+  const [footerHeight, setFooterHeight] = useState(0);
+  useFocusEffect(
+    useCallback(() => {
+      useToast.setState({ footerHeight });
+      return () => useToast.setState({ footerHeight: 0 });
+    }, [footerHeight]),
+  );
+  return (
+    <View
+      {...props}
+      onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+      style={[styles.footer, { paddingBottom }, style]}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

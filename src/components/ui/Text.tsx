@@ -13,8 +13,12 @@ export interface TextProps extends NativeTextProps {
 
 const MAX_FONT_SCALE = 2;
 /** Text that is already large needs less scaling, as in the platforms' own type ramps. */
-const MAX_LARGE_FONT_SCALE = 1.4;
+export const MAX_LARGE_FONT_SCALE = 1.4;
 const LARGE_FONT_SIZE = 20;
+
+export function getMaxFontScale(variant: TextVariant): number {
+  return TYPOGRAPHY[variant].fontSize >= LARGE_FONT_SIZE ? MAX_LARGE_FONT_SCALE : MAX_FONT_SCALE;
+}
 
 export function Text({
   variant = 'body',
@@ -24,14 +28,11 @@ export function Text({
   ...props
 }: TextProps): ReactNode {
   const { colors } = useTheme();
-  const typography = TYPOGRAPHY[variant];
   return (
     <NativeText
-      maxFontSizeMultiplier={
-        typography.fontSize >= LARGE_FONT_SIZE ? MAX_LARGE_FONT_SCALE : MAX_FONT_SCALE
-      }
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       {...props}
-      style={[typography, { color: colors[color], textAlign: align }, style]}
+      style={[TYPOGRAPHY[variant], { color: colors[color], textAlign: align }, style]}
     />
   );
 }

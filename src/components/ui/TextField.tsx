@@ -14,6 +14,7 @@ import { ErrorText } from './ErrorText';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { TextInput } from './TextInput';
+import { useControlStyle } from './useControlStyle';
 import { RADIUS, SPACING } from '../../constants/theme';
 import { useI18n } from '../../contexts/i18n';
 import { useTheme } from '../../contexts/theme';
@@ -41,7 +42,7 @@ export function TextField({
 }: TextFieldProps): ReactNode {
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
-  const focusColor = isFocused ? colors.primary : colors.surfaceVariant;
+  const controlStyle = useControlStyle();
   return (
     <View style={[styles.field, style]}>
       {!isLabelHidden && (
@@ -52,10 +53,9 @@ export function TextField({
       <View
         style={[
           styles.box,
-          {
-            backgroundColor: colors.surfaceVariant,
-            borderColor: error ? colors.error : focusColor,
-          },
+          controlStyle,
+          isFocused && { borderColor: colors.primary },
+          !!error && { borderColor: colors.error },
         ]}
       >
         {Icon && <Icon size={18} color={colors.secondaryText} />}
@@ -120,7 +120,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.sm,
     paddingLeft: 14,
-    borderWidth: 2,
+    borderWidth: 1.5,
     borderRadius: RADIUS.control,
   },
   input: { flex: 1, minHeight: 46 },

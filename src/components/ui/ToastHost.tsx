@@ -10,21 +10,27 @@ import { RADIUS, SPACING, TAB_BAR_HEIGHT, TYPOGRAPHY } from '../../constants/the
 import { useTheme } from '../../contexts/theme';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
+import { useOpenSheets } from '../../stores/sheets';
 import { hideToast, useToast } from '../../stores/toast';
 
-/** Clears the floating button on a tab, and a footer button elsewhere. */
-const BUTTON_CLEARANCE = 76;
+/** Clears the tab bar and the floating button. */
+const TAB_CLEARANCE = TAB_BAR_HEIGHT + 76;
 
-/** Draws the toast that showToast requested, for the length of the undo window. */
+/** Draws the toast that showToast requested, for the length of the undo window, clear of buttons. */
 export function ToastHost(): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isOnTab = useSegments()[0] === '(tabs)';
-  const { toast, sequenceNumber } = useToast();
   const keyboardHeight = useKeyboardHeight();
   // On Android, Snackbar is a live region.
   useAnnouncement(Platform.OS === 'ios' ? toast?.message : undefined);
+  const { toast, sequenceNumber, footerHeight } = useToast();
+  const isSheetOpen = useOpenSheets(({ ids }) => ids.length > 0);
   if (!toast) return null;
+  const paddingBottom = Math.max(
+    keyboardHeight + footerHeight,
+    insets.bottom + Math.max(keyboardHeight, isOnTab ? TAB_CLEARANCE : SPACING.sm),
+  );
   return (
     <Snackbar
       key={sequenceNumber}
@@ -39,10 +45,7 @@ export function ToastHost(): ReactNode {
           contentStyle: styles.action,
         }
       }
-      wrapperStyle={{
-        paddingBottom:
-          insets.bottom + BUTTON_CLEARANCE + Math.max(keyboardHeight, isOnTab ? TAB_BAR_HEIGHT : 0),
-      }}
+      wrapperStyle={isSheetOpen ? { top: insets.top } : { paddingBottom }}
       style={[styles.toast, { backgroundColor: colors.toast }]}
     >
       <Text color="onGradient">{toast.message}</Text>

@@ -121,4 +121,13 @@ export const common: Messages['common'] = {
     decrease: 'Verringern: {{label}}',
     increase: 'Erhöhen: {{label}}',
   },
+  accountGroups: {
+    cash: 'Bargeld',
+    bank: 'Bank',
+    investment: 'Geldanlagen',
+    otherAsset: 'Sonstiges Vermögen',
+    credit: 'Kreditkarten',
+    loan: 'Kredite',
+    otherLiability: 'Sonstige Schulden',
+  },
 };

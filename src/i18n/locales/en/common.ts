@@ -119,4 +119,13 @@ export const common = {
     decrease: 'Decrease: {{label}}',
     increase: 'Increase: {{label}}',
   },
+  accountGroups: {
+    cash: 'Cash',
+    bank: 'Bank',
+    investment: 'Investments',
+    otherAsset: 'Other assets',
+    credit: 'Credit cards',
+    loan: 'Loans',
+    otherLiability: 'Other debts',
+  },
 } as const;

@@ -121,4 +121,13 @@ export const common: Messages['common'] = {
     decrease: 'Reducir: {{label}}',
     increase: 'Aumentar: {{label}}',
   },
+  accountGroups: {
+    cash: 'Efectivo',
+    bank: 'Bancos',
+    investment: 'Inversiones',
+    otherAsset: 'Otros activos',
+    credit: 'Tarjetas de crédito',
+    loan: 'Préstamos',
+    otherLiability: 'Otras deudas',
+  },
 };

@@ -121,4 +121,13 @@ export const common: Messages['common'] = {
     decrease: 'Diminuer : {{label}}',
     increase: 'Augmenter : {{label}}',
   },
+  accountGroups: {
+    cash: 'Espèces',
+    bank: 'Banques',
+    investment: 'Placements',
+    otherAsset: 'Autres actifs',
+    credit: 'Cartes de crédit',
+    loan: 'Prêts',
+    otherLiability: 'Autres dettes',
+  },
 };

@@ -119,4 +119,13 @@ export const common: Messages['common'] = {
     decrease: '減らす：{{label}}',
     increase: '増やす：{{label}}',
   },
+  accountGroups: {
+    cash: '現金',
+    bank: '銀行',
+    investment: '投資',
+    otherAsset: 'その他の資産',
+    credit: 'クレジットカード',
+    loan: 'ローン',
+    otherLiability: 'その他の負債',
+  },
 };

@@ -121,4 +121,13 @@ export const common: Messages['common'] = {
     decrease: 'Diminuir: {{label}}',
     increase: 'Aumentar: {{label}}',
   },
+  accountGroups: {
+    cash: 'Dinheiro',
+    bank: 'Bancos',
+    investment: 'Investimentos',
+    otherAsset: 'Outros ativos',
+    credit: 'Cartões de crédito',
+    loan: 'Empréstimos',
+    otherLiability: 'Outras dívidas',
+  },
 };

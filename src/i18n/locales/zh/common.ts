@@ -118,4 +118,13 @@ export const common: Messages['common'] = {
     decrease: '减少：{{label}}',
     increase: '增加：{{label}}',
   },
+  accountGroups: {
+    cash: '现金',
+    bank: '银行',
+    investment: '投资',
+    otherAsset: '其他资产',
+    credit: '信用卡',
+    loan: '贷款',
+    otherLiability: '其他负债',
+  },
 };
