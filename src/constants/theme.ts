@@ -30,6 +30,8 @@ const LIGHT_COLORS = {
   gradientCircle: 'rgba(255, 255, 255, 0.08)',
   /** Text on an onGradient fill. */
   brand: '#312e81',
+  switchOff: '#8794a8',
+  switchOn: '#4f46e5',
   scrim: 'rgba(2, 6, 23, 0.6)',
   toast: '#1e293b',
   toastAction: '#c7d2fe',
@@ -60,6 +62,8 @@ const DARK_COLORS: ThemeColors = {
   lime: '#bef264',
   violet: '#c4b5fd',
   gradientCircle: 'rgba(139, 122, 255, 0.2)',
+  switchOff: '#5f7799',
+  switchOn: '#7c83ff',
   toast: '#334155',
 };
 
@@ -104,7 +108,8 @@ export const DARK_THEME: Theme = {
 };
 
 export function getTint(theme: Theme, color: ColorName): string {
-  return theme.colors[color] + theme.tintAlpha;
+  // The light theme's warning is a brown, whose own tint would look gray.
+  return theme.colors[color === 'warning' ? 'accent' : color] + theme.tintAlpha;
 }
 
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32 } as const;

@@ -5,15 +5,14 @@ import type { ForecastProps } from './types';
 import { useForecastFormats } from './useForecastFormats';
 import { SPACING } from '../../constants/theme';
 import { useI18n } from '../../contexts/i18n';
-import { useTheme } from '../../contexts/theme';
 import { FittedText } from '../ui/FittedText';
 import { ProgressBar } from '../ui/ProgressBar';
 import { SummaryCard } from '../ui/SummaryCard';
+import { SummaryFigures } from '../ui/SummaryFigures';
 import { Text } from '../ui/Text';
 
 export function PlanSummary({ resolvedPlan, forecast }: ForecastProps): ReactNode {
   const { t, formatMoney, formatPercent } = useI18n();
-  const { colors } = useTheme();
   const { formatTargetMonth, formatDuration } = useForecastFormats();
   const { monthCount, progress } = forecast;
 
@@ -41,9 +40,11 @@ export function PlanSummary({ resolvedPlan, forecast }: ForecastProps): ReactNod
 
   const { lead, headline, remark } = getTexts();
   const progressText = t('independence.progress', { percent: formatPercent(progress) });
-  const amounts = [
-    { label: t('independence.figures.balance'), amount: forecast.balance },
-    { label: t('independence.fiNumber'), amount: forecast.targetBalance },
+  const formatAmount = (amount: number): string =>
+    formatMoney(amount, resolvedPlan.plan.currency, { isRounded: true });
+  const figures = [
+    { label: t('independence.figures.balance'), value: formatAmount(forecast.balance) },
+    { label: t('independence.fiNumber'), value: formatAmount(forecast.targetBalance) },
   ];
   return (
     <SummaryCard style={styles.card}>
@@ -62,18 +63,7 @@ export function PlanSummary({ resolvedPlan, forecast }: ForecastProps): ReactNod
           {remark}
         </Text>
       </View>
-      <View style={[styles.amounts, { borderTopColor: colors.gradientOverlay }]}>
-        {amounts.map(({ label, amount }) => (
-          <View key={label} accessible style={styles.amount}>
-            <Text variant="caption" color="onGradient">
-              {label}
-            </Text>
-            <FittedText variant="subheading" fontSize={18} color="onGradient">
-              {formatMoney(amount, resolvedPlan.plan.currency, { isRounded: true })}
-            </FittedText>
-          </View>
-        ))}
-      </View>
+      <SummaryFigures figures={figures} />
     </SummaryCard>
   );
 }
@@ -87,12 +77,4 @@ const styles = StyleSheet.create({
     columnGap: SPACING.md,
   },
   remark: { flexShrink: 1 },
-  amounts: {
-    flexDirection: 'row',
-    gap: SPACING.md,
-    marginTop: SPACING.xs,
-    paddingTop: SPACING.md,
-    borderTopWidth: 1,
-  },
-  amount: { flex: 1 },
 });

@@ -4,12 +4,10 @@ import { StyleSheet } from 'react-native';
 
 import { DraftPreview } from './DraftPreview';
 import { OnboardingPage } from './OnboardingPage';
-import { SPACING } from '../../constants/theme';
 import { useI18n } from '../../contexts/i18n';
 import { useDrafts } from '../../hooks/useDrafts';
 import { openAssistant } from '../../stores/assistant';
 import { Button } from '../ui/Button';
-import { Card } from '../ui/Card';
 import { Chip, ChipRow } from '../ui/Chip';
 import { TextField } from '../ui/TextField';
 
@@ -27,17 +25,15 @@ export function SamplePage({ onFinish }: { onFinish(): void }): ReactNode {
 
   const illustration = (
     <>
-      <Card style={styles.fieldCard}>
-        <TextField
-          label={t('assistant.phraseLabel')}
-          isLabelHidden
-          icon={Pencil}
-          placeholder={t('assistant.placeholder', { example: t('assistant.examples.expense') })}
-          value={phrase}
-          onChangeText={setPhrase}
-          returnKeyType="done"
-        />
-      </Card>
+      <TextField
+        label={t('assistant.phraseLabel')}
+        isLabelHidden
+        icon={Pencil}
+        placeholder={t('assistant.placeholder', { example: t('assistant.examples.expense') })}
+        value={phrase}
+        onChangeText={setPhrase}
+        returnKeyType="done"
+      />
       <DraftPreview drafts={drafts} />
     </>
   );
@@ -67,6 +63,5 @@ export function SamplePage({ onFinish }: { onFinish(): void }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  fieldCard: { paddingHorizontal: SPACING.xs },
   examples: { justifyContent: 'center' },
 });

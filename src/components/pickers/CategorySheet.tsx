@@ -55,12 +55,17 @@ export function CategorySheet({
             }}
             style={[
               styles.cell,
+              columnCount === 1 && styles.inlineCell,
               { width: `${Math.floor(100 / columnCount)}%` },
               category.id === categoryId && { borderColor: colors.primary },
             ]}
           >
             <IconBadge icon={category.icon} color={getCategoryColor(category)} />
-            <Text variant="captionStrong" align="center" numberOfLines={2}>
+            <Text
+              variant="captionStrong"
+              align={columnCount === 1 ? 'left' : 'center'}
+              style={styles.name}
+            >
               {category.name}
             </Text>
           </Touchable>
@@ -80,4 +85,6 @@ const styles = StyleSheet.create({
     borderColor: 'transparent',
     borderRadius: RADIUS.control,
   },
+  inlineCell: { flexDirection: 'row', gap: SPACING.md, paddingHorizontal: SPACING.sm },
+  name: { flexShrink: 1, maxWidth: '100%' },
 });

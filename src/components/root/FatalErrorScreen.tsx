@@ -2,7 +2,6 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { type ComponentProps, type ReactNode, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { SPACING } from '../../constants/theme';
 import { useI18n } from '../../contexts/i18n';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
@@ -22,7 +21,7 @@ export function FatalErrorScreen({ onRetry, ...props }: FatalErrorScreenProps): 
     <Screen>
       <ScreenScrollView contentContainerStyle={styles.content}>
         <EmptyState {...props}>
-          <Button label={t('common.retry')} onPress={onRetry} style={styles.button} />
+          <Button label={t('common.retry')} onPress={onRetry} />
         </EmptyState>
       </ScreenScrollView>
     </Screen>
@@ -31,5 +30,4 @@ export function FatalErrorScreen({ onRetry, ...props }: FatalErrorScreenProps): 
 
 const styles = StyleSheet.create({
   content: { justifyContent: 'center' },
-  button: { alignSelf: 'stretch', marginTop: SPACING.md },
 });

@@ -29,7 +29,7 @@ export function EmptyState({ icon, color, title, message, children }: EmptyState
           </Text>
         )}
       </View>
-      {children}
+      {children && <View style={styles.actions}>{children}</View>}
     </View>
   );
 }
@@ -42,5 +42,6 @@ const styles = StyleSheet.create({
     paddingVertical: 48,
   },
   texts: { alignSelf: 'stretch', gap: SPACING.xs },
+  actions: { width: '100%', maxWidth: 300, gap: SPACING.sm, marginTop: SPACING.xs },
   title: { fontSize: 18 },
 });

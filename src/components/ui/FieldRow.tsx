@@ -32,7 +32,7 @@ interface SwitchRowProps extends Pick<FieldRowProps, 'icon' | 'color' | 'title' 
 }
 
 export function SwitchRow({ isOn, onChange, ...props }: SwitchRowProps): ReactNode {
-  const { colors, gradients } = useTheme();
+  const { colors } = useTheme();
   return (
     <FieldRow
       {...props}
@@ -42,7 +42,7 @@ export function SwitchRow({ isOn, onChange, ...props }: SwitchRowProps): ReactNo
             aria-label={props.title}
             value={isOn}
             onValueChange={onChange}
-            trackColor={{ false: colors.secondaryText, true: gradients.button[0] }}
+            trackColor={{ false: colors.switchOff, true: colors.switchOn }}
             thumbColor={colors.onGradient}
           />
         </View>

@@ -21,11 +21,11 @@ export function ToastHost(): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isOnTab = useSegments()[0] === '(tabs)';
+  const { toast, sequenceNumber, footerHeight } = useToast();
+  const isSheetOpen = useOpenSheets(({ ids }) => ids.length > 0);
   const keyboardHeight = useKeyboardHeight();
   // On Android, Snackbar is a live region.
   useAnnouncement(Platform.OS === 'ios' ? toast?.message : undefined);
-  const { toast, sequenceNumber, footerHeight } = useToast();
-  const isSheetOpen = useOpenSheets(({ ids }) => ids.length > 0);
   if (!toast) return null;
   const paddingBottom = Math.max(
     keyboardHeight + footerHeight,
