@@ -14,5 +14,6 @@ export const BROWSER_STYLES = `
     background-color: white !important;
   }
   ${SWITCH}:has(:checked) > :nth-child(2) { transform: translateX(20px) }
-  input[role=switch] { top: -7px; height: 45px }
+  /* A click on the input would also reach the row, and toggle twice. */
+  input[role=switch] { pointer-events: none }
 `;

@@ -27,8 +27,8 @@ async function openNewEntry() {
   return { phone, cash };
 }
 
-async function openStoredEntry(input = {}) {
-  const phone = await createPhone();
+async function openStoredEntry(input = {}, phoneOptions = {}) {
+  const phone = await createPhone(phoneOptions);
   const cash = await addAccount(phone.database, { openingBalance: 10000 });
   await addTransaction(phone.database, { accountId: cash.id, note: 'Lunch', ...input });
   await renderApp(phone);
@@ -246,4 +246,23 @@ test('a full disk shows a message, keeps the input and changes nothing', async (
   expect(await screen.findByText(/^Couldn't save/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Note')).toHaveDisplayValue('Lunch');
   expect(await readBalance(phone.database, cash.id)).toBe(10000);
+});
+
+describe('with amounts hidden', () => {
+  const phoneOptions = { settings: { areAmountsHidden: true } };
+
+  test('a stored amount is masked', async () => {
+    await openStoredEntry({}, phoneOptions);
+
+    expect(await screen.findByRole('button', { name: '••••' })).toBeOnTheScreen();
+  });
+
+  test('a typed amount shows', async () => {
+    await openStoredEntry({}, phoneOptions);
+
+    await press('••••');
+    await pressKeys('7');
+
+    expect(await screen.findByText('$7.00')).toBeOnTheScreen();
+  });
 });

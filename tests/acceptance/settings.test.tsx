@@ -1,3 +1,4 @@
+import { fireEvent } from 'expo-router/testing-library';
 import * as ReactNative from 'react-native';
 
 import { DARK_THEME, LIGHT_THEME } from '../../src/constants/theme';
@@ -80,4 +81,12 @@ test("the privacy page describes this platform's own backup", async () => {
 
   const expectedText = ReactNative.Platform.OS === 'ios' ? /iCloud Backup/ : /Android's backup/;
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+test("pressing a switch's row toggles it", async () => {
+  await renderApp(await createPhone(), '/settings');
+
+  fireEvent.press(await screen.findByText('Hide amounts'));
+
+  expect(await screen.findByRole('switch', { name: 'Hide amounts' })).toBeChecked();
 });

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { MIN_TARGET_SIZE, RADIUS, SPACING } from '../../constants/theme';
 import { useTheme } from '../../contexts/theme';
 import { SummaryCard } from '../ui/SummaryCard';
-import { Text } from '../ui/Text';
+import { MAX_LARGE_FONT_SCALE, Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
 interface ProfileSummaryProps {
@@ -30,7 +30,13 @@ export function ProfileSummary({
           {avatar}
         </View>
         <View style={styles.texts}>
-          <Text variant="subheading" color="onGradient" numberOfLines={1} ellipsizeMode="middle">
+          <Text
+            variant="subheading"
+            color="onGradient"
+            numberOfLines={1}
+            ellipsizeMode="middle"
+            maxFontSizeMultiplier={MAX_LARGE_FONT_SCALE}
+          >
             {title}
           </Text>
           {children}

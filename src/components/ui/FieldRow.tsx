@@ -3,6 +3,7 @@ import { Switch, View } from 'react-native';
 
 import { IconBadge, type IconBadgeProps } from './IconBadge';
 import { ListRow, type ListRowProps } from './ListRow';
+import { Touchable } from './Touchable';
 import { useTheme } from '../../contexts/theme';
 
 export const FIELD_ICON_SIZE = 34;
@@ -31,22 +32,25 @@ interface SwitchRowProps extends Pick<FieldRowProps, 'icon' | 'color' | 'title' 
   onChange(isOn: boolean): void;
 }
 
+/** The whole row toggles, since a native switch is smaller than 44 pt. Screen readers get the switch. */
 export function SwitchRow({ isOn, onChange, ...props }: SwitchRowProps): ReactNode {
   const { colors } = useTheme();
   return (
-    <FieldRow
-      {...props}
-      trailing={
-        <View>
-          <Switch
-            aria-label={props.title}
-            value={isOn}
-            onValueChange={onChange}
-            trackColor={{ false: colors.switchOff, true: colors.switchOn }}
-            thumbColor={colors.onGradient}
-          />
-        </View>
-      }
-    />
+    <Touchable accessible={false} focusable={false} role="none" onPress={() => onChange(!isOn)}>
+      <FieldRow
+        {...props}
+        trailing={
+          <View>
+            <Switch
+              aria-label={props.title}
+              value={isOn}
+              onValueChange={onChange}
+              trackColor={{ false: colors.switchOff, true: colors.switchOn }}
+              thumbColor={colors.onGradient}
+            />
+          </View>
+        }
+      />
+    </Touchable>
   );
 }

@@ -55,7 +55,11 @@ export function ListRow({
   const isLongFigure = isItem && (value?.length ?? 0) > MAX_FULLY_SCALED_FIGURE_LENGTH;
   const valueFontScale = isLongFigure ? { maxFontSizeMultiplier: MAX_LARGE_FONT_SCALE } : null;
   const flexBasis = isItem || subtitle ? getMinTitleWidth(title) * fontScale : 'auto';
-  const rowStyle = [styles.row, isItem && styles.itemRow];
+  const rowStyle = [
+    styles.row,
+    isItem && styles.itemRow,
+    { paddingVertical: (isItem ? SPACING.sm : 6) * fontScale },
+  ];
   const content = (
     <>
       {leading}
@@ -120,9 +124,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.md,
     paddingHorizontal: SPACING.lg,
-    paddingVertical: 6,
   },
-  itemRow: { minHeight: 60, paddingVertical: SPACING.sm },
+  itemRow: { minHeight: 60 },
   // A value too wide to stand beside the title wraps below it.
   texts: {
     flex: 1,
