@@ -1,22 +1,22 @@
 import { openDatabaseAsync } from 'expo-sqlite';
 
-import type { SqliteConnection, SqlValue } from '../db/connection';
+import { createConnection, type SqliteConnection, type SqlValue } from '../db/connection';
 
 const DATABASE_FILE_NAME = 'emberlog.db';
 
 export async function openSqliteConnection(): Promise<SqliteConnection> {
   const database = await openDatabaseAsync(DATABASE_FILE_NAME);
-  return {
-    async query(sql, parameters = []) {
+  return createConnection({
+    async prepare(sql) {
       const statement = await database.prepareAsync(sql);
-      try {
-        const result = await statement.executeForRawResultAsync<SqlValue[]>(parameters);
-        return (await result.getAllAsync()) as SqlValue[][];
-      } finally {
-        // finalizeAsync fails only by repeating the statement's error, which it would mask.
-        await statement.finalizeAsync().catch(() => undefined);
-      }
+      return {
+        async execute(parameters) {
+          const result = await statement.executeForRawResultAsync<SqlValue[]>(parameters);
+          return (await result.getAllAsync()) as SqlValue[][];
+        },
+        finalize: () => statement.finalizeAsync(),
+      };
     },
     close: () => database.closeAsync(),
-  };
+  });
 }
