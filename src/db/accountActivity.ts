@@ -26,7 +26,14 @@ type TotalsRow = [
   externalTransferAmount: MinorUnits,
   investmentIncome: MinorUnits,
 ];
-type ValuationRow = [accountId: string, date: LocalDate, value: MinorUnits, preceding: MinorUnits];
+type ValuationRow = [
+  accountId: string,
+  date: LocalDate,
+  value: MinorUnits,
+  isFollowingAmount: 0 | 1,
+  /** The sum of the period's postings before the valuation, or after it if isFollowingAmount. */
+  amount: MinorUnits,
+];
 
 /** Returns the date from which each undeleted account counts: its creation or its first record. */
 export async function getAccountFirstDates(
@@ -93,17 +100,25 @@ async function selectTotalsRows(session: Session, query: SQL): Promise<TotalsRow
   return JSON.parse(result?.[0] ?? '[]');
 }
 
+/** Selects ValuationRows. Each sums the postings on the shorter side of its valuation only. */
 function buildValuationsQuery(accountIds: string[], span: HistorySpan): SQL {
   const periodStart = buildPeriodExpression(sql`valuations.date`, span);
+  const periodEnd = span.resolution === 'day' ? periodStart : sql`${periodStart} || '-31'`;
   // See getAccountBalances for "limit -1".
+  const sumPostings = (condition: SQL): SQL => sql`(
+    select total(amount) from (
+      select amount from postings where account_id = valuations.account_id and ${condition}
+      limit -1))`;
+  const precedingAmount = sumPostings(sql`
+    postings.date >= max(${periodStart}, ${shiftDays(span.startDate, 1)})
+    and ${IS_POSTING_BEFORE_VALUATION}`);
+  const followingAmount = sumPostings(sql`
+    postings.date between valuations.date and min(${periodEnd}, ${span.endDate})
+    and not (${IS_POSTING_BEFORE_VALUATION})`);
+  const isLateInMonth = sql`substr(valuations.date, 9) > '15'`;
   return sql`
-    select account_id, date, value,
-      (select total(amount) from (
-        select amount from postings
-        where account_id = valuations.account_id
-          and postings.date >= max(${periodStart}, ${shiftDays(span.startDate, 1)})
-          and ${IS_POSTING_BEFORE_VALUATION}
-        limit -1))
+    select account_id, date, value, ${isLateInMonth},
+      iif(${isLateInMonth}, ${followingAmount}, ${precedingAmount})
     from valuations
     where account_id in ${accountIds} and deleted_at is null
       and date > ${span.startDate} and date <= ${span.endDate}
@@ -144,11 +159,16 @@ export async function listAccountActivities(
   const valuationRows = await session.orm.values<ValuationRow>(
     buildValuationsQuery(accountIds, span),
   );
-  for (const [id, date, value, precedingAmount] of valuationRows) {
-    const valuationsByPeriod = activityById.get(id)?.valuationsByPeriod;
+  for (const [id, date, value, isFollowingAmount, amount] of valuationRows) {
+    const activity = activityById.get(id);
     const period = getPeriod(date, span);
-    const earlierValuations = valuationsByPeriod?.get(period) ?? [];
-    valuationsByPeriod?.set(period, [...earlierValuations, { date, value, precedingAmount }]);
+    const periodAmount = activity?.totalsByPeriod.get(period)?.amount ?? 0;
+    const precedingAmount = isFollowingAmount ? periodAmount - amount : amount;
+    const earlierValuations = activity?.valuationsByPeriod.get(period) ?? [];
+    activity?.valuationsByPeriod.set(period, [
+      ...earlierValuations,
+      { date, value, precedingAmount },
+    ]);
   }
   return [...activityById.values()];
 }

@@ -1,8 +1,6 @@
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { isExists } from 'date-fns/isExists';
-import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
 
 import { MAX_DATE, MIN_DATE } from '../constants/limits';
 
@@ -15,7 +13,8 @@ export type Timestamp = string;
 
 export const EPOCH_TIMESTAMP: Timestamp = '1970-01-01T00:00:00.000Z';
 
-const LOCAL_DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
+const LOCAL_DATE_PATTERN = /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
+const DAY_MS = 24 * 60 * 60 * 1000;
 
 function splitLocalDate(date: LocalDate): [year: number, monthIndex: number, day: number] {
   return [Number(date.slice(0, 4)), Number(date.slice(5, 7)) - 1, Number(date.slice(8, 10))];
@@ -32,7 +31,7 @@ export function isLocalDate(text: string): boolean {
     LOCAL_DATE_PATTERN.test(text) &&
     text >= MIN_DATE &&
     text <= MAX_DATE &&
-    isExists(...splitLocalDate(text))
+    text <= getMonthEnd(getMonth(text))
   );
 }
 
@@ -72,11 +71,15 @@ export function getMonthStart(month: Month): LocalDate {
 }
 
 export function getMonthEnd(month: Month): LocalDate {
-  return toLocalDate(lastDayOfMonth(toDate(getMonthStart(month))));
+  const [year, monthIndex] = splitLocalDate(month);
+  const dayCount = (Date.UTC(year, monthIndex + 1) - Date.UTC(year, monthIndex)) / DAY_MS;
+  return `${month}-${dayCount}`;
 }
 
 export function addToMonth(month: Month, monthCount: number): Month {
-  return getMonth(shiftMonths(getMonthStart(month), monthCount));
+  const [year, monthIndex] = splitLocalDate(month);
+  const monthOrdinal = year * 12 + monthIndex + monthCount;
+  return getMonth(createLocalDate(Math.floor(monthOrdinal / 12), (monthOrdinal % 12) + 1, 1));
 }
 
 export function countMonthsBetween(startMonth: Month, endMonth: Month): number {

@@ -1,4 +1,5 @@
 import {
+  addToMonth,
   countDaysBetween,
   getMonth,
   getMonthEnd,
@@ -48,12 +49,12 @@ export interface PeriodEnd {
 export function listPeriodEnds(span: HistorySpan): PeriodEnd[] {
   const { startDate, endDate, resolution } = span;
   const periodEnds: PeriodEnd[] = [];
+  let period = getPeriod(shiftDays(startDate, 1), span);
   let date = startDate;
   while (date < endDate) {
-    date = shiftDays(date, 1);
-    const period = getPeriod(date, span);
-    if (resolution === 'month') date = getMonthEnd(period);
+    date = resolution === 'day' ? period : getMonthEnd(period);
     periodEnds.push({ period, date: date < endDate ? date : endDate });
+    period = resolution === 'day' ? shiftDays(period, 1) : addToMonth(period, 1);
   }
   return periodEnds;
 }
