@@ -1,12 +1,11 @@
 import { and, type Column, eq, isNull, or, type SQL, sql } from 'drizzle-orm';
 
-import { findUndeletedRecord } from './records';
-import { getRecordColumns } from './recordTables';
-import { accounts, monthlyAccountTotals, recurringRules, valuations } from './schema';
+import { findUndeletedRecord, selectRecords } from './records';
+import { monthlyAccountTotals, recurringRules, valuations } from './schema';
 import type { Session } from './session';
 import type { Account } from '../domain/records';
 
-export const ACCOUNT_ORDER = [accounts.sortOrder, accounts.createdAt, accounts.id];
+export const ACCOUNT_ORDER = sql`accounts.sort_order, accounts.created_at, accounts.id`;
 
 /** The condition that accountId names an account that is present and not deleted. */
 export function isUndeletedAccount(accountId: Column): SQL {
@@ -15,12 +14,9 @@ export function isUndeletedAccount(accountId: Column): SQL {
 }
 
 /** Returns active and archived accounts, in display order. */
-export async function listAccounts(session: Session): Promise<Account[]> {
-  return session.orm
-    .select(getRecordColumns(accounts))
-    .from(accounts)
-    .where(isNull(accounts.deletedAt))
-    .orderBy(...ACCOUNT_ORDER);
+export function listAccounts(session: Session): Promise<Account[]> {
+  const clauses = sql`where deleted_at is null order by ${ACCOUNT_ORDER}`;
+  return selectRecords(session, 'account', clauses);
 }
 
 export function getAccount(session: Session, id: string): Promise<Account | null> {

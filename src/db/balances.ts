@@ -1,4 +1,4 @@
-import { eq, isNull, sql } from 'drizzle-orm';
+import { getTableName, type SQL, sql } from 'drizzle-orm';
 
 import { ACCOUNT_ORDER } from './accountQueries';
 import { getRecordColumns } from './recordTables';
@@ -18,6 +18,16 @@ export const IS_POSTING_BEFORE_VALUATION = sql`
     or postings.source in ('import', 'recurring')
     or postings.created_at <= valuations.created_at)`;
 
+function buildRecordJson(table: typeof accounts | typeof valuations): SQL {
+  const pairs = Object.entries(getRecordColumns(table)).map(
+    ([key, { name }]) => `'${key}', ${getTableName(table)}.${name}`,
+  );
+  return sql.raw(`json_object(${pairs.join()})`);
+}
+
+const ACCOUNT_JSON = buildRecordJson(accounts);
+const VALUATION_JSON = buildRecordJson(valuations);
+
 /**
  * Returns the balance of every undeleted account at the end of date, in display order.
  *
@@ -35,7 +45,7 @@ export async function getAccountBalances(
     order by date desc, created_at desc, id desc limit 1)`;
   // SQLite reaches the account indexes through the postings view only from a query with no
   // aggregate; "limit -1" keeps the inner query from being merged into the outer one.
-  const balance = sql<MinorUnits>`
+  const balanceExpression = sql`
     coalesce(valuations.value, accounts.opening_balance)
     + (select total(amount) from monthly_account_totals
        where account_id = accounts.id
@@ -51,14 +61,15 @@ export async function getAccountBalances(
           and postings.date > ${date} and postings.date <= ${getMonthEnd(month)}
         limit -1))`;
 
-  return session.orm
-    .select({
-      account: getRecordColumns(accounts),
-      balance,
-      latestValuation: getRecordColumns(valuations),
-    })
-    .from(accounts)
-    .leftJoin(valuations, eq(valuations.id, latestValuationId))
-    .where(isNull(accounts.deletedAt))
-    .orderBy(...ACCOUNT_ORDER);
+  // Every write reads this again, and drizzle's query builder takes longer than the query.
+  const rows = await session.orm.values<[string, MinorUnits, string | null]>(sql`
+    select ${ACCOUNT_JSON}, ${balanceExpression}, iif(valuations.id is null, null, ${VALUATION_JSON})
+    from accounts left join valuations on valuations.id = ${latestValuationId}
+    where accounts.deleted_at is null
+    order by ${ACCOUNT_ORDER}`);
+  return rows.map(([accountJson, balance, valuationJson]) => ({
+    account: JSON.parse(accountJson),
+    balance,
+    latestValuation: valuationJson === null ? null : JSON.parse(valuationJson),
+  }));
 }

@@ -3,7 +3,7 @@ import { and, ne, type SQL, sql } from 'drizzle-orm';
 import { getAccountBalances } from './balances';
 import { getFiPlan } from './fiPlan';
 import { transactions } from './schema';
-import { selectTransactions } from './selectTransactions';
+import { selectTransactions, TRANSACTION_COLUMNS } from './selectTransactions';
 import type { Session } from './session';
 import { IS_VISIBLE_TRANSACTION } from './transactionFilter';
 import { DEFAULT_CATEGORIES } from '../domain/categories';
@@ -117,5 +117,5 @@ export function listOneOffCandidates(
       from counted_flows where repeat_count < ${ROUTINE_REPEAT_COUNT} or is_one_off
     )
     select transaction_id from ranked_flows where rank <= ${limit})`;
-  return selectTransactions(session, [condition], Number.MAX_SAFE_INTEGER);
+  return selectTransactions(session, TRANSACTION_COLUMNS, [condition], Number.MAX_SAFE_INTEGER);
 }

@@ -1,7 +1,8 @@
-import { and, type Column, eq, gt, type SQL, sql } from 'drizzle-orm';
+import { and, type Column, eq, type SQL, sql } from 'drizzle-orm';
 
 import { getRecordColumns, RECORD_TABLES, type RecordTable } from './recordTables';
 import { type RecordInput, setRecordsDeleted, writeRecords } from './recordWrites';
+import { selectRows } from './selectRows';
 import type { Session, WriteSession } from './session';
 import type { RecordDataByType, RecordMetadata, RecordType, SyncRecord } from '../domain/records';
 import { ValidationError } from '../domain/validationError';
@@ -21,20 +22,25 @@ export function isAmongIds(column: Column, ids: readonly string[]): SQL {
   return sql`${column} in (select value from json_each(${JSON.stringify(ids)}))`;
 }
 
-/** Returns a page of records in id order, deleted ones included. */
-export async function listRecords<Type extends RecordType>(
+/** Returns the records that clauses select, such as a "where" and a "limit". */
+export async function selectRecords<Type extends RecordType>(
   session: Session,
   recordType: Type,
-  { limit, afterId, where }: RecordPageOptions,
+  clauses: SQL,
 ): Promise<StoredRecord<Type>[]> {
   const table: RecordTable = RECORD_TABLES[recordType];
-  const rows = await session.orm
-    .select(getRecordColumns(table))
-    .from(table)
-    .where(and(afterId === undefined ? undefined : gt(table.id, afterId), where))
-    .orderBy(table.id)
-    .limit(limit);
-  return rows as StoredRecord<Type>[];
+  const query = sql`select * from ${table} ${clauses}`;
+  return (await selectRows(session, getRecordColumns(table), query)) as StoredRecord<Type>[];
+}
+
+/** Returns a page of records in id order, deleted ones included. */
+export function listRecords<Type extends RecordType>(
+  session: Session,
+  recordType: Type,
+  { limit, afterId = '', where }: RecordPageOptions,
+): Promise<StoredRecord<Type>[]> {
+  const condition = and(sql`id > ${afterId}`, where);
+  return selectRecords(session, recordType, sql`where ${condition} order by id limit ${limit}`);
 }
 
 export function toSyncRecord<Type extends RecordType>(
@@ -50,8 +56,7 @@ export async function findRecord<Type extends RecordType>(
   recordType: Type,
   id: string,
 ): Promise<StoredRecord<Type> | null> {
-  const where = eq(RECORD_TABLES[recordType].id, id);
-  const [record] = await listRecords(session, recordType, { where, limit: 1 });
+  const [record] = await selectRecords(session, recordType, sql`where id = ${id}`);
   return record ?? null;
 }
 

@@ -1,53 +1,37 @@
-import { type SQL, sql } from 'drizzle-orm';
+import { type InferColumnsDataTypes, type SQL, sql } from 'drizzle-orm';
 
+import { getRecordColumns } from './recordTables';
+import { transactions } from './schema';
+import { joinColumnNames, selectRows } from './selectRows';
 import type { Session } from './session';
-import type { Transaction } from '../domain/records';
 
-/** In the order that decodeTransaction reads them. */
-const COLUMNS = sql.raw(`id, updated_at, deleted_at, type, amount, currency, account_id,
-  to_account_id, to_amount, category_id, note, date, source, raw_phrase, original_amount,
-  original_currency, is_one_off, recurring_rule_id, created_at`);
+export const TRANSACTION_COLUMNS = getRecordColumns(transactions);
 
-function decodeTransaction(row: unknown[]): Transaction {
-  return {
-    id: row[0],
-    updatedAt: row[1],
-    deletedAt: row[2],
-    type: row[3],
-    amount: row[4],
-    currency: row[5],
-    accountId: row[6],
-    toAccountId: row[7],
-    toAmount: row[8],
-    categoryId: row[9],
-    note: row[10],
-    date: row[11],
-    source: row[12],
-    rawPhrase: row[13],
-    originalAmount: row[14],
-    originalCurrency: row[15],
-    isOneOff: row[16] === 1,
-    recurringRuleId: row[17],
-    createdAt: row[18],
-  } as Transaction;
-}
+export const SUMMARY_COLUMNS = {
+  id: transactions.id,
+  type: transactions.type,
+  amount: transactions.amount,
+  currency: transactions.currency,
+  accountId: transactions.accountId,
+  toAccountId: transactions.toAccountId,
+  toAmount: transactions.toAmount,
+  categoryId: transactions.categoryId,
+  note: transactions.note,
+  date: transactions.date,
+  createdAt: transactions.createdAt,
+};
 
-/**
- * Returns the newest transactions that match any of conditions, which must not overlap.
- * The rows cross the native bridge as one JSON string, which is faster than a value a cell.
- */
-export async function selectTransactions(
+/** Returns the newest transactions that match any of conditions, which must not overlap. */
+export function selectTransactions<Selection extends typeof SUMMARY_COLUMNS>(
   session: Session,
+  columns: Selection,
   conditions: readonly (SQL | undefined)[],
   limit: number,
-): Promise<Transaction[]> {
+): Promise<InferColumnsDataTypes<Selection>[]> {
   const selects = conditions.map(
-    (condition) => sql`select ${COLUMNS} from transactions where ${condition}`,
+    (condition) => sql`select ${joinColumnNames(columns)} from transactions where ${condition}`,
   );
-  const [result] = await session.orm.values<[string]>(sql`
-    select json_group_array(json_array(${COLUMNS})) from (
-      ${sql.join(selects, sql` union all `)}
-      order by date desc, created_at desc, id desc limit ${limit})`);
-  const rows: unknown[][] = JSON.parse(result?.[0] ?? '[]');
-  return rows.map(decodeTransaction);
+  const query = sql`${sql.join(selects, sql` union all `)}
+    order by date desc, created_at desc, id desc limit ${limit}`;
+  return selectRows(session, columns, query);
 }

@@ -1,11 +1,11 @@
 import { and, count, eq, gt, ne, sql } from 'drizzle-orm';
 
-import { type StoredRecord, toSyncRecord } from './records';
-import { getRecordColumns, RECORD_TABLES, RECORD_TYPES, type RecordTable } from './recordTables';
+import { selectRecords, toSyncRecord } from './records';
+import { RECORD_TABLES, RECORD_TYPES } from './recordTables';
 import type { SyncState } from './schema';
 import type { Session, WriteSession } from './session';
 import { EPOCH_TIMESTAMP } from '../domain/dates';
-import type { RecordType, SyncRecord } from '../domain/records';
+import type { SyncRecord } from '../domain/records';
 
 /** Returns up to limit records, each type after the types that it refers to. */
 export async function listRecordsInState(
@@ -16,14 +16,10 @@ export async function listRecordsInState(
   const records: SyncRecord[] = [];
   for (const recordType of RECORD_TYPES) {
     if (records.length === limit) break;
-    const table: RecordTable = RECORD_TABLES[recordType];
     // Ordering by id, as listRecords does, would sort every dirty row again for each batch.
-    const rows = await session.orm
-      .select(getRecordColumns(table))
-      .from(table)
-      .where(eq(table.syncState, syncState))
-      .limit(limit - records.length);
-    records.push(...rows.map((row) => toSyncRecord(recordType, row as StoredRecord<RecordType>)));
+    const clauses = sql`where sync_state = ${syncState} limit ${limit - records.length}`;
+    const rows = await selectRecords(session, recordType, clauses);
+    records.push(...rows.map((row) => toSyncRecord(recordType, row)));
   }
   return records;
 }

@@ -1,14 +1,14 @@
 import type { LocalDate } from './dates';
-import type { Transaction } from './records';
+import type { TransactionSummary } from './records';
 
 export type DayGroupItem =
-  | { kind: 'day'; date: LocalDate; transactions: Transaction[] }
-  | { kind: 'transaction'; transaction: Transaction; isFirst: boolean; isLast: boolean };
+  | { kind: 'day'; date: LocalDate; transactions: TransactionSummary[] }
+  | { kind: 'transaction'; transaction: TransactionSummary; isFirst: boolean; isLast: boolean };
 
 /** Flattens transactions, which are in date order, into a header and rows for each day. */
-export function groupByDay(transactions: readonly Transaction[]): DayGroupItem[] {
+export function groupByDay(transactions: readonly TransactionSummary[]): DayGroupItem[] {
   const items: DayGroupItem[] = [];
-  let dayTransactions: Transaction[] = [];
+  let dayTransactions: TransactionSummary[] = [];
   transactions.forEach((transaction, index) => {
     const { date } = transaction;
     const isFirst = date !== transactions[index - 1]?.date;

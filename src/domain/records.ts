@@ -155,6 +155,9 @@ export type SyncRecord = {
 export type Account = RecordMetadata & AccountData;
 export type Category = RecordMetadata & CategoryData;
 export type Transaction = RecordMetadata & TransactionData;
+/** What a row of a list shows and sorts by. */
+export type TransactionSummary = TransactionTemplate &
+  Pick<Transaction, 'id' | 'date' | 'createdAt'>;
 export type Valuation = RecordMetadata & ValuationData;
 export type RecurringRule = RecordMetadata & RecurringRuleData;
 

@@ -7,7 +7,7 @@ import { useI18n } from '../../contexts/i18n';
 import { useReferenceData } from '../../contexts/referenceData';
 import { useToday } from '../../contexts/today';
 import { getTransactionTotals } from '../../db/totals';
-import { listTransactions } from '../../db/transactionQueries';
+import { listTransactionSummaries } from '../../db/transactionQueries';
 import { getMonth, getMonthEnd, getMonthStart } from '../../domain/dates';
 import type { DateRange, Question } from '../../domain/parser/types';
 import { convertTotals } from '../../domain/totals';
@@ -48,7 +48,7 @@ export function TotalAnswer({
   const filter = { type, categoryId, searchText, startDate: range.startDate, endDate };
   const query = useLedgerQuery(['answer', filter], async (session) => ({
     totals: await getTransactionTotals(session, filter),
-    latestPage: await listTransactions(session, filter, { limit: LATEST_ROW_COUNT }),
+    latestPage: await listTransactionSummaries(session, filter, { limit: LATEST_ROW_COUNT }),
   }));
   if (!query.data) return <QueryState query={query} />;
 

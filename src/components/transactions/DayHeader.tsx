@@ -6,7 +6,7 @@ import { useI18n } from '../../contexts/i18n';
 import { useReferenceData } from '../../contexts/referenceData';
 import { useToday } from '../../contexts/today';
 import { getMonth, type LocalDate } from '../../domain/dates';
-import type { Transaction } from '../../domain/records';
+import type { TransactionSummary } from '../../domain/records';
 import { convertTotals } from '../../domain/totals';
 import { useFormatDay } from '../../hooks/useFormatDay';
 import { SectionHeader } from '../ui/Section';
@@ -14,7 +14,7 @@ import { SectionHeader } from '../ui/Section';
 interface DayHeaderProps {
   date: LocalDate;
   /** Every transaction of the day, or null to show no total. */
-  transactions: readonly Transaction[] | null;
+  transactions: readonly TransactionSummary[] | null;
 }
 
 export function DayHeader({ date, transactions }: DayHeaderProps): ReactNode {

@@ -9,12 +9,12 @@ import { TransactionRow } from './TransactionRow';
 import { RADIUS, SPACING } from '../../constants/theme';
 import { useTheme } from '../../contexts/theme';
 import { type DayGroupItem, groupByDay } from '../../domain/dayGroups';
-import type { Transaction } from '../../domain/records';
+import type { TransactionSummary } from '../../domain/records';
 import { QueryState } from '../ui/QueryState';
 import { FLOATING_BUTTON_CLEARANCE } from '../ui/Screen';
 
 interface CardRowProps {
-  transaction: Transaction;
+  transaction: TransactionSummary;
   isFirst: boolean;
   isLast: boolean;
   viewedAccountId?: string;
@@ -41,7 +41,7 @@ const CardRow = memo(function CardRow({ isFirst, isLast, ...rowProps }: CardRowP
 });
 
 interface TransactionListProps {
-  query: UseInfiniteQueryResult<Transaction[]>;
+  query: UseInfiniteQueryResult<TransactionSummary[]>;
   header: ReactElement | null;
   emptyState: ReactElement;
   viewedAccountId?: string;
