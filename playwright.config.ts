@@ -42,6 +42,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: 'tests/e2e' },
+    { name: 'faults', testDir: 'tests/faults', testMatch: '*.spec.ts' },
     { name: 'screenshots', testDir: 'tests/screenshots' },
   ],
   webServer: [

@@ -14,19 +14,26 @@ export interface TemporaryServer {
   readCode(email: string): Promise<string>;
   /** Everything that the server has logged. */
   getOutput(): string;
+  /** Sends SIGKILL, and resolves when a new process serves the same address and database. */
+  killAndRestart(): Promise<void>;
+  /** Has PostgreSQL end every connection to the temporary database. */
+  terminateDatabaseConnections(): Promise<void>;
   /** Also drops the database. */
   stop(): Promise<void>;
 }
 
 /**
- * Starts the real server on loopback, on a temporary database of DATABASE_URL's PostgreSQL. The
+ * Starts the real server on loopback, on a temporary database of databaseUrl's PostgreSQL. The
  * port is TEST_SERVER_PORT, else a free one. Rejects with the server's output if it cannot start.
  */
-export async function startTemporaryServer(): Promise<TemporaryServer> {
+export async function startTemporaryServer(
+  databaseUrl = process.env.DATABASE_URL,
+): Promise<TemporaryServer> {
   const child = spawn('poetry', ['run', 'python', join(__dirname, 'temporary_server.py')], {
     cwd: SERVER_DIRECTORY,
     env: {
       ...process.env,
+      DATABASE_URL: databaseUrl,
       PYTHONPATH: SERVER_DIRECTORY,
       HOST: '127.0.0.1',
       PORT: process.env.TEST_SERVER_PORT ?? '0',
@@ -59,6 +66,14 @@ export async function startTemporaryServer(): Promise<TemporaryServer> {
     api: createNodeApi(url),
     readCode: (email) => readWordAfter(`Sign-in code for ${email}: `),
     getOutput: () => output,
+    async killAndRestart() {
+      process.kill(parseInt(await readWordAfter('Started server process [')), 'SIGKILL');
+      await readWordAfter('Uvicorn running on ');
+    },
+    async terminateDatabaseConnections() {
+      child.stdin.write('\n');
+      await readWordAfter('Terminated connections: ');
+    },
     async stop() {
       child.stdin.end();
       await exit;
