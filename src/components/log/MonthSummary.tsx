@@ -28,10 +28,12 @@ function Total({
   icon,
   label,
   value,
+  siblingTexts,
 }: {
   icon: LucideIcon | null;
   label: string;
   value: string;
+  siblingTexts: string[];
 }): ReactNode {
   return (
     <View accessible style={styles.total}>
@@ -40,7 +42,7 @@ function Total({
         <Text variant="caption" color="onGradient" maxFontSizeMultiplier={1.3}>
           {label}
         </Text>
-        <FittedText variant="subheading" color="onGradient">
+        <FittedText variant="subheading" color="onGradient" siblingTexts={siblingTexts}>
           {value}
         </FittedText>
       </View>
@@ -68,8 +70,8 @@ export function MonthSummary({ month }: { month: Month }): ReactNode {
   const formatTotal = (amount: number, isSigned = false): string =>
     data ? formatMoney(amount, baseCurrency, { isSigned }) : '–';
   const isNarrow = useIsNarrow();
-  const hasIcons =
-    !isNarrow && formatTotal(Math.max(income, expense)).length <= MAX_LENGTH_BESIDE_ICON;
+  const totalTexts = [formatTotal(income), formatTotal(expense)];
+  const hasIcons = !isNarrow && totalTexts.every(({ length }) => length <= MAX_LENGTH_BESIDE_ICON);
 
   return (
     <>
@@ -88,11 +90,13 @@ export function MonthSummary({ month }: { month: Month }): ReactNode {
             icon={hasIcons ? ArrowDownLeft : null}
             label={t('log.income')}
             value={formatTotal(income)}
+            siblingTexts={totalTexts}
           />
           <Total
             icon={hasIcons ? ArrowUpRight : null}
             label={t('log.expenses')}
             value={formatTotal(expense)}
+            siblingTexts={totalTexts}
           />
         </View>
       </SummaryCard>

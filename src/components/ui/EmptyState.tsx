@@ -38,7 +38,7 @@ const styles = StyleSheet.create({
   container: {
     alignItems: 'center',
     gap: SPACING.md,
-    paddingHorizontal: SPACING.xxl,
+    paddingHorizontal: SPACING.lg,
     paddingVertical: 48,
   },
   texts: { alignSelf: 'stretch', gap: SPACING.xs },

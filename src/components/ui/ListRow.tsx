@@ -23,15 +23,18 @@ export interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-checke
   onPress?(): void;
 }
 
-const MIN_TITLE_WIDTH = 84;
+const MAX_LINE_COUNT = 3;
+const MIN_TITLE_WIDTHS = { short: 84, long: 140 };
+const MAX_SHORT_TITLE_LENGTH = 24;
 const TITLE_CHARACTER_WIDTH = 8.2;
 /** A longer figure would break between its digits at the largest text size. */
 const MAX_FULLY_SCALED_FIGURE_LENGTH = 12;
 
-/** The width below which title would break inside a word, at the normal text size. */
+/** The width below which title would break inside a word or need many lines, at the normal size. */
 function getMinTitleWidth(title: string): number {
   const wordWidths = title.split(' ').map((word) => word.length * TITLE_CHARACTER_WIDTH);
-  return Math.max(MIN_TITLE_WIDTH, ...wordWidths);
+  const isLong = title.length > MAX_SHORT_TITLE_LENGTH;
+  return Math.max(MIN_TITLE_WIDTHS[isLong ? 'long' : 'short'], ...wordWidths);
 }
 
 export function ListRow({
@@ -68,16 +71,12 @@ export function ListRow({
           <Text
             variant={isItem ? 'row' : 'label'}
             color={titleColor}
-            numberOfLines={isItem ? 2 : undefined}
+            numberOfLines={isItem ? MAX_LINE_COUNT : undefined}
           >
             {title}
           </Text>
           {!!subtitle && (
-            <Text
-              variant="caption"
-              color={subtitleColor}
-              numberOfLines={isItem && onPress ? 3 : undefined}
-            >
+            <Text variant="caption" color={subtitleColor}>
               {subtitle}
             </Text>
           )}

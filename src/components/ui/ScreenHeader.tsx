@@ -5,9 +5,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from './IconButton';
-import { Text } from './Text';
+import { MAX_LARGE_FONT_SCALE, Text } from './Text';
 import { MIN_TARGET_SIZE, SPACING } from '../../constants/theme';
 import { useI18n } from '../../contexts/i18n';
+
+/** A longer title, such as an account's name, is set smaller so that it shows whole. */
+const MAX_LARGE_TITLE_LENGTH = 24;
 
 /** A screen opened by a link has nothing under it, and returns to the Log. */
 export function navigateBack(): void {
@@ -41,12 +44,16 @@ export function ScreenHeader({
             variant="overline"
             color="secondaryText"
             numberOfLines={2}
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={MAX_LARGE_FONT_SCALE}
           >
             {overline}
           </Text>
         )}
-        <Text role="heading" variant="title" numberOfLines={2}>
+        <Text
+          role="heading"
+          variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'subheading' : 'title'}
+          maxFontSizeMultiplier={MAX_LARGE_FONT_SCALE}
+        >
           {title}
         </Text>
       </View>

@@ -14,9 +14,12 @@ export interface TextProps extends NativeTextProps {
 const MAX_FONT_SCALE = 2;
 /** Text that is already large needs less scaling, as in the platforms' own type ramps. */
 export const MAX_LARGE_FONT_SCALE = 1.4;
-const LARGE_FONT_SIZE = 20;
+/** Keeps a heading larger than body text at MAX_FONT_SCALE. */
+const MAX_HEADING_FONT_SCALE = 1.6;
+const LARGE_FONT_SIZE = 24;
 
 export function getMaxFontScale(variant: TextVariant): number {
+  if (variant === 'heading') return MAX_HEADING_FONT_SCALE;
   return TYPOGRAPHY[variant].fontSize >= LARGE_FONT_SIZE ? MAX_LARGE_FONT_SCALE : MAX_FONT_SCALE;
 }
 

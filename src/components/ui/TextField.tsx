@@ -124,6 +124,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.control,
   },
   input: { flex: 1, minHeight: 46 },
-  multiline: { maxHeight: 88, paddingVertical: 13 },
+  multiline: { maxHeight: 104, paddingVertical: 13 },
   inputEnd: { paddingRight: 14 },
 });
