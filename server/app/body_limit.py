@@ -3,7 +3,7 @@ from starlette.exceptions import HTTPException
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 DEFAULT_MAX_BYTE_COUNT = 16 * 1024
-# The limit of /sync holds any 250 valid records, the size of the app's batches.
+# The limit of /sync holds any 250 valid records, the size of the app's first batch.
 MAX_BYTE_COUNT_BY_PATH = {"/sync": 5 * 1024 * 1024}
 
 

@@ -53,15 +53,15 @@ class Phone:
         headers = {"Authorization": f"Bearer {self.token}", "Content-Type": "application/json"}
         return self.client.request(method, path, headers=headers, **options)
 
-    def push(self, *records):
+    def send_push(self, *records):
         # Unlike httpx's encoder, json.dumps can send NaN and lone surrogates.
         return self.send_request("PUT", "/sync", content=json.dumps({"records": records}))
 
-    def pull(self, **parameters):
+    def send_pull(self, **parameters):
         return self.send_request("GET", "/sync", params=parameters)
 
     def pull_records(self, **parameters):
-        return self.pull(**parameters).raise_for_status().json()["records"]
+        return self.send_pull(**parameters).raise_for_status().json()["records"]
 
 
 class Server:

@@ -45,14 +45,14 @@ def test_health_follows_the_database(server, simulate_outage):
 
 def test_outage_does_not_sign_a_phone_out(phone, simulate_outage):
     with simulate_outage():
-        assert get_error(phone.pull()) == (503, "database_unavailable")
+        assert get_error(phone.send_pull()) == (503, "database_unavailable")
 
 
 def test_first_request_after_an_outage_succeeds(phone, simulate_outage):
     with simulate_outage():
         pass
 
-    assert phone.push(create_record()).status_code == 200
+    assert phone.send_push(create_record()).status_code == 200
 
 
 def test_socket_opened_during_an_outage_closes_with_1013(server, phone, simulate_outage):
@@ -70,6 +70,6 @@ def test_open_socket_is_notified_after_an_outage_and_keeps_working(server, phone
             pass
 
         message_after_outage = live_socket.recv(TIMEOUT_SECONDS)
-        phone.push(create_record())
+        phone.send_push(create_record())
 
         assert live_socket.recv(TIMEOUT_SECONDS) == message_after_outage

@@ -41,11 +41,11 @@ def test_body_over_the_limit_is_refused(phone, method, path, max_byte_count, enc
 def test_logs_hold_no_credentials_or_record_content(server, database, caplog):
     caplog.set_level(logging.INFO)
     phone = server.sign_in()
-    phone.push(create_record(note="private"))
-    phone.push(create_record(note="private", amount=0))
+    phone.send_push(create_record(note="private"))
+    phone.send_push(create_record(note="private", amount=0))
     # PostgreSQL's message for a violated constraint quotes the whole row.
     database.execute("ALTER TABLE records ADD CONSTRAINT failure CHECK (false) NOT VALID")
-    failed_response = phone.push(create_record(note="private"))
+    failed_response = phone.send_push(create_record(note="private"))
     database.execute("ALTER TABLE records DROP CONSTRAINT failure")
 
     secrets = [EMAIL, server.mailer.code_by_email[EMAIL], phone.token, "private", ACCOUNT_ID]

@@ -95,7 +95,7 @@ def test_any_record_valid_in_the_schema_round_trips(phone, database, record_type
     def check_round_trip(record):
         database.execute("DELETE FROM records")
 
-        phone.push(record).raise_for_status()
+        phone.send_push(record).raise_for_status()
 
         assert phone.pull_records() == [record]
 
@@ -107,7 +107,7 @@ def test_any_corrupted_record_is_accepted_or_named(phone, record_type):
     @fuzz
     @given(replace_any_value(create_record(record_type)))
     def check_response(record):
-        response = phone.push(create_record(), record)
+        response = phone.send_push(create_record(), record)
 
         if response.status_code != 200:
             assert [invalid["index"] for invalid in response.json()["invalidRecords"]] == [1]

@@ -29,14 +29,14 @@ def test_socket_sends_a_message_after_authentication(server, phone, format_messa
 def test_push_to_one_worker_reaches_a_socket_on_another(server, start_server):
     phone = start_server().sign_in()
     with server.open_live_socket(phone) as live_socket:
-        phone.push(create_record())
+        phone.send_push(create_record())
 
         assert live_socket.recv(TIMEOUT_SECONDS) == CHANGE_MESSAGE
 
 
 def test_push_of_another_user_sends_no_message(server, phone):
     with server.open_live_socket(phone) as live_socket:
-        server.sign_in(OTHER_EMAIL).push(create_record())
+        server.sign_in(OTHER_EMAIL).send_push(create_record())
         phone.send_request("DELETE", "/auth/session")
 
         assert receive_close_code(live_socket) == 4401
@@ -44,7 +44,7 @@ def test_push_of_another_user_sends_no_message(server, phone):
 
 def test_push_that_stores_nothing_sends_no_message(server, phone):
     with server.open_live_socket(phone) as live_socket:
-        phone.push()
+        phone.send_push()
         phone.send_request("DELETE", "/auth/session")
 
         assert receive_close_code(live_socket) == 4401
@@ -77,7 +77,7 @@ def test_ending_the_session_on_another_worker_closes_the_socket(server, start_se
 def test_sign_out_of_another_phone_keeps_the_socket_open(server, phone):
     with server.open_live_socket(phone) as live_socket:
         server.sign_in().send_request("DELETE", "/auth/session")
-        phone.push(create_record())
+        phone.send_push(create_record())
 
         assert live_socket.recv(TIMEOUT_SECONDS) == CHANGE_MESSAGE
 

@@ -40,7 +40,7 @@ def raise_timeout(request):
 
 
 @pytest.fixture
-def refresh(database_url):
+def run_refresh(database_url):
     return lambda **options: run_job(database_url, refresh_rates, create_provider(**options))
 
 
@@ -57,35 +57,35 @@ def test_server_fetches_rates_at_startup(start_server):
     assert server.client.get("/rates?base=USD").json() == LATEST_TABLE
 
 
-def test_other_base_gets_cross_rates(server, refresh):
-    refresh(latest_rows=[create_row("EUR", 0.8), create_row("GBP", 0.6)])
+def test_other_base_gets_cross_rates(server, run_refresh):
+    run_refresh(latest_rows=[create_row("EUR", 0.8), create_row("GBP", 0.6)])
 
     assert server.client.get("/rates?base=EUR").json()["rates"] == {"USD": 1.25, "GBP": 0.75}
 
 
 @pytest.mark.parametrize("path", ["/rates", "/rates/history"])
-def test_base_without_a_rate_is_refused(server, refresh, path):
-    refresh()
+def test_base_without_a_rate_is_refused(server, run_refresh, path):
+    run_refresh()
 
     assert get_error(server.client.get(path, params={"base": "JPY"})) == (422, "unknown_currency")
 
 
-def test_only_positive_rates_of_iso_currencies_are_kept(server, refresh):
-    refresh(latest_rows=[*LATEST_ROWS, create_row("GGP", 0.79), create_row("JPY", 0)])
+def test_only_positive_rates_of_iso_currencies_are_kept(server, run_refresh):
+    run_refresh(latest_rows=[*LATEST_ROWS, create_row("GGP", 0.79), create_row("JPY", 0)])
 
     assert server.client.get("/rates").json() == LATEST_TABLE
 
 
-def test_table_takes_the_date_of_its_newest_row(server, refresh):
-    refresh(latest_rows=[*LATEST_ROWS, create_row("JPY", 150, "2025-01-03")])
+def test_table_takes_the_date_of_its_newest_row(server, run_refresh):
+    run_refresh(latest_rows=[*LATEST_ROWS, create_row("JPY", 150, "2025-01-03")])
 
     assert server.client.get("/rates").json()["date"] == "2025-01-15"
 
 
-def test_table_is_never_dated_in_the_future(server, refresh):
+def test_table_is_never_dated_in_the_future(server, run_refresh):
     tomorrow = datetime.now(UTC).date() + timedelta(days=1)
 
-    refresh(latest_rows=[create_row("EUR", 0.92, str(tomorrow))])
+    run_refresh(latest_rows=[create_row("EUR", 0.92, str(tomorrow))])
 
     assert server.client.get("/rates").json()["date"] <= str(datetime.now(UTC).date())
 
@@ -103,16 +103,16 @@ def test_table_is_never_dated_in_the_future(server, refresh):
     ],
     ids=["empty", "base only", "older", "other shape", "HTML", "busy", "timeout"],
 )
-def test_unusable_answer_keeps_the_last_good_table(server, refresh, intercept):
-    refresh()
+def test_unusable_answer_keeps_the_last_good_table(server, run_refresh, intercept):
+    run_refresh()
 
-    refresh(intercept=intercept)
+    run_refresh(intercept=intercept)
 
     assert server.client.get("/rates").json() == LATEST_TABLE
 
 
-def test_history_has_one_table_a_month_since_from_year(server, refresh):
-    refresh()
+def test_history_has_one_table_a_month_since_from_year(server, run_refresh):
+    run_refresh()
 
     assert server.client.get("/rates/history?base=USD&fromYear=2016").json() == {
         "base": "USD",
@@ -123,27 +123,27 @@ def test_history_has_one_table_a_month_since_from_year(server, refresh):
     }
 
 
-def test_history_omits_months_without_a_rate_for_base(server, refresh):
-    refresh()
+def test_history_omits_months_without_a_rate_for_base(server, run_refresh):
+    run_refresh()
 
     tables = server.client.get("/rates/history?base=GBP").json()["tables"]
 
     assert [table["date"] for table in tables] == ["2016-01-01"]
 
 
-def test_history_omits_the_incomplete_current_month(server, refresh):
-    refresh(monthly_rows=[create_row("EUR", 0.9, f"{datetime.now(UTC):%Y-%m}-01")])
+def test_history_omits_the_incomplete_current_month(server, run_refresh):
+    run_refresh(monthly_rows=[create_row("EUR", 0.9, f"{datetime.now(UTC):%Y-%m}-01")])
 
     assert server.client.get("/rates/history").json()["tables"] == []
 
 
-def test_interrupted_history_resumes_after_the_last_stored_month(refresh):
+def test_interrupted_history_resumes_after_the_last_stored_month(run_refresh):
     start_dates = []
 
-    def refuse_2016(request):
+    def refuse_year_2016(request):
         return httpx.Response(503) if request.url.params.get("from") == "2016-01-01" else None
 
-    refresh(intercept=refuse_2016)
-    refresh(intercept=lambda request: start_dates.extend(request.url.params.get_list("from")))
+    run_refresh(intercept=refuse_year_2016)
+    run_refresh(intercept=lambda request: start_dates.extend(request.url.params.get_list("from")))
 
     assert start_dates[0] == "2016-01-01"

@@ -46,31 +46,31 @@ def test_field_limit_is_exact(phone, record_type, field_name, accepted_value, re
     accepted_record = create_record(record_type, **{field_name: accepted_value})
     refused_record = create_record(record_type, **{field_name: refused_value})
 
-    assert get_invalid_indexes(phone.push(accepted_record, refused_record)) == [1]
+    assert get_invalid_indexes(phone.send_push(accepted_record, refused_record)) == [1]
 
 
 @pytest.mark.parametrize("amount", [15.5, 15.0, "15", True, None, float("nan"), float("inf")])
 def test_amount_must_be_a_json_integer(phone, amount):
-    assert get_invalid_indexes(phone.push(create_record(amount=amount))) == [0]
+    assert get_invalid_indexes(phone.send_push(create_record(amount=amount))) == [0]
 
 
 @pytest.mark.parametrize("note", ["a\0b", "a\ud83d"], ids=["NUL", "lone surrogate"])
 def test_text_that_postgresql_cannot_store_is_refused(phone, note):
-    assert get_invalid_indexes(phone.push(create_record(note=note))) == [0]
+    assert get_invalid_indexes(phone.send_push(create_record(note=note))) == [0]
 
 
 @pytest.mark.parametrize("note", ["'); DROP TABLE records; --", 'a\nb\r\t"\\u0000\u2028', "拉面🍜"])
 def test_text_is_returned_unchanged(phone, note):
     records = [create_record(note=note), create_record()]
 
-    phone.push(*records)
+    phone.send_push(*records)
 
     assert phone.pull_records() == records
 
 
 @pytest.mark.parametrize("timestamp", ["2027-01-13T09:00:00Z", "2027-01-13T18:00:00.000999+09:00"])
 def test_timestamp_is_returned_in_utc_milliseconds(phone, timestamp):
-    phone.push(create_record(updated_at=timestamp))
+    phone.send_push(create_record(updated_at=timestamp))
 
     assert phone.pull_records()[0]["updatedAt"] == "2027-01-13T09:00:00.000Z"
 
@@ -81,7 +81,7 @@ def test_timestamp_is_returned_in_utc_milliseconds(phone, timestamp):
 def test_invalid_timestamp_is_refused(phone, timestamp):
     record = {**create_record(), "updatedAt": timestamp}
 
-    assert get_invalid_indexes(phone.push(record)) == [0]
+    assert get_invalid_indexes(phone.send_push(record)) == [0]
 
 
 def test_omitted_optional_fields_are_present_in_a_pull(phone):
@@ -89,7 +89,7 @@ def test_omitted_optional_fields_are_present_in_a_pull(phone):
     data = {name: value for name, value in record["data"].items() if value not in (None, False)}
     sparse_record = {name: record[name] for name in ("recordType", "id", "updatedAt")}
 
-    phone.push({**sparse_record, "data": data})
+    phone.send_push({**sparse_record, "data": data})
 
     assert phone.pull_records() == [record]
 
@@ -104,17 +104,17 @@ def test_response_names_each_invalid_record_once(phone):
         None,
     ]
 
-    assert get_invalid_indexes(phone.push(*records)) == [1, 3, 4, 5]
+    assert get_invalid_indexes(phone.send_push(*records)) == [1, 3, 4, 5]
 
 
 def test_batch_with_an_invalid_record_stores_nothing(phone):
-    phone.push(create_record(), create_record(amount=0))
+    phone.send_push(create_record(), create_record(amount=0))
 
     assert phone.pull_records() == []
 
 
 def test_error_never_contains_the_rejected_input(phone):
-    response = phone.push(
+    response = phone.send_push(
         create_record(amount="private"),
         create_record(private=1),
         {**create_record(), "recordType": "private"},

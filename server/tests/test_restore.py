@@ -42,12 +42,12 @@ def test_frozen_dump_migrates_to_head_and_serves_its_records(empty_database_url)
 def test_after_restore_ends_every_session(phone, run_after_restore):
     run_after_restore()
 
-    assert phone.pull().status_code == 401
+    assert phone.send_pull().status_code == 401
 
 
 def test_after_restore_moves_the_records_to_a_new_user_id(server, phone, run_after_restore):
     record = create_record()
-    phone.push(record)
+    phone.send_push(record)
 
     run_after_restore()
 

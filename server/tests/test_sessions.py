@@ -40,13 +40,13 @@ def test_route_requires_a_token(server, method, path):
 def test_invalid_token_is_refused(phone, create_token):
     phone.token = create_token(read_claims(phone.token))
 
-    assert get_error(phone.pull()) == (401, "unauthorized")
+    assert get_error(phone.send_pull()) == (401, "unauthorized")
 
 
 def test_expired_session_is_refused(phone, database):
     expire_rows(database, "sessions")
 
-    assert phone.pull().status_code == 401
+    assert phone.send_pull().status_code == 401
 
 
 def test_sign_out_ends_only_its_own_session(server, phone):
@@ -54,11 +54,11 @@ def test_sign_out_ends_only_its_own_session(server, phone):
 
     phone.send_request("DELETE", "/auth/session")
 
-    assert (phone.pull().status_code, second_phone.pull().status_code) == (401, 200)
+    assert (phone.send_pull().status_code, second_phone.send_pull().status_code) == (401, 200)
 
 
 def test_account_deletion_removes_every_row_of_the_user(server, phone, database):
-    phone.push(create_record())
+    phone.send_push(create_record())
     server.sign_in()
     server.request_code()
 
@@ -72,7 +72,7 @@ def test_account_deletion_removes_every_row_of_the_user(server, phone, database)
 
 def test_account_deletion_keeps_other_users_records(server, phone):
     other_phone, record = server.sign_in(OTHER_EMAIL), create_record()
-    other_phone.push(record)
+    other_phone.send_push(record)
 
     phone.send_request("DELETE", "/users/me")
 
