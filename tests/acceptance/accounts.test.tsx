@@ -9,7 +9,7 @@ import {
 import {
   advanceTime,
   createPhone,
-  press,
+  pressControl,
   pressKeys,
   renderApp,
   screen,
@@ -26,37 +26,37 @@ async function openAccountWithHistory() {
   const cash = await addAccount(phone.database, { openingBalance: 10000 });
   await addTransaction(phone.database, { accountId: old.id, amount: 1500, note: 'Lunch' });
   await renderApp(phone, '/accounts');
-  await press(/^Old checking/);
+  await pressControl(/^Old checking/);
   return { phone, old, cash };
 }
 
 async function archiveOpenAccount() {
-  await press('Archive');
+  await pressControl('Archive');
   await screen.findByText('Archive Old checking?');
-  await press('Archive');
+  await pressControl('Archive');
   await screen.findByRole('button', { name: 'Unarchive' });
-  await press('Back');
+  await pressControl('Back');
 }
 
 async function deleteOpenAccount() {
-  await press('Delete');
-  await press('Delete account');
-  await press('Delete account and entries');
+  await pressControl('Delete');
+  await pressControl('Delete account');
+  await pressControl('Delete account and entries');
   await screen.findByText('Account deleted');
 }
 
 async function startAccount(name, kind) {
   await renderApp(await createPhone(), '/accounts');
-  await press('Create your first account');
+  await pressControl('Create your first account');
   await typeText('Name', name);
-  await press(/^Kind/);
-  await press(kind, 'radio');
+  await pressControl(/^Kind/);
+  await pressControl(kind, 'radio');
 }
 
 async function enterAmount(field, keys) {
-  await press(field);
+  await pressControl(field);
   await pressKeys(keys);
-  await press('Done');
+  await pressControl('Done');
 }
 
 async function openBrokerage() {
@@ -71,9 +71,9 @@ test('check 9: an archived account is missing from the account picker', async ()
   await openAccountWithHistory();
   await archiveOpenAccount();
 
-  await press('Log', 'tab');
-  await press('Add entry');
-  await press(/^Account,/);
+  await pressControl('Log', 'tab');
+  await pressControl('Add entry');
+  await pressControl(/^Account,/);
 
   expect(await screen.findAllByRole('radio', { name: /USD/ })).toHaveLength(1);
   expect(screen.queryByRole('radio', { name: /Old checking/ })).toBeNull();
@@ -83,7 +83,7 @@ test('check 9: an archived account still counts in net worth', async () => {
   await openAccountWithHistory();
   await archiveOpenAccount();
 
-  await press('Net Worth', 'tab');
+  await pressControl('Net Worth', 'tab');
 
   expect((await screen.findAllByText(/^\$600(\.00)?$/)).length).toBeGreaterThan(0);
 });
@@ -93,7 +93,7 @@ test('check 9: an archived account is listed only under "Show archived"', async 
   await archiveOpenAccount();
   expect(screen.queryByRole('button', { name: /^Old checking/ })).toBeNull();
 
-  await press('Show archived');
+  await pressControl('Show archived');
 
   expect(screen.getByRole('button', { name: /^Old checking, Archived/ })).toBeOnTheScreen();
 });
@@ -103,10 +103,10 @@ test('check 10: Undo within 5 s restores a deleted account and its transactions'
   await deleteOpenAccount();
 
   await advanceTime(4000);
-  await press('Undo');
+  await pressControl('Undo');
 
   expect(await screen.findByRole('button', { name: /^Old checking.*\$500\.00/ })).toBeOnTheScreen();
-  await press('Log', 'tab');
+  await pressControl('Log', 'tab');
   expect(await screen.findByRole('button', { name: /^Lunch/ })).toBeOnTheScreen();
 });
 
@@ -131,10 +131,10 @@ test('an account with no transactions is deleted after one confirmation', async 
   const phone = await createPhone();
   await addAccount(phone.database);
   await renderApp(phone, '/accounts');
-  await press(/^Cash/);
+  await pressControl(/^Cash/);
 
-  await press('Delete');
-  await press('Delete account');
+  await pressControl('Delete');
+  await pressControl('Delete account');
 
   expect(await screen.findByText('No accounts yet')).toBeOnTheScreen();
 });
@@ -144,7 +144,7 @@ test('a transfer to a deleted account stays visible from the other one', async (
   await addTransfer(phone.database, cash, old, { amount: 3000 });
   await deleteOpenAccount();
 
-  await press(/^Cash/);
+  await pressControl(/^Cash/);
 
   expect(await screen.findByText('To a deleted account')).toBeOnTheScreen();
 });
@@ -153,7 +153,7 @@ test('an investment is added with its market value', async () => {
   await startAccount('Brokerage', 'Investment');
 
   await enterAmount(/^Market value/, '10000');
-  await press('Save');
+  await pressControl('Save');
 
   expect(await screen.findByRole('button', { name: /^Brokerage.*\$10,000\.00/ })).toBeOnTheScreen();
 });
@@ -162,7 +162,7 @@ test('a debt is entered and shown as a positive amount owed', async () => {
   await startAccount('Visa', 'Credit card');
 
   await enterAmount(/^Opening debt/, '1500');
-  await press('Save');
+  await pressControl('Save');
 
   expect(
     await screen.findByRole('button', { name: /^Visa.*, \$1,500\.00, owed/ }),
@@ -173,10 +173,10 @@ test('an opening balance of 80000 KRW shows as ₩80,000 whichever is set first'
   await startAccount('Won', 'Bank');
 
   await enterAmount(/^Opening balance/, '80000');
-  await press(/^Currency/);
+  await pressControl(/^Currency/);
   await typeText('Search currencies', 'krw');
-  await press(/KRW/, 'radio');
-  await press('Save');
+  await pressControl(/KRW/, 'radio');
+  await pressControl('Save');
 
   expect(await screen.findByText('₩80,000')).toBeOnTheScreen();
 });
@@ -193,7 +193,7 @@ test('an overpaid card reads "in credit"', async () => {
 test('an account needs a name', async () => {
   await startAccount(' ', 'Bank');
 
-  await press('Save');
+  await pressControl('Save');
 
   expect(screen.getByText('Enter a name.')).toBeOnTheScreen();
 });
@@ -201,7 +201,7 @@ test('an account needs a name', async () => {
 test("an account's currency cannot be edited once it has a transaction", async () => {
   await openAccountWithHistory();
 
-  await press('Edit account');
+  await pressControl('Edit account');
 
   expect(await screen.findByText(/its currency is fixed/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /^Currency/ })).toBeNull();
@@ -222,11 +222,11 @@ test('account search ignores case and accents', async () => {
 test('a backdated valuation counts from its date', async () => {
   const { phone, id } = await openBrokerage();
 
-  await press('Update value');
+  await pressControl('Update value');
   await pressKeys('10800');
-  await press(/^Date/);
-  await press(/^Yesterday/, 'radio');
-  await press('Save');
+  await pressControl(/^Date/);
+  await pressControl(/^Yesterday/, 'radio');
+  await pressControl('Save');
 
   expect(await readBalance(phone.database, id, '2026-06-13')).toBe(1000000);
   expect(await readBalance(phone.database, id, '2026-06-14')).toBe(1080000);
@@ -235,9 +235,9 @@ test('a backdated valuation counts from its date', async () => {
 test('a valuation can be edited', async () => {
   const { phone, id } = await openBrokerage();
 
-  await press(/^Mar 1/);
+  await pressControl(/^Mar 1/);
   await pressKeys('9000');
-  await press('Save');
+  await pressControl('Save');
 
   expect(await readBalance(phone.database, id, '2026-03-01')).toBe(900000);
 });
@@ -245,8 +245,8 @@ test('a valuation can be edited', async () => {
 test('a valuation can be deleted', async () => {
   const { phone, id } = await openBrokerage();
 
-  await press(/^Mar 1/);
-  await press('Delete value');
+  await pressControl(/^Mar 1/);
+  await pressControl('Delete value');
 
   expect(await readBalance(phone.database, id)).toBe(0);
 });
@@ -256,9 +256,9 @@ test('"Correct balance" on a loan stores the amount as debt', async () => {
   const { id } = await addAccount(phone.database, { kind: 'loan', openingBalance: -500000 });
   await renderApp(phone, `/account/${id}`);
 
-  await press('Correct balance');
+  await pressControl('Correct balance');
   await pressKeys('4200');
-  await press('Save');
+  await pressControl('Save');
 
   expect(await readBalance(phone.database, id)).toBe(-420000);
 });

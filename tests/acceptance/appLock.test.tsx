@@ -4,7 +4,14 @@ import { AppState, Platform } from 'react-native';
 import { FILE_DIALOG_TIMEOUT_MS } from '../../src/hooks/useAppLock';
 import { trackSystemDialog } from '../../src/services/systemDialogs';
 import { useSettings } from '../../src/stores/settings';
-import { advanceTime, createPhone, press, renderApp, screen, typeText } from '../support/renderApp';
+import {
+  advanceTime,
+  createPhone,
+  pressControl,
+  renderApp,
+  screen,
+  typeText,
+} from '../support/renderApp';
 
 const listeners = new Set();
 AppState.addEventListener = (_, listener) => {
@@ -89,7 +96,7 @@ describe('the lock', () => {
     const security = await launchApp({ result: 'failure' });
     security.respond = () => 'success';
 
-    await press('Unlock');
+    await pressControl('Unlock');
 
     expect(isLocked()).toBe(false);
   });

@@ -2,12 +2,12 @@ import { fireEvent, within } from 'expo-router/testing-library';
 
 import { listRecurringRules } from '../../src/db/recurringRules';
 import { DEFAULT_CATEGORIES } from '../../src/domain/categories';
-import { enterPhrase, readTransactions } from '../support/assistant';
-import { addAccount, addTransaction, readBalance } from '../support/factories';
+import { enterPhrase } from '../support/assistant';
+import { addAccount, addTransaction, readBalance, readTransactions } from '../support/factories';
 import {
   advanceTime,
   createPhone,
-  press,
+  pressControl,
   pressKeys,
   renderApp,
   screen,
@@ -26,10 +26,10 @@ test('check 2: a typed phrase becomes an expense in the Log and lowers the balan
   const { phone, cash } = await launchWithCash();
 
   await enterPhrase('Lunch $15');
-  await press('Save');
+  await pressControl('Save');
 
   expect(await screen.findByRole('button', { name: 'Lunch, Cash, −$15.00' })).toBeOnTheScreen();
-  expect(await readTransactions(phone)).toMatchObject([
+  expect(await readTransactions(phone.database)).toMatchObject([
     {
       type: 'expense',
       amount: 1500,
@@ -48,7 +48,7 @@ test('check 3: two items in one phrase give two drafts and two rows', async () =
   await enterPhrase('Taxi 30 coffee 4');
   expect(within(screen.getByLabelText('Taxi')).getByText('Transport')).toBeOnTheScreen();
   expect(within(screen.getByLabelText('Coffee')).getByText('Food')).toBeOnTheScreen();
-  await press('Save');
+  await pressControl('Save');
 
   expect(await screen.findByRole('button', { name: 'Taxi, Cash, −$30.00' })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Coffee, Cash, −$4.00' })).toBeOnTheScreen();
@@ -67,21 +67,21 @@ test('a missing amount is entered on the calculator', async () => {
   const { phone } = await launchWithCash();
   await enterPhrase('Lunch');
 
-  await press('Amount needed');
+  await pressControl('Amount needed');
   await pressKeys('12.5×2');
-  await press('Done');
-  await press('Save');
+  await pressControl('Done');
+  await pressControl('Save');
 
-  expect(await readTransactions(phone)).toMatchObject([{ note: 'Lunch', amount: 2500 }]);
+  expect(await readTransactions(phone.database)).toMatchObject([{ note: 'Lunch', amount: 2500 }]);
 });
 
 test('with no account, the draft offers to create Cash and then saves into it', async () => {
   await renderApp(await createPhone());
   await enterPhrase('Lunch 15');
 
-  await press("Create 'Cash'");
+  await pressControl("Create 'Cash'");
   await screen.findByRole('button', { name: 'Account: Cash' });
-  await press('Save');
+  await pressControl('Save');
 
   expect(await screen.findByRole('button', { name: 'Lunch, Cash, −$15.00' })).toBeOnTheScreen();
 });
@@ -89,8 +89,8 @@ test('with no account, the draft offers to create Cash and then saves into it', 
 test('an edit survives further typing', async () => {
   await launchWithCash();
   await enterPhrase('Taxi 30');
-  await press('Category: Transport');
-  await press('Travel', 'radio');
+  await pressControl('Category: Transport');
+  await pressControl('Travel', 'radio');
 
   await typeText('Phrase', 'Taxi 30 coffee 4');
 
@@ -100,9 +100,9 @@ test('an edit survives further typing', async () => {
 test('a corrected category is used for the same note next time', async () => {
   await launchWithCash();
   await enterPhrase('Zorblat 30');
-  await press('Category: Other, please check');
-  await press('Health', 'radio');
-  await press('Save');
+  await pressControl('Category: Other, please check');
+  await pressControl('Health', 'radio');
+  await pressControl('Save');
 
   await enterPhrase('zorblat 12');
 
@@ -113,28 +113,28 @@ test('a removed draft is not saved', async () => {
   const { phone } = await launchWithCash();
   await enterPhrase('Taxi 30 coffee 4');
 
-  await press('Remove Taxi');
-  await press('Save');
+  await pressControl('Remove Taxi');
+  await pressControl('Save');
 
-  expect(await readTransactions(phone)).toMatchObject([{ note: 'Coffee' }]);
+  expect(await readTransactions(phone.database)).toMatchObject([{ note: 'Coffee' }]);
 });
 
 test('Discard clears the drafts and saves nothing', async () => {
   const { phone } = await launchWithCash();
   await enterPhrase('Lunch 15');
 
-  await press('Discard');
+  await pressControl('Discard');
 
   expect(screen.getByLabelText('Phrase')).toHaveDisplayValue('');
-  expect(await readTransactions(phone)).toEqual([]);
+  expect(await readTransactions(phone.database)).toEqual([]);
 });
 
 test('closing with unsaved drafts asks first, and can be declined', async () => {
   await launchWithCash();
   await enterPhrase('Lunch 15');
 
-  await press('Close');
-  await press('Keep editing');
+  await pressControl('Close');
+  await pressControl('Keep editing');
 
   expect(screen.getByLabelText('Phrase')).toHaveDisplayValue('Lunch 15');
 });
@@ -148,17 +148,17 @@ test('a double tap on Save saves once', async () => {
   fireEvent.press(saveButton);
   await advanceTime(0);
 
-  expect(await readTransactions(phone)).toHaveLength(1);
+  expect(await readTransactions(phone.database)).toHaveLength(1);
 });
 
 test('Undo removes everything that the phrase saved', async () => {
   const { phone } = await launchWithCash();
   await enterPhrase('Taxi 30, rent 900 every month');
-  await press('Save');
+  await pressControl('Save');
 
-  await press('Undo');
+  await pressControl('Undo');
 
-  expect(await readTransactions(phone)).toEqual([]);
+  expect(await readTransactions(phone.database)).toEqual([]);
   expect(await phone.database.read(listRecurringRules)).toEqual([]);
 });
 
@@ -166,7 +166,7 @@ test('the Log moves to the month of the saved entry', async () => {
   await launchWithCash();
 
   await enterPhrase('Lunch 15 on December 20');
-  await press('Save');
+  await pressControl('Save');
 
   expect(await screen.findByRole('button', { name: 'Lunch, Cash, −$15.00' })).toBeOnTheScreen();
 });
@@ -176,10 +176,12 @@ test('a phrase with a frequency saves a rule and its first occurrence', async ()
 
   await enterPhrase('Rent 900 every month');
   expect(screen.getByRole('button', { name: 'Repeat: Every month' })).toBeOnTheScreen();
-  await press('Save');
+  await pressControl('Save');
 
   expect(await phone.database.read(listRecurringRules)).toMatchObject([{ frequency: 'monthly' }]);
-  expect(await readTransactions(phone)).toMatchObject([{ amount: 90000, source: 'recurring' }]);
+  expect(await readTransactions(phone.database)).toMatchObject([
+    { amount: 90000, source: 'recurring' },
+  ]);
 });
 
 test('a transfer phrase moves money between the named accounts', async () => {
@@ -189,7 +191,7 @@ test('a transfer phrase moves money between the named accounts', async () => {
   await renderApp(phone);
 
   await enterPhrase('Transfer 200 from Savings to Cash');
-  await press('Save');
+  await pressControl('Save');
 
   expect(await readBalance(phone.database, cash.id)).toBe(20000);
   expect(await readBalance(phone.database, savings.id)).toBe(-20000);
@@ -200,12 +202,12 @@ test('a foreign amount with no rate asks for the amount charged and keeps the or
   await enterPhrase('Dinner €40');
   expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
 
-  await press('Amount charged');
+  await pressControl('Amount charged');
   await pressKeys('44.1');
-  await press('Done');
-  await press('Save');
+  await pressControl('Done');
+  await pressControl('Save');
 
-  expect(await readTransactions(phone)).toMatchObject([
+  expect(await readTransactions(phone.database)).toMatchObject([
     { amount: 4410, currency: 'USD', originalAmount: 4000, originalCurrency: 'EUR' },
   ]);
 });
@@ -217,8 +219,8 @@ test('the empty sheet offers a frequent phrase', async () => {
   await addTransaction(phone.database, { accountId, note: 'Flat white', amount: 450 });
   await renderApp(phone);
 
-  await press('Open the assistant');
-  await press('Flat white 4.50');
+  await pressControl('Open the assistant');
+  await pressControl('Flat white 4.50');
 
   expect(screen.getByRole('button', { name: 'Amount: −$4.50' })).toBeOnTheScreen();
 });

@@ -4,9 +4,15 @@ import { AppState } from 'react-native';
 
 import { createFakeSpeechRecognizer } from '../../dev/fakes/speech';
 import { MAX_RECORDING_DURATION_MS } from '../../src/constants/limits';
-import { readTransactions } from '../support/assistant';
-import { addAccount } from '../support/factories';
-import { advanceTime, createPhone, press, renderApp, screen, typeText } from '../support/renderApp';
+import { addAccount, readTransactions } from '../support/factories';
+import {
+  advanceTime,
+  createPhone,
+  pressControl,
+  renderApp,
+  screen,
+  typeText,
+} from '../support/renderApp';
 
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
@@ -19,7 +25,7 @@ async function openWithSpeech(script) {
   const phone = await createPhone({ services: { speech: createFakeSpeechRecognizer(script) } });
   await addAccount(phone.database);
   await renderApp(phone);
-  await press('Open the assistant');
+  await pressControl('Open the assistant');
   await advanceTime(0);
   return phone;
 }
@@ -41,13 +47,13 @@ async function releaseMic() {
 test('check 5: with the microphone denied, the mic is disabled and typing works', async () => {
   const phone = await openWithSpeech({ availability: 'denied' });
 
-  await press('Open Settings');
+  await pressControl('Open Settings');
   await typeText('Phrase', 'Lunch 15');
   expect(getMic()).toBeDisabled();
-  await press('Save');
+  await pressControl('Save');
 
   expect(openSettings).toHaveBeenCalled();
-  expect(await readTransactions(phone)).toMatchObject([{ note: 'Lunch' }]);
+  expect(await readTransactions(phone.database)).toMatchObject([{ note: 'Lunch' }]);
 });
 
 test('a spoken phrase goes from hold to a saved row', async () => {
@@ -55,10 +61,10 @@ test('a spoken phrase goes from hold to a saved row', async () => {
 
   await holdMic();
   await releaseMic();
-  await press('Save');
+  await pressControl('Save');
 
   expect(await screen.findByRole('button', { name: 'Lunch, Cash, −$12.50' })).toBeOnTheScreen();
-  expect(await readTransactions(phone)).toMatchObject([
+  expect(await readTransactions(phone.database)).toMatchObject([
     { source: 'assistantVoice', rawPhrase: 'Lunch twelve fifty' },
   ]);
 });
@@ -159,7 +165,7 @@ test('a language that the phone cannot recognize disables the mic, with the reas
 test('downloading the language enables the mic', async () => {
   await openWithSpeech({ availability: 'downloadNeeded' });
 
-  await press('Download');
+  await pressControl('Download');
 
   expect(await screen.findByRole('button', { name: 'Record', disabled: false })).toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
 import { MAX_BACKUP_BYTE_COUNT } from '../../src/constants/limits';
 import { addAccount, addTransaction, readBalance } from '../support/factories';
-import { createPhone, press, renderApp, screen } from '../support/renderApp';
+import { createPhone, pressControl, renderApp, screen } from '../support/renderApp';
 
 async function createPhoneWithEntry(date = '2026-06-01') {
   const phone = await createPhone();
@@ -10,7 +10,7 @@ async function createPhoneWithEntry(date = '2026-06-01') {
 }
 
 async function createBackup(phone) {
-  await press('Create backup');
+  await pressControl('Create backup');
   await screen.findByText('June 15, 2026');
   return phone.services.files.sharedFiles[0];
 }
@@ -22,15 +22,15 @@ async function pickOlderBackup(editText = (text) => text) {
   const { name, text } = await createBackup(phone);
   await addTransaction(phone.database, { accountId: phone.accountId });
   phone.services.files.setPickedFile(name, editText(text));
-  await press('Choose a backup file');
+  await pressControl('Choose a backup file');
   return phone;
 }
 
 test('a confirmed restore returns the ledger to the backup', async () => {
   const phone = await pickOlderBackup();
 
-  await press('Restore this backup');
-  await press('Replace my data');
+  await pressControl('Restore this backup');
+  await pressControl('Replace my data');
 
   expect(await screen.findByText('Backup restored')).toBeOnTheScreen();
   expect(await readBalance(phone.database, phone.accountId)).toBe(-1500);
@@ -39,8 +39,8 @@ test('a confirmed restore returns the ledger to the backup', async () => {
 test('declining the confirmation changes nothing', async () => {
   const phone = await pickOlderBackup();
 
-  await press('Restore this backup');
-  await press('Cancel');
+  await pressControl('Restore this backup');
+  await pressControl('Cancel');
 
   expect(await readBalance(phone.database, phone.accountId)).toBe(-3000);
 });
@@ -57,7 +57,7 @@ test('an oversized file is refused unread', async () => {
   phone.services.files.pickFile = async () => file;
   await renderApp(phone, '/backup');
 
-  await press('Choose a backup file');
+  await pressControl('Choose a backup file');
 
   expect(await screen.findByText(/at most 150 MB/)).toBeOnTheScreen();
   expect(file.readBytes).not.toHaveBeenCalled();
@@ -68,7 +68,7 @@ test('a backup that fails to save is reported and not recorded', async () => {
   phone.services.files.shareFile = () => Promise.reject(new Error('ENOSPC'));
   await renderApp(phone, '/backup');
 
-  await press('Create backup');
+  await pressControl('Create backup');
 
   expect(await screen.findByText(/nothing was changed/)).toBeOnTheScreen();
   expect(screen.getByText('None yet')).toBeOnTheScreen();
@@ -78,9 +78,9 @@ test("a backup clears the guest's reminder", async () => {
   const phone = await createPhoneWithEntry('2026-04-01');
   await renderApp(phone);
 
-  await press(/^Back up your entries/);
+  await pressControl(/^Back up your entries/);
   await createBackup(phone);
-  await press('Back');
+  await pressControl('Back');
 
   expect(screen.queryByText('Back up your entries')).toBeNull();
 });
@@ -88,7 +88,7 @@ test("a backup clears the guest's reminder", async () => {
 test('the reminder can be dismissed', async () => {
   await renderApp(await createPhoneWithEntry('2026-04-01'));
 
-  await press('Remind me next month');
+  await pressControl('Remind me next month');
 
   expect(screen.queryByText('Back up your entries')).toBeNull();
 });

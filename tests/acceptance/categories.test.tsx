@@ -1,11 +1,11 @@
 import { listCategories } from '../../src/db/categories';
 import { DEFAULT_CATEGORIES } from '../../src/domain/categories';
 import { addAccount, addTransaction } from '../support/factories';
-import { createPhone, press, renderApp, screen, typeText } from '../support/renderApp';
+import { createPhone, pressControl, renderApp, screen, typeText } from '../support/renderApp';
 
 async function openCategory(name, phone) {
   await renderApp(phone, '/categories');
-  await press(name);
+  await pressControl(name);
 }
 
 async function readCategory({ database }, predicate) {
@@ -19,10 +19,10 @@ test('a new category is saved with its icon and keywords', async () => {
   await openCategory('Add category', phone);
 
   await typeText('Name', 'Hobbies');
-  await press('Change icon');
-  await press(/^Icon 1 of/, 'radio');
+  await pressControl('Change icon');
+  await pressControl(/^Icon 1 of/, 'radio');
   await typeText('Keywords', 'yarn, paint');
-  await press('Save');
+  await pressControl('Save');
 
   expect(await readCategory(phone, ({ name }) => name === 'Hobbies')).toMatchObject({
     icon: DEFAULT_CATEGORIES.food.icon,
@@ -34,7 +34,7 @@ test("another category's name is refused", async () => {
   await openCategory('Add category', await createPhone());
 
   await typeText('Name', 'food');
-  await press('Save');
+  await pressControl('Save');
 
   expect(screen.getByText('Another category has this name.')).toBeOnTheScreen();
 });
@@ -43,7 +43,7 @@ test('a renamed category is listed under its new name', async () => {
   await openCategory('Food', await createPhone());
 
   await typeText('Name', 'Eating out');
-  await press('Save');
+  await pressControl('Save');
 
   expect(await screen.findByRole('button', { name: 'Eating out' })).toBeOnTheScreen();
 });
@@ -53,8 +53,8 @@ test('a default category keeps its translated name after a keyword is added', as
   await openCategory('Food', phone);
 
   await typeText('Keywords', 'canteen');
-  await press('Add keyword');
-  await press('Save');
+  await pressControl('Add keyword');
+  await pressControl('Save');
 
   expect(await readCategory(phone, isFood)).toMatchObject({ name: null, keywords: ['canteen'] });
 });
@@ -65,7 +65,7 @@ test('a category in use can be archived but not deleted', async () => {
   await addTransaction(phone.database, { accountId, categoryId: DEFAULT_CATEGORIES.food.id });
   await openCategory('Food', phone);
 
-  await press(/^Archive/);
+  await pressControl(/^Archive/);
 
   expect(await readCategory(phone, isFood)).toMatchObject({ status: 'archived' });
   expect(screen.queryByRole('button', { name: 'Delete category' })).toBeNull();
@@ -75,16 +75,16 @@ test('an unused category is deleted', async () => {
   const phone = await createPhone();
   await openCategory('Food', phone);
 
-  await press('Delete category');
+  await pressControl('Delete category');
 
   expect(await readCategory(phone, isFood)).toBeUndefined();
 });
 
 test('Undo brings a deleted category back', async () => {
   await openCategory('Food', await createPhone());
-  await press('Delete category');
+  await pressControl('Delete category');
 
-  await press('Undo');
+  await pressControl('Undo');
 
   expect(await screen.findByRole('button', { name: 'Food' })).toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
 import { listValuations } from '../../src/db/valuations';
 import { addAccount, addValuation } from '../support/factories';
-import { createPhone, press, pressKeys, renderApp, screen } from '../support/renderApp';
+import { createPhone, pressControl, pressKeys, renderApp, screen } from '../support/renderApp';
 import { TEST_TODAY } from '../support/testDatabase';
 
 async function openCheckIn() {
@@ -29,11 +29,11 @@ test('the stalest account comes first', async () => {
 test('one save records every confirmed and changed balance, and no other', async () => {
   const { phone, fund, house } = await openCheckIn();
 
-  await press('House is right', 'checkbox');
-  await press(/^Fund/);
+  await pressControl('House is right', 'checkbox');
+  await pressControl(/^Fund/);
   await pressKeys('1100');
-  await press('Done');
-  await press('Save');
+  await pressControl('Done');
+  await pressControl('Save');
 
   const { items } = await phone.database.read((session) =>
     listValuations(session, {}, { limit: 9 }),

@@ -1,6 +1,6 @@
 import { act, fireEvent } from 'expo-router/testing-library';
 
-import { advanceTime, createPhone, press, renderApp, screen } from '../support/renderApp';
+import { advanceTime, createPhone, pressControl, renderApp, screen } from '../support/renderApp';
 import { createSignedInPhone, submitSignIn } from '../support/signIn';
 import { addNotes, readCloudNotes, readNotes, refuseNote } from '../support/syncPhone';
 
@@ -37,7 +37,7 @@ describe('the status', () => {
     await openSettings({ arrangeApi: ({ server }) => refuseNote(server, 'Lunch') });
     expect(await screen.findByText("1 change couldn't be synced.")).toBeOnTheScreen();
 
-    await press('Show');
+    await pressControl('Show');
 
     expect(await screen.findByText('Entry · Jun 15, 2026')).toBeOnTheScreen();
   });
@@ -45,7 +45,7 @@ describe('the status', () => {
   test('asks to sign in again after a 401, and sync then resumes', async () => {
     const { server } = await openSettings({ arrangeApi: ({ server }) => server.endSessions() });
 
-    await press('Sign in again');
+    await pressControl('Sign in again');
     await submitSignIn();
 
     expect(await screen.findByText('Synced just now')).toBeOnTheScreen();
@@ -66,10 +66,10 @@ test('switching sync on uploads what waited', async () => {
 describe('signing out', () => {
   test('shows the number of unsynced changes, and can keep the data', async () => {
     const { phone } = await openSettings(OFFLINE);
-    await press('Sign out');
+    await pressControl('Sign out');
     expect(await screen.findByText(/2 changes aren't synced yet/)).toBeOnTheScreen();
 
-    await press('Keep data and sign out');
+    await pressControl('Keep data and sign out');
 
     expect(await screen.findByText('Signed out')).toBeOnTheScreen();
     expect(await readNotes(phone)).toEqual(['Lunch']);
@@ -78,8 +78,8 @@ describe('signing out', () => {
   test('can remove synced data from the phone', async () => {
     const { phone, server } = await openSettings();
 
-    await press('Sign out');
-    await press('Remove data and sign out');
+    await pressControl('Sign out');
+    await pressControl('Remove data and sign out');
 
     expect(await screen.findByText('Guest')).toBeOnTheScreen();
     expect([await readNotes(phone), readCloudNotes(server)]).toEqual([[], ['Lunch']]);
@@ -88,8 +88,8 @@ describe('signing out', () => {
   test('asks again before it removes unsynced changes', async () => {
     const { phone } = await openSettings(OFFLINE);
 
-    await press('Sign out');
-    await press('Remove data and sign out');
+    await pressControl('Sign out');
+    await pressControl('Remove data and sign out');
 
     expect(await screen.findByText(/2 changes aren't in your cloud copy/)).toBeOnTheScreen();
     expect(await readNotes(phone)).toEqual(['Lunch']);
@@ -102,9 +102,9 @@ describe('Delete all data', () => {
     await addNotes(phone, 'Lunch');
     await renderApp(phone, '/settings');
 
-    await press('Delete all data');
+    await pressControl('Delete all data');
     await screen.findByText('Delete everything on this phone?');
-    await press('Delete all data');
+    await pressControl('Delete all data');
 
     expect(await screen.findByText('Your data was deleted.')).toBeOnTheScreen();
     expect(await readNotes(phone)).toEqual([]);
@@ -117,7 +117,7 @@ describe('Delete all data', () => {
   ])('"%s" signs out and leaves %j in the cloud', async (scope, expectedCloudNotes) => {
     const { phone, server } = await openSettings();
 
-    for (const name of ['Delete all data', scope, 'Delete all data']) await press(name);
+    for (const name of ['Delete all data', scope, 'Delete all data']) await pressControl(name);
 
     expect(await screen.findByText('Guest')).toBeOnTheScreen();
     expect([await readNotes(phone), readCloudNotes(server)]).toEqual([[], expectedCloudNotes]);
@@ -126,7 +126,8 @@ describe('Delete all data', () => {
   test('"Everywhere" erases nothing offline', async () => {
     const { phone } = await openSettings(OFFLINE);
 
-    for (const name of ['Delete all data', 'Everywhere', 'Delete all data']) await press(name);
+    for (const name of ['Delete all data', 'Everywhere', 'Delete all data'])
+      await pressControl(name);
 
     expect(await screen.findByText(/this phone wasn't erased/)).toBeOnTheScreen();
     expect(await readNotes(phone)).toEqual(['Lunch']);

@@ -4,7 +4,14 @@ import { listAccounts } from '../../src/db/accountQueries';
 import { DEFAULT_CATEGORIES } from '../../src/domain/categories';
 import { importCsv, readAllTransactions } from '../support/csvImport';
 import { addAccount, addTransaction, readBalance } from '../support/factories';
-import { advanceTime, createPhone, press, renderApp, screen, typeText } from '../support/renderApp';
+import {
+  advanceTime,
+  createPhone,
+  pressControl,
+  renderApp,
+  screen,
+  typeText,
+} from '../support/renderApp';
 
 const createStatement = (...lines) => ['Date,Description,Amount', ...lines].join('\n');
 const STATEMENT = createStatement(
@@ -27,11 +34,11 @@ beforeEach(async () => {
 async function chooseFile(content, name = 'statement.csv') {
   phone.services.files.setPickedFile(name, content);
   await renderApp(phone, '/import');
-  await press('Choose a file');
+  await pressControl('Choose a file');
 }
 
 async function importReviewedRows(buttonName = /^Import \d/) {
-  await press(buttonName);
+  await pressControl(buttonName);
   await screen.findByText('Import complete');
   return readAllTransactions(phone.database);
 }
@@ -65,7 +72,7 @@ test('an ambiguous date blocks the import until it is answered', async () => {
   await chooseFile(createStatement('03/04/2026,Tea,-3'));
   expect(await screen.findByRole('button', { name: 'Answer above to continue' })).toBeDisabled();
 
-  await press('Apr 3, 2026');
+  await pressControl('Apr 3, 2026');
 
   expect(await importReviewedRows()).toMatchObject([{ date: '2026-04-03' }]);
 });
@@ -73,11 +80,11 @@ test('an ambiguous date blocks the import until it is answered', async () => {
 test('a file with unknown columns imports through the mapping', async () => {
   await chooseFile('A;B;C;D\n14.03.2026;Kahvila;99,00;4,20');
 
-  await press(/^Amount/);
-  await press(/^Money out/);
-  await press(/^D,/, 'radio');
+  await pressControl(/^Amount/);
+  await pressControl(/^Money out/);
+  await pressControl(/^D,/, 'radio');
   await advanceTime(500);
-  await press('Done');
+  await pressControl('Done');
 
   expect(await importReviewedRows()).toMatchObject([
     { type: 'expense', amount: 420, note: 'Kahvila' },
@@ -87,10 +94,10 @@ test('a file with unknown columns imports through the mapping', async () => {
 test('the rows can go to a new account', async () => {
   await chooseFile(STATEMENT);
 
-  await press(/^Into account/);
-  await press('New account', 'radio');
+  await pressControl(/^Into account/);
+  await pressControl('New account', 'radio');
   await typeText('Name', 'Joint');
-  await press('Use a new account');
+  await pressControl('Use a new account');
   await screen.findByRole('button', { name: /^Into account, Joint/ });
   const [{ accountId }] = await importReviewedRows();
 
@@ -103,12 +110,12 @@ test('the rows can go to a new account', async () => {
 test("a bank's next file goes to the account that took its last one", async () => {
   await addAccount(phone.database, { name: 'Joint', kind: 'bank' });
   await chooseFile(STATEMENT);
-  await press(/^Into account/);
-  await press(/^Joint/, 'radio');
+  await pressControl(/^Into account/);
+  await pressControl(/^Joint/, 'radio');
   await screen.findByRole('button', { name: /^Into account, Joint/ });
   await importReviewedRows();
 
-  await press('Import another file');
+  await pressControl('Import another file');
 
   expect(await screen.findByText('Nothing new to import')).toBeOnTheScreen();
 });
@@ -129,9 +136,9 @@ test('a row that matches a logged transaction is imported only on request', asyn
   });
   await chooseFile(STATEMENT);
 
-  await press('Already here, 1');
-  await press(/Matches “Coffee”, Jun 9/, 'checkbox');
-  await press('Close');
+  await pressControl('Already here, 1');
+  await pressControl(/Matches “Coffee”, Jun 9/, 'checkbox');
+  await pressControl('Close');
 
   expect(await importReviewedRows('Import 2 entries')).toHaveLength(3);
 });
@@ -145,7 +152,7 @@ test('canceling a running import adds nothing and returns to the review', async 
   );
 
   fireEvent.press(importButton);
-  await press('Cancel');
+  await pressControl('Cancel');
 
   expect(await screen.findByRole('button', { name: 'Import 4,001 entries' })).toBeOnTheScreen();
   expect(await readAllTransactions(phone.database)).toEqual([]);
@@ -156,7 +163,7 @@ test('a failed write shows a message and keeps the review', async () => {
   await screen.findByText('Preview');
   await phone.connection.query('PRAGMA query_only = ON');
 
-  await press('Import 2 entries');
+  await pressControl('Import 2 entries');
 
   expect(await screen.findByText(/^Couldn't save/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Import 2 entries' })).toBeOnTheScreen();
@@ -166,8 +173,8 @@ test('an import from before the launch can be undone', async () => {
   await importCsv(phone.database, STATEMENT);
   await renderApp(phone, '/import');
 
-  await press('Undo this import');
-  await press('Undo import');
+  await pressControl('Undo this import');
+  await pressControl('Undo import');
 
   expect(await screen.findByText('Import undone')).toBeOnTheScreen();
   expect(await readAllTransactions(phone.database)).toEqual([]);
@@ -178,7 +185,7 @@ test('an oversized file is refused without being read', async () => {
   phone.services.files.pickFile = async () => ({ name: 'huge.csv', byteCount: 2 ** 30, readBytes });
   await renderApp(phone, '/import');
 
-  await press('Choose a file');
+  await pressControl('Choose a file');
 
   expect(await screen.findByText(/larger than 50 MB/)).toBeOnTheScreen();
   expect(readBytes).not.toHaveBeenCalled();

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { act, fireEvent } from 'expo-router/testing-library';
 
 import * as NetWorthRoute from '../../app/(tabs)/net-worth';
-import { advanceTime, createPhone, press, renderApp, screen } from '../support/renderApp';
+import { advanceTime, createPhone, pressControl, renderApp, screen } from '../support/renderApp';
 import { createSignedInPhone, submitSignIn } from '../support/signIn';
 import { addNotes, listCalls } from '../support/syncPhone';
 
@@ -22,7 +22,7 @@ async function openCrashingScreen(phone) {
     throw new RangeError('Lunch 15');
   });
   await renderApp(phone);
-  await press('Net Worth', 'tab');
+  await pressControl('Net Worth', 'tab');
 }
 
 test('a guest makes no call, even after a crash', async () => {
@@ -73,7 +73,7 @@ test('the recovery screen leads back to Log', async () => {
   await openCrashingScreen(await createPhone());
   expect(await screen.findByText('Something went wrong')).toBeOnTheScreen();
 
-  await press('Try again');
+  await pressControl('Try again');
 
   expect(await screen.findByRole('heading', { name: 'Log' })).toBeOnTheScreen();
 });

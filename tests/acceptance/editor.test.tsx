@@ -1,13 +1,18 @@
 import { fireEvent } from 'expo-router/testing-library';
 
 import { saveRateTables } from '../../src/db/rateTables';
-import { listTransactions } from '../../src/db/transactionQueries';
 import { DEFAULT_CATEGORIES } from '../../src/domain/categories';
-import { addAccount, addTransaction, addTransfer, readBalance } from '../support/factories';
+import {
+  addAccount,
+  addTransaction,
+  addTransfer,
+  readBalance,
+  readTransactions,
+} from '../support/factories';
 import {
   advanceTime,
   createPhone,
-  press,
+  pressControl,
   pressKeys,
   renderApp,
   screen,
@@ -15,15 +20,11 @@ import {
 } from '../support/renderApp';
 import { TEST_TODAY } from '../support/testDatabase';
 
-async function readTransactions({ database }) {
-  return (await database.read((session) => listTransactions(session, {}, { limit: 10 }))).items;
-}
-
 async function openNewEntry() {
   const phone = await createPhone();
   const cash = await addAccount(phone.database, { openingBalance: 10000 });
   await renderApp(phone);
-  await press('Add entry');
+  await pressControl('Add entry');
   return { phone, cash };
 }
 
@@ -32,7 +33,7 @@ async function openStoredEntry(input = {}, phoneOptions = {}) {
   const cash = await addAccount(phone.database, { openingBalance: 10000 });
   await addTransaction(phone.database, { accountId: cash.id, note: 'Lunch', ...input });
   await renderApp(phone);
-  await press(/^Lunch/);
+  await pressControl(/^Lunch/);
   return { phone, cash };
 }
 
@@ -47,8 +48,8 @@ async function openTransfer({ destinationCurrency = 'USD', rates = null } = {}) 
   if (rates)
     await phone.database.write((session) => saveRateTables(session, [{ date: TEST_TODAY, rates }]));
   await renderApp(phone);
-  await press('Add entry');
-  await press('Transfer', 'radio');
+  await pressControl('Add entry');
+  await pressControl('Transfer', 'radio');
   await pressKeys('200');
   return { phone, bank, cash };
 }
@@ -62,8 +63,8 @@ async function fillDisk(connection) {
 }
 
 async function chooseDestination(name) {
-  await press(/^To,/);
-  await press(name, 'radio');
+  await pressControl(/^To,/);
+  await pressControl(name, 'radio');
 }
 
 test('check 6: 12.5 × 2 = gives 25.00', async () => {
@@ -88,12 +89,12 @@ test('check 7: a transfer moves money and leaves net worth unchanged', async () 
   await openTransfer();
 
   await chooseDestination(/^Cash/);
-  await press('Save');
+  await pressControl('Save');
 
-  await press('Accounts', 'tab');
+  await pressControl('Accounts', 'tab');
   expect(await screen.findByRole('button', { name: /^Bank.*\$800\.00/ })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: /^Cash.*\$200\.00/ })).toBeOnTheScreen();
-  await press('Net Worth', 'tab');
+  await pressControl('Net Worth', 'tab');
   expect((await screen.findAllByText(/^\$1,000(\.00)?$/)).length).toBeGreaterThan(0);
 });
 
@@ -101,14 +102,14 @@ test('a new entry is saved with its category, date and note', async () => {
   const { phone } = await openNewEntry();
 
   await pressKeys('15');
-  await press(/^Category/);
-  await press('Transport', 'radio');
-  await press(/^Date/);
-  await press(/^Yesterday/, 'radio');
+  await pressControl(/^Category/);
+  await pressControl('Transport', 'radio');
+  await pressControl(/^Date/);
+  await pressControl(/^Yesterday/, 'radio');
   await typeText('Note', 'Taxi');
-  await press('Save');
+  await pressControl('Save');
 
-  expect(await readTransactions(phone)).toMatchObject([
+  expect(await readTransactions(phone.database)).toMatchObject([
     {
       amount: 1500,
       categoryId: DEFAULT_CATEGORIES.transport.id,
@@ -123,10 +124,10 @@ test('the date picker sets any date, and the Log moves to its month', async () =
   await openNewEntry();
 
   await pressKeys('15');
-  await press(/^Date/);
-  await press('Pick a date');
+  await pressControl(/^Date/);
+  await pressControl('Pick a date');
   await typeText('YYYY-MM-DD', '2026-03-02');
-  await press('Save');
+  await pressControl('Save');
 
   expect(await screen.findByText('Monday, March 2')).toBeOnTheScreen();
 });
@@ -134,7 +135,7 @@ test('the date picker sets any date, and the Log moves to its month', async () =
 test('saving with no amount says so', async () => {
   await openNewEntry();
 
-  await press('Save');
+  await pressControl('Save');
 
   expect(screen.getByText('Enter an amount.')).toBeOnTheScreen();
 });
@@ -159,7 +160,7 @@ test('a transfer between currencies is prefilled at the cached rate', async () =
   const { phone, cash } = await openTransfer({ destinationCurrency: 'EUR', rates: { EUR: 0.92 } });
 
   await chooseDestination(/^Cash/);
-  await press('Save');
+  await pressControl('Save');
 
   expect(await readBalance(phone.database, cash.id)).toBe(18400);
 });
@@ -168,7 +169,7 @@ test('a transfer between currencies with no rate asks for the amount received', 
   await openTransfer({ destinationCurrency: 'EUR' });
 
   await chooseDestination(/^Cash/);
-  await press('Save');
+  await pressControl('Save');
 
   expect(screen.getByText('Enter the amount received.')).toBeOnTheScreen();
 });
@@ -180,11 +181,13 @@ test("editing a transfer's note keeps the amount that it received", async () => 
   await addTransfer(phone.database, bank, euros, { amount: 10000, toAmount: 9000 });
   await renderApp(phone);
 
-  await press(/^Transfer/);
+  await pressControl(/^Transfer/);
   await typeText('Note', 'Holiday');
-  await press('Save');
+  await pressControl('Save');
 
-  expect(await readTransactions(phone)).toMatchObject([{ note: 'Holiday', toAmount: 9000 }]);
+  expect(await readTransactions(phone.database)).toMatchObject([
+    { note: 'Holiday', toAmount: 9000 },
+  ]);
 });
 
 test('changing only the category in German keeps 7,40 €', async () => {
@@ -193,12 +196,12 @@ test('changing only the category in German keeps 7,40 €', async () => {
   await addTransaction(phone.database, { accountId: cash.id, amount: 740, note: 'Brot' });
   await renderApp(phone);
 
-  await press(/^Brot/);
-  await press(/^Kategorie/);
-  await press('Lebensmittel', 'radio');
-  await press('Speichern');
+  await pressControl(/^Brot/);
+  await pressControl(/^Kategorie/);
+  await pressControl('Lebensmittel', 'radio');
+  await pressControl('Speichern');
 
-  expect(await readTransactions(phone)).toMatchObject([
+  expect(await readTransactions(phone.database)).toMatchObject([
     { amount: 740, categoryId: DEFAULT_CATEGORIES.groceries.id },
   ]);
 });
@@ -212,15 +215,15 @@ test('a double tap on Save saves once', async () => {
   fireEvent.press(button);
   await advanceTime(100);
 
-  expect(await readTransactions(phone)).toHaveLength(1);
+  expect(await readTransactions(phone.database)).toHaveLength(1);
 });
 
 test('leaving with unsaved changes asks first', async () => {
   await openNewEntry();
   await pressKeys('15');
 
-  await press('Close');
-  await press('Keep editing');
+  await pressControl('Close');
+  await pressControl('Keep editing');
 
   expect(screen.getByText('$15.00')).toBeOnTheScreen();
 });
@@ -228,9 +231,9 @@ test('leaving with unsaved changes asks first', async () => {
 test('Undo restores a deleted entry', async () => {
   await openStoredEntry();
 
-  await press('Delete entry');
+  await pressControl('Delete entry');
   await screen.findByText('No entries yet.');
-  await press('Undo');
+  await pressControl('Undo');
 
   expect(await screen.findByRole('button', { name: /^Lunch/ })).toBeOnTheScreen();
 });
@@ -241,7 +244,7 @@ test('a full disk shows a message, keeps the input and changes nothing', async (
   await typeText('Note', 'Lunch');
   await fillDisk(phone.connection);
 
-  await press('Save');
+  await pressControl('Save');
 
   expect(await screen.findByText(/^Couldn't save/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Note')).toHaveDisplayValue('Lunch');
@@ -260,7 +263,7 @@ describe('with amounts hidden', () => {
   test('a typed amount shows', async () => {
     await openStoredEntry({}, phoneOptions);
 
-    await press('••••');
+    await pressControl('••••');
     await pressKeys('7');
 
     expect(await screen.findByText('$7.00')).toBeOnTheScreen();

@@ -5,7 +5,7 @@ import { addAccount, addTransaction, addTransfer } from '../support/factories';
 import {
   advanceTime,
   createPhone,
-  press,
+  pressControl,
   pressKeys,
   renderApp,
   screen,
@@ -34,7 +34,7 @@ async function openPlan(changes = {}, options = {}) {
 
 async function enterAmount(keys, submitLabel) {
   await pressKeys(keys);
-  await press(submitLabel);
+  await pressControl(submitLabel);
 }
 
 async function switchOn(name) {
@@ -56,7 +56,7 @@ test('the card on Net Worth opens the plan', async () => {
   const { phone } = await createPhoneWithLedger();
   await renderApp(phone, '/net-worth');
 
-  await press('Independent by Apr 2040, $225,000 of $900,000 invested');
+  await pressControl('Independent by Apr 2040, $225,000 of $900,000 invested');
 
   expect(await screen.findByText('April 2040')).toBeOnTheScreen();
 });
@@ -64,7 +64,7 @@ test('the card on Net Worth opens the plan', async () => {
 test('a new user gets a plan from three answers', async () => {
   await renderApp(await createPhone(), '/independence');
 
-  await press('Make my plan');
+  await pressControl('Make my plan');
   await enterAmount('3000', 'Next');
   await enterAmount('2000', 'Next');
   await enterAmount('225000', 'Show my plan');
@@ -75,7 +75,7 @@ test('a new user gets a plan from three answers', async () => {
 test('spending of zero is refused', async () => {
   await renderApp(await createPhone(), '/independence');
 
-  await press('Make my plan');
+  await pressControl('Make my plan');
   await enterAmount('0', 'Next');
 
   expect(await screen.findByRole('alert')).toHaveTextContent('Spending must be above zero.');
@@ -90,7 +90,7 @@ test('a short ledger gets a note', async () => {
 test('an override changes the FI number', async () => {
   await openPlan();
 
-  await press(/^Yearly spending/);
+  await pressControl(/^Yearly spending/);
   await enterAmount('40000', 'Save');
 
   expect(await findFiNumber('$1,000,000')).toBeOnTheScreen();
@@ -99,8 +99,8 @@ test('an override changes the FI number', async () => {
 test("an override can return to the ledger's figure", async () => {
   await openPlan({ annualSpendingOverride: 50_000_00 });
 
-  await press(/^Yearly spending/);
-  await press('Use $36,000 from my log');
+  await pressControl(/^Yearly spending/);
+  await pressControl('Use $36,000 from my log');
 
   expect(await findFiNumber('$900,000')).toBeOnTheScreen();
 });
@@ -108,9 +108,9 @@ test("an override can return to the ledger's figure", async () => {
 test('one tap leaves out a one-off', async () => {
   await openPlan();
 
-  await press('Leave out one-offs');
+  await pressControl('Leave out one-offs');
   await switchOn('Sofa');
-  await press('Close');
+  await pressControl('Close');
 
   expect(await findFiNumber('$600,000')).toBeOnTheScreen();
 });
@@ -130,9 +130,9 @@ test('a loan that will be paid off leaves the FI number', async () => {
 test('another account can count', async () => {
   await openPlan();
 
-  await press(/^Accounts that count/);
+  await pressControl(/^Accounts that count/);
   await switchOn('Bank');
-  await press('Save');
+  await pressControl('Save');
 
   expect(
     await screen.findByRole('button', { name: 'Invested so far, $227,000' }),
@@ -142,9 +142,9 @@ test('another account can count', async () => {
 test('a screen reader can adjust the withdrawal rate', async () => {
   const phone = await openPlan();
 
-  await press(/^Withdrawal rate/);
+  await pressControl(/^Withdrawal rate/);
   await adjustSlider('Per year', 'decrement');
-  await press('Save');
+  await pressControl('Save');
 
   expect((await phone.database.read(getFiPlan)).withdrawalBasisPoints).toBe(375);
 });
@@ -161,8 +161,8 @@ test('the what-if slider moves the goal', async () => {
 test('Coast FI appears once an age is given', async () => {
   await openPlan();
 
-  await press('Coast FI, Add your age to see it');
-  await press('Save');
+  await pressControl('Coast FI, Add your age to see it');
+  await pressControl('Save');
 
   const name = 'Coast FI, $208,240 would do today, Reached';
   expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
@@ -201,7 +201,7 @@ test('an account without a rate marks the plan as incomplete', async () => {
 test('hidden amounts appear in no text or label, nor in the calculator', async () => {
   await openPlan({ birthYear: 1990 }, { settings: { areAmountsHidden: true } });
 
-  await press(/^Yearly spending/);
+  await pressControl(/^Yearly spending/);
 
   const query = [/\$[1-9]/, { includeHiddenElements: true }] as const;
   expect([...screen.queryAllByText(...query), ...screen.queryAllByLabelText(...query)]).toEqual([]);
@@ -210,7 +210,7 @@ test('hidden amounts appear in no text or label, nor in the calculator', async (
 test('the method page says that the plan is an estimate', async () => {
   await openPlan();
 
-  await press('How it works');
+  await pressControl('How it works');
 
   expect(await screen.findByRole('heading', { name: 'What it leaves out' })).toBeOnTheScreen();
   expect(screen.getByText(/This is an estimate/)).toBeOnTheScreen();

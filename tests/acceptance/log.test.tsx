@@ -1,6 +1,13 @@
 import { DEFAULT_CATEGORIES } from '../../src/domain/categories';
 import { addAccount, addTransaction, addTransfer } from '../support/factories';
-import { advanceTime, createPhone, press, renderApp, screen, typeText } from '../support/renderApp';
+import {
+  advanceTime,
+  createPhone,
+  pressControl,
+  renderApp,
+  screen,
+  typeText,
+} from '../support/renderApp';
 
 async function openLog(inputs = []) {
   const phone = await createPhone();
@@ -48,7 +55,7 @@ test('the month switcher reaches a future entry, which is listed as upcoming', a
   await openLog([{ date: '2026-07-01' }]);
   await advanceTime(100);
 
-  await press('Next month');
+  await pressControl('Next month');
 
   expect(await screen.findByText('Upcoming · Wednesday, July 1')).toBeOnTheScreen();
 });
@@ -56,9 +63,9 @@ test('the month switcher reaches a future entry, which is listed as upcoming', a
 test('the Log jumps to any month', async () => {
   await openLog([{ date: '2025-02-10', note: 'Ski pass' }]);
 
-  await press(/Go to a month/);
-  await press('Previous year');
-  await press('February 2025', 'radio');
+  await pressControl(/Go to a month/);
+  await pressControl('Previous year');
+  await pressControl('February 2025', 'radio');
 
   expect(await screen.findByText('Ski pass')).toBeOnTheScreen();
 });
@@ -80,7 +87,7 @@ test('search covers all history, ignores case and accents, and totals its matche
     { note: 'Taxi', amount: 3000 },
   ]);
 
-  await press('Search');
+  await pressControl('Search');
   await typeText('Search notes', 'cafe');
 
   expect(await screen.findByText('2 entries')).toBeOnTheScreen();
@@ -90,9 +97,9 @@ test('search covers all history, ignores case and accents, and totals its matche
 test('search filters by category', async () => {
   await openLog([{ note: 'Taxi', categoryId: DEFAULT_CATEGORIES.transport.id }, { note: 'Lunch' }]);
 
-  await press('Search');
-  await press('Category');
-  await press('Transport', 'radio');
+  await pressControl('Search');
+  await pressControl('Category');
+  await pressControl('Transport', 'radio');
 
   expect(await screen.findByText('Taxi')).toBeOnTheScreen();
   expect(screen.queryByText('Lunch')).toBeNull();

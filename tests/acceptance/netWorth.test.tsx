@@ -2,7 +2,7 @@ import { act, fireEvent } from 'expo-router/testing-library';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { addAccount, addTransaction } from '../support/factories';
-import { createPhone, press, renderApp, screen } from '../support/renderApp';
+import { createPhone, pressControl, renderApp, screen } from '../support/renderApp';
 
 async function createPhoneWithAccounts() {
   const phone = await createPhone();
@@ -57,7 +57,7 @@ test('the chart has a text alternative', async () => {
 test('choosing a range shows its change', async () => {
   await renderApp(await createPhoneWithHistory(), '/net-worth');
 
-  await press('3M', 'radio');
+  await pressControl('3M', 'radio');
 
   expect(await screen.findByText('−$150.00 since Mar 15, 2026')).toBeOnTheScreen();
 });
@@ -76,7 +76,7 @@ test('hiding amounts leaves no amount in any text or label', async () => {
   await renderApp(await createPhoneWithHistory(), '/net-worth');
   await screen.findByText('What changed');
 
-  await press('Hide amounts');
+  await pressControl('Hide amounts');
 
   expect(screen.getByLabelText('Net worth, ••••')).toBeOnTheScreen();
   expect(screen.queryAllByText(/\$|% of/)).toEqual([]);

@@ -1,7 +1,7 @@
 import { createFakeSpeechRecognizer } from '../../dev/fakes/speech';
 import { useSettings } from '../../src/stores/settings';
-import { readTransactions } from '../support/assistant';
-import { createPhone, press, renderApp, screen, typeText } from '../support/renderApp';
+import { readTransactions } from '../support/factories';
+import { createPhone, pressControl, renderApp, screen, typeText } from '../support/renderApp';
 
 async function continueAsNewGuest() {
   const speech = createFakeSpeechRecognizer({ availability: 'permissionNeeded' });
@@ -11,31 +11,31 @@ async function continueAsNewGuest() {
     services: { speech },
   });
   await renderApp(phone);
-  await press('Continue as guest');
+  await pressControl('Continue as guest');
   return phone;
 }
 
 async function openSamplePage() {
   const phone = await continueAsNewGuest();
-  await press('Next');
-  await press('Not now');
+  await pressControl('Next');
+  await pressControl('Not now');
   return phone;
 }
 
 test('check 1: a guest finishes onboarding and sees the empty Log, with no sign-in', async () => {
   const phone = await openSamplePage();
 
-  await press('Get started');
+  await pressControl('Get started');
 
   expect(await screen.findByText(/^No entries yet/)).toBeOnTheScreen();
   expect(screen.queryByText('Sign in')).not.toBeOnTheScreen();
-  expect(await readTransactions(phone)).toEqual([]);
+  expect(await readTransactions(phone.database)).toEqual([]);
 });
 
 test('Skip ends onboarding for good', async () => {
   await continueAsNewGuest();
 
-  await press('Skip');
+  await pressControl('Skip');
 
   expect(await screen.findByRole('tab', { name: 'Log' })).toBeOnTheScreen();
   expect(useSettings.getState().isOnboardingDone).toBe(true);
@@ -43,9 +43,9 @@ test('Skip ends onboarding for good', async () => {
 
 test('the second page asks for permission and moves on', async () => {
   const phone = await continueAsNewGuest();
-  await press('Next');
+  await pressControl('Next');
 
-  await press('Turn on voice');
+  await pressControl('Turn on voice');
 
   expect(await screen.findByRole('heading', { name: 'Give it a try' })).toBeOnTheScreen();
   expect(phone.services.speech.requestPermission).toHaveBeenCalledTimes(1);
@@ -63,10 +63,12 @@ test('the sample phrase runs through the parser', async () => {
 test('the sample phrase is saved once the user confirms it', async () => {
   const phone = await openSamplePage();
 
-  await press('Review and save it');
-  await press("Create 'Cash'");
+  await pressControl('Review and save it');
+  await pressControl("Create 'Cash'");
   await screen.findByRole('button', { name: 'Account: Cash' });
-  await press('Save');
+  await pressControl('Save');
 
-  expect(await readTransactions(phone)).toMatchObject([{ note: 'Groceries', amount: 5400 }]);
+  expect(await readTransactions(phone.database)).toMatchObject([
+    { note: 'Groceries', amount: 5400 },
+  ]);
 });

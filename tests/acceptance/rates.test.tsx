@@ -4,7 +4,7 @@ import { updatePreferences } from '../../src/db/preferences';
 import { ratesFetchDate } from '../../src/db/rateStatus';
 import { saveRateTables } from '../../src/db/rateTables';
 import { addAccount, addTransaction } from '../support/factories';
-import { advanceTime, createPhone, press, renderApp, screen } from '../support/renderApp';
+import { advanceTime, createPhone, pressControl, renderApp, screen } from '../support/renderApp';
 import { TEST_TODAY } from '../support/testDatabase';
 
 const YESTERDAY = '2026-06-14';
@@ -69,7 +69,7 @@ test('a failed retry says so', async () => {
   phone.services.api.setOnline(false);
   await renderApp(phone, '/net-worth');
 
-  await press('Try again');
+  await pressControl('Try again');
 
   expect(await screen.findByText(/Couldn't get exchange rates/)).toBeOnTheScreen();
 });
@@ -106,7 +106,7 @@ test('a single-currency guest makes no network call', async () => {
   await addTransaction(phone.database, { accountId: cash.id, date: '2024-03-01' });
   await renderApp(phone);
 
-  for (const tab of ['Accounts', 'Net Worth', 'Settings', 'Log']) await press(tab, 'tab');
+  for (const tab of ['Accounts', 'Net Worth', 'Settings', 'Log']) await pressControl(tab, 'tab');
   act(() => phone.services.api.setOnline(true));
   await skipToTomorrow();
 

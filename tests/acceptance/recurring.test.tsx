@@ -17,7 +17,7 @@ import {
 import {
   advanceTime,
   createPhone,
-  press,
+  pressControl,
   pressKeys,
   renderApp,
   screen,
@@ -41,9 +41,9 @@ test('a new rule logs its first entry and is listed with its next date', async (
   await addAccount(phone.database);
   await renderApp(phone, '/recurring');
 
-  await press('Add recurring entry');
+  await pressControl('Add recurring entry');
   await pressKeys('12');
-  await press('Save');
+  await pressControl('Save');
 
   expect(await screen.findByText(/Next Jul 15/)).toBeOnTheScreen();
   expect(await readTransactionDates(phone.database)).toEqual(['2026-06-15']);
@@ -92,11 +92,11 @@ test('due entries are created after a pull delivers a rule', async () => {
 test('editing a rule for the 31st keeps its day', async () => {
   const phone = await createPhoneWithRule({ startDate: '2026-05-31' });
   await renderApp(phone, '/recurring');
-  await press(/^Rent/);
-  await press(/^Edit/);
+  await pressControl(/^Rent/);
+  await pressControl(/^Edit/);
 
   await typeText('Note', 'Flat');
-  await press('Save');
+  await pressControl('Save');
 
   expect(await phone.database.read(listRecurringRules)).toMatchObject([
     { note: 'Flat', startDate: '2026-05-31' },
@@ -106,8 +106,8 @@ test('editing a rule for the 31st keeps its day', async () => {
 test('a paused rule moves under Paused', async () => {
   await renderApp(await createPhoneWithRule(), '/recurring');
 
-  await press(/^Rent/);
-  await press(/^Pause/);
+  await pressControl(/^Rent/);
+  await pressControl(/^Pause/);
 
   expect(await screen.findByRole('heading', { name: 'Paused' })).toBeOnTheScreen();
 });
@@ -115,9 +115,9 @@ test('a paused rule moves under Paused', async () => {
 test('a rule ended today moves under Ended', async () => {
   await renderApp(await createPhoneWithRule(), '/recurring');
 
-  await press(/^Rent/);
-  await press(/^End/);
-  await press(/^Today/, 'radio');
+  await pressControl(/^Rent/);
+  await pressControl(/^End/);
+  await pressControl(/^Today/, 'radio');
 
   expect(await screen.findByRole('heading', { name: 'Ended' })).toBeOnTheScreen();
 });

@@ -4,7 +4,7 @@ import * as ReactNative from 'react-native';
 import { DARK_THEME, LIGHT_THEME } from '../../src/constants/theme';
 import { getPreferences } from '../../src/db/preferences';
 import { addAccount, addTransaction } from '../support/factories';
-import { createPhone, press, renderApp, screen } from '../support/renderApp';
+import { createPhone, pressControl, renderApp, screen } from '../support/renderApp';
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -17,11 +17,11 @@ test('check 12: Light overrides a dark system theme on every tab', async () => {
   await renderApp(await createPhone(), '/settings');
   expect(await getHeading('Settings')).toHaveStyle({ color: DARK_THEME.colors.text });
 
-  await press(/^Theme/);
-  await press('Light', 'radio');
+  await pressControl(/^Theme/);
+  await pressControl('Light', 'radio');
 
   for (const name of ['Log', 'Accounts', 'Net Worth', 'Settings']) {
-    await press(name, 'tab');
+    await pressControl(name, 'tab');
     expect(await getHeading(name)).toHaveStyle({ color: LIGHT_THEME.colors.text });
   }
 });
@@ -29,8 +29,8 @@ test('check 12: Light overrides a dark system theme on every tab', async () => {
 test('choosing a language translates the screen', async () => {
   await renderApp(await createPhone(), '/settings');
 
-  await press(/^Language/);
-  await press('Deutsch', 'radio');
+  await pressControl(/^Language/);
+  await pressControl('Deutsch', 'radio');
 
   expect(await screen.findByText('Basiswährung')).toBeOnTheScreen();
 });
@@ -45,8 +45,8 @@ test('a chosen base currency is saved', async () => {
   const phone = await createPhone();
   await renderApp(phone, '/settings');
 
-  await press(/^Base currency/);
-  await press('Euro, EUR', 'radio');
+  await pressControl(/^Base currency/);
+  await pressControl('Euro, EUR', 'radio');
 
   expect(await phone.database.read(getPreferences)).toMatchObject({ baseCurrency: 'EUR' });
 });
@@ -57,8 +57,8 @@ test('a chosen default account is shown', async () => {
   await addAccount(phone.database, { name: 'Visa', kind: 'credit' });
   await renderApp(phone, '/settings');
 
-  await press(/^Default account/);
-  await press(/^Visa/, 'radio');
+  await pressControl(/^Default account/);
+  await pressControl(/^Visa/, 'radio');
 
   expect(await screen.findByRole('button', { name: 'Default account, Visa' })).toBeOnTheScreen();
 });
@@ -69,7 +69,7 @@ test('Export CSV shares the entries', async () => {
   await addTransaction(phone.database, { accountId, note: 'Ramen' });
   await renderApp(phone, '/settings');
 
-  await press('Export CSV');
+  await pressControl('Export CSV');
 
   expect(phone.services.files.sharedFiles[0].text).toContain('Ramen');
 });
@@ -77,7 +77,7 @@ test('Export CSV shares the entries', async () => {
 test("the privacy page describes this platform's own backup", async () => {
   await renderApp(await createPhone(), '/settings');
 
-  await press('What leaves this phone');
+  await pressControl('What leaves this phone');
 
   const expectedText = ReactNative.Platform.OS === 'ios' ? /iCloud Backup/ : /Android's backup/;
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();

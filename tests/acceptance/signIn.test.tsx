@@ -1,7 +1,14 @@
 import { FAKE_SIGN_IN_CODE } from '../../dev/fakes/server';
 import { ApiError } from '../../src/services/api/apiError';
 import { useSession } from '../../src/stores/session';
-import { advanceTime, createPhone, press, renderApp, screen, typeText } from '../support/renderApp';
+import {
+  advanceTime,
+  createPhone,
+  pressControl,
+  renderApp,
+  screen,
+  typeText,
+} from '../support/renderApp';
 import { createSignedInPhone, requestCode, submitSignIn } from '../support/signIn';
 import {
   addNotes,
@@ -31,7 +38,7 @@ async function openSignInOverOtherUser() {
 test('signing in from Welcome stores the token and opens Log', async () => {
   const phone = await createPhone({ settings: { isWelcomeDone: false } });
   await renderApp(phone);
-  await press('Sign in');
+  await pressControl('Sign in');
 
   await submitSignIn(' Sam@Example.com ');
 
@@ -96,7 +103,7 @@ test('a new code can be sent once the timer ends', async () => {
   expect(await screen.findByText('Send a new code in 0:45')).toBeOnTheScreen();
 
   await advanceTime(45_000);
-  await press('Send a new code');
+  await pressControl('Send a new code');
 
   expect(listCalls(api, 'requestCode')).toEqual([
     [EMAIL, 'en'],
@@ -111,7 +118,7 @@ test('the app can be used before the first download ends', async () => {
   await submitSignIn();
   expect(await screen.findByRole('progressbar', { name: 'Getting your data' })).toBeOnTheScreen();
 
-  await press('Continue');
+  await pressControl('Continue');
 
   expect(await screen.findByRole('tab', { name: 'Log' })).toBeOnTheScreen();
 });
@@ -121,7 +128,7 @@ describe('over guest data', () => {
     const { server } = await openSignIn('Coffee', 'Lunch', 'Taxi');
     await submitSignIn();
 
-    await press('Keep my data');
+    await pressControl('Keep my data');
 
     expect(await screen.findByText('Taxi')).toBeOnTheScreen();
     expect(readCloudNotes(server)).toEqual(['Coffee', 'Lunch', 'Taxi']);
@@ -131,9 +138,9 @@ describe('over guest data', () => {
     const { phone, server } = await openSignIn('Lunch');
     await submitSignIn();
 
-    await press("Don't keep it");
-    await press('Export CSV first');
-    await press('Erase and sign in');
+    await pressControl("Don't keep it");
+    await pressControl('Export CSV first');
+    await pressControl('Erase and sign in');
     await screen.findByRole('tab', { name: 'Log' });
 
     expect(phone.services.files.sharedFiles[0].text).toContain('Lunch');
@@ -144,7 +151,7 @@ describe('over guest data', () => {
     const { phone, api } = await openSignIn('Lunch');
     await submitSignIn();
 
-    await press('Cancel');
+    await pressControl('Cancel');
 
     expect(api.calls.map(({ method }) => method)).toEqual([
       'requestCode',
@@ -174,7 +181,7 @@ describe("over another person's data", () => {
     const { phone, server } = await openSignInOverOtherUser();
     await submitSignIn();
 
-    await press('Erase and sign in');
+    await pressControl('Erase and sign in');
     await screen.findByRole('tab', { name: 'Log' });
 
     expect([await readNotes(phone), readCloudNotes(server)]).toEqual([[], []]);

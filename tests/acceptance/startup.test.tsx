@@ -1,4 +1,4 @@
-import { createPhone, press, renderApp, screen } from '../support/renderApp';
+import { createPhone, pressControl, renderApp, screen } from '../support/renderApp';
 
 test('a first launch opens Welcome', async () => {
   const phone = await createPhone({ settings: { isWelcomeDone: false } });
@@ -23,7 +23,7 @@ test('the app starts after a failed open is retried', async () => {
   await renderApp(phone);
   await phone.connection.query('PRAGMA user_version = 1');
 
-  await press('Try again');
+  await pressControl('Try again');
 
   expect(await screen.findByRole('tab', { name: 'Log' })).toBeOnTheScreen();
 });

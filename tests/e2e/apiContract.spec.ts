@@ -1,6 +1,7 @@
 import { seedDemoLedger } from '../../dev/demoLedger';
 import { createFakeServer, FAKE_SIGN_IN_CODE } from '../../dev/fakes/server';
 import { toSyncRecord } from '../../src/db/records';
+import { readFailure } from '../support/apiFailure';
 import { expect } from '../support/browser';
 import { buildTransaction } from '../support/factories';
 import { createEmail, test } from '../support/server';
@@ -38,13 +39,6 @@ function buildRecord(overrides) {
 
 function reviseRecord(record, updatedAt, note) {
   return { ...record, updatedAt, data: { ...record.data, note } };
-}
-
-function readFailure(request) {
-  return request.then(
-    () => null,
-    (error) => error.failure,
-  );
 }
 
 /** Returns the socket's events, once it has sent its first message. */

@@ -1,12 +1,6 @@
-import { press, typeText } from './renderApp';
-import { listTransactions } from '../../src/db/transactionQueries';
+import { pressControl, typeText } from './renderApp';
 
 export async function enterPhrase(phrase) {
-  await press('Open the assistant');
+  await pressControl('Open the assistant');
   await typeText('Phrase', phrase);
-}
-
-export async function readTransactions(phone) {
-  const page = await phone.database.read((session) => listTransactions(session, {}, { limit: 50 }));
-  return page.items;
 }

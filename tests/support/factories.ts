@@ -4,6 +4,7 @@ import { TEST_TODAY } from './testDatabase';
 import { type AccountInput, createAccount } from '../../src/db/accounts';
 import { getAccountBalances } from '../../src/db/balances';
 import type { Database } from '../../src/db/database';
+import { listTransactions } from '../../src/db/transactionQueries';
 import {
   createTransaction,
   DEFAULT_TRANSACTION_DETAILS,
@@ -107,4 +108,10 @@ export function addValuation(
 export async function readBalance(database: Database, accountId: string, date = TEST_TODAY) {
   const balances = await database.read((session) => getAccountBalances(session, date));
   return balances.find(({ account }) => account.id === accountId)?.balance;
+}
+
+/** Returns the visible transactions, newest first. */
+export async function readTransactions(database: Database) {
+  const page = await database.read((session) => listTransactions(session, {}, { limit: 10_000 }));
+  return page.items;
 }

@@ -77,7 +77,7 @@ export async function renderApp(phone, initialUrl = '/') {
   return result;
 }
 
-export async function press(name, role = 'button') {
+export async function pressControl(name, role = 'button') {
   fireEvent.press(await screen.findByRole(role, { name }));
   await advanceTime(0);
 }
@@ -98,7 +98,7 @@ const KEY_LABELS = {
 
 /** Presses calculator keys, such as `12.5×2=`. */
 export async function pressKeys(keys) {
-  for (const key of keys) await press(KEY_LABELS[key] ?? key);
+  for (const key of keys) await pressControl(KEY_LABELS[key] ?? key);
 }
 
 export async function advanceTime(durationMs) {

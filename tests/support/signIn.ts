@@ -1,4 +1,4 @@
-import { advanceTime, createPhone, press, typeText } from './renderApp';
+import { advanceTime, createPhone, pressControl, typeText } from './renderApp';
 import { EMAIL, requestCredentials } from './syncPhone';
 import { FAKE_SIGN_IN_CODE } from '../../dev/fakes/server';
 import { assignOwner } from '../../src/sync/ownership';
@@ -14,7 +14,7 @@ export async function createSignedInPhone({ email = EMAIL, ...options } = {}) {
 
 export async function requestCode(email = EMAIL) {
   await typeText('Email', email);
-  await press('Send code');
+  await pressControl('Send code');
 }
 
 /** Fills both steps of the open sign-in screen. */

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { addAccount, addTransaction } from './factories';
+import { addAccount, addTransaction, buildTransaction } from './factories';
 import { createTestDatabase } from './testDatabase';
 import { createFakeApi } from '../../dev/fakes/api';
 import { openNodeSqliteConnection } from '../../dev/fakes/nodeSqlite';
@@ -8,8 +8,10 @@ import { FAKE_SIGN_IN_CODE } from '../../dev/fakes/server';
 import { createFakeTokenStore } from '../../dev/fakes/tokenStore';
 import { listRecords, toSyncRecord } from '../../src/db/records';
 import { RECORD_TYPES } from '../../src/db/recordTables';
+import { updateTransaction } from '../../src/db/transactions';
 import { createSessionManager } from '../../src/sync/sessionManager';
 
+export const HOUR_MS = 3_600_000;
 export const EMAIL = 'sam@example.com';
 export const OTHER_EMAIL = 'alex@example.com';
 
@@ -83,6 +85,16 @@ export async function addNotes({ database }, ...notes) {
   const transactions = [];
   for (const note of notes) transactions.push(await addTransaction(database, { accountId, note }));
   return transactions;
+}
+
+export function editNote({ database }, id, note) {
+  return database.write((session) => updateTransaction(session, id, { note }));
+}
+
+export function buildTransactionRecords(count, overrides = {}) {
+  return Array.from({ length: count }, () =>
+    toSyncRecord('transaction', buildTransaction(overrides)),
+  );
 }
 
 export async function readNotes(phone) {

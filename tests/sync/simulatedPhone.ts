@@ -4,9 +4,8 @@ import { createFakeApi } from '../../dev/fakes/api';
 import { openNodeSqliteConnection } from '../../dev/fakes/nodeSqlite';
 import { createFakeTokenStore } from '../../dev/fakes/tokenStore';
 import { ApiError } from '../../src/services/api/apiError';
-import { launchPhone, signIn } from '../support/syncPhone';
+import { HOUR_MS, launchPhone, signIn } from '../support/syncPhone';
 
-const HOUR_MS = 3_600_000;
 const MAX_LATENCY_MS = 400;
 /** One in this many requests is lost, and as many responses. */
 const LOSS_INTERVAL = 8;
@@ -27,7 +26,7 @@ export async function createSimulatedPhone(server, getRandomInteger) {
     const process = { hasCrashed: false };
 
     /** Runs before each SQL statement, request and response. */
-    function takeStep() {
+    function crashIfDue() {
       if (!process.hasCrashed && phone.stepsUntilCrash-- <= 0) {
         phone.stepsUntilCrash = Infinity;
         process.hasCrashed = true;
@@ -38,7 +37,7 @@ export async function createSimulatedPhone(server, getRandomInteger) {
       if (process.hasCrashed) throw new CrashError();
     }
 
-    async function crossNetwork() {
+    async function simulateTransit() {
       await new Promise((resolve) => setTimeout(resolve, getRandomInteger(MAX_LATENCY_MS)));
       if (phone.isLossy && getRandomInteger(LOSS_INTERVAL) === 0)
         throw new ApiError({ kind: 'timeout' });
@@ -47,11 +46,11 @@ export async function createSimulatedPhone(server, getRandomInteger) {
     const addFaults =
       (sendRequest) =>
       async (...parameters) => {
-        takeStep();
-        await crossNetwork();
+        crashIfDue();
+        await simulateTransit();
         const response = await sendRequest(...parameters);
-        await crossNetwork();
-        takeStep();
+        await simulateTransit();
+        crashIfDue();
         return response;
       };
 
@@ -67,7 +66,7 @@ export async function createSimulatedPhone(server, getRandomInteger) {
     };
     const connection = {
       async query(sql, parameters) {
-        takeStep();
+        crashIfDue();
         return storage.query(sql, parameters);
       },
     };

@@ -23,9 +23,9 @@ async function runRandomSteps(phones, getRandomInteger) {
   for (let step = 0; step < STEP_COUNT; step++) {
     const phone = phones[getRandomInteger(phones.length)];
     await phone.relaunchIfCrashed();
-    const roll = getRandomInteger(10);
-    if (roll === 0) phone.setOnline(!phone.isOnline);
-    else if (roll === 1) phone.stepsUntilCrash = getRandomInteger(40);
+    const actionIndex = getRandomInteger(10);
+    if (actionIndex === 0) phone.setOnline(!phone.isOnline);
+    else if (actionIndex === 1) phone.stepsUntilCrash = getRandomInteger(40);
     else {
       try {
         const { before, after } = await phone.process.database.write((session) =>

@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 
 import { createHttpApi } from './httpApi';
+import { readFailure } from '../../../tests/support/apiFailure';
 
 const PORTAL_PAGE = '<html>Log in to the hotel Wi-Fi</html>';
 
@@ -21,13 +22,6 @@ async function startServer(handleRequest) {
 function startFixedServer(status, body, headers = {}) {
   const text = typeof body === 'string' ? body : JSON.stringify(body);
   return startServer((_, response) => response.writeHead(status, headers).end(text));
-}
-
-function readFailure(request) {
-  return request.then(
-    () => null,
-    (error) => error.failure,
-  );
 }
 
 test("a captive portal's 200 does not acknowledge a push", async () => {
