@@ -97,13 +97,13 @@ async function describeFile(bytes: Uint8Array): Promise<object> {
   }
 }
 
-async function main(): Promise<void> {
+async function printFileDescription(): Promise<void> {
   const [filePath] = process.argv.slice(2);
   if (!filePath) throw new Error('Usage: npm run -s parse:csv -- FILE');
   console.log(JSON.stringify(await describeFile(readFileSync(filePath))));
 }
 
-main().catch((error: Error) => {
+printFileDescription().catch((error: Error) => {
   console.error(error.message);
   process.exitCode = 1;
 });

@@ -41,7 +41,7 @@ export function createFakeServer(): FakeServer {
     return cloudCopy;
   }
 
-  function authenticate(token: string): string {
+  function authenticateToken(token: string): string {
     const userId = userIdByToken.get(token);
     if (!userId) throw new ApiError({ kind: 'unauthorized' });
     return userId;
@@ -82,17 +82,17 @@ export function createFakeServer(): FakeServer {
       return grant;
     },
     async revokeToken(token) {
-      authenticate(token);
+      authenticateToken(token);
       endSessions([token]);
     },
     async deleteUser(token) {
-      const userId = authenticate(token);
+      const userId = authenticateToken(token);
       cloudCopyByUserId.delete(userId);
       for (const [email, id] of userIdByEmail) if (id === userId) userIdByEmail.delete(email);
       endSessions([...userIdByToken.keys()].filter((other) => userIdByToken.get(other) === userId));
     },
     async pushRecords(token, records) {
-      const userId = authenticate(token);
+      const userId = authenticateToken(token);
       if (records.length > MAX_BATCH_SIZE) throw new ApiError({ kind: 'batchTooLarge' });
       const indexes = records.flatMap((record, index) =>
         server.isRecordValid(record) ? [] : [index],
@@ -102,7 +102,7 @@ export function createFakeServer(): FakeServer {
       notifyListeners((other) => userIdByToken.get(other) === userId);
     },
     pullRecords: async (token, since, limit) =>
-      ensureCloudCopy(authenticate(token)).getPage(since, limit),
+      ensureCloudCopy(authenticateToken(token)).getPage(since, limit),
     openLiveSocket(token, listener) {
       tokenByListener.set(listener, token);
       void Promise.resolve().then(() => notifyListeners((other) => other === token));

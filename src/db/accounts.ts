@@ -4,9 +4,8 @@ import { hasAccountRecords } from './accountQueries';
 import { replaceDefaultAccount } from './preferences';
 import { deleteRecord, mergeChanges, requireRecord, restoreRecord, saveRecord } from './records';
 import { accounts } from './schema';
-import type { WriteSession } from './session';
+import { getToday, type Session, type WriteSession } from './session';
 import { createValuation } from './valuations';
-import { toLocalDate } from '../domain/dates';
 import type { MinorUnits } from '../domain/money';
 import { type Account, type AccountData, isLiabilityKind } from '../domain/records';
 import { ValidationError } from '../domain/validationError';
@@ -20,22 +19,27 @@ export interface AccountInput extends Pick<AccountData, 'name' | 'kind' | 'curre
 
 export type AccountChanges = Partial<Omit<AccountData, 'status' | 'createdAt'>>;
 
+/** Returns the sortOrder that puts a new account after every stored one. */
+export async function getNextSortOrder(session: Session): Promise<number> {
+  const [last] = await session.orm.select({ sortOrder: max(accounts.sortOrder) }).from(accounts);
+  return (last?.sortOrder ?? -1) + 1;
+}
+
 export async function createAccount(
   session: WriteSession,
   { name, kind, currency, openingBalance = 0, marketValue = null }: AccountInput,
 ): Promise<Account> {
-  const [last] = await session.orm.select({ sortOrder: max(accounts.sortOrder) }).from(accounts);
   const account = await saveRecord(session, 'account', session.createId(), {
     name,
     kind,
     currency,
     openingBalance,
     status: 'active',
-    sortOrder: (last?.sortOrder ?? -1) + 1,
+    sortOrder: await getNextSortOrder(session),
     createdAt: session.createTimestamp(),
   });
   if (marketValue !== null) {
-    const date = toLocalDate(session.getNow());
+    const date = getToday(session);
     await createValuation(session, { accountId: account.id, value: marketValue, date });
   }
   return account;

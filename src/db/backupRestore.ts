@@ -7,12 +7,11 @@ import { isAmongIds, listRecords } from './records';
 import { RECORD_TABLES, RECORD_TYPES } from './recordTables';
 import { reviseRecords, setRecordsDeleted, writeRecords } from './recordWrites';
 import { transactions } from './schema';
-import type { WriteSession } from './session';
+import { getToday, type WriteSession } from './session';
 import { type RecordSection, RECORDS_PER_SECTION } from '../domain/backup/format';
 import type { ValidatedBackup } from '../domain/backup/inspect';
 import { readBackup } from '../domain/backup/reader';
 import { createSubtaskControl, reportProgress, type TaskControl } from '../domain/chunks';
-import { toLocalDate } from '../domain/dates';
 import type { RecordMetadata, RecordType, SyncRecord } from '../domain/records';
 
 /** The share of the progress bar for writing the file's records; deleting the others takes the rest. */
@@ -102,6 +101,6 @@ export async function restoreBackup(
     }
   }
 
-  await reconcileOccurrences(session, toLocalDate(session.getNow()));
+  await reconcileOccurrences(session, getToday(session));
   await recordBackupDate(session, backup.date);
 }

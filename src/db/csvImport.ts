@@ -1,6 +1,5 @@
-import { max } from 'drizzle-orm';
-
 import { hasAccountRecords } from './accountQueries';
+import { getNextSortOrder } from './accounts';
 import { getCategoryUsage } from './categories';
 import { defineMetadataEntry } from './metadata';
 import {
@@ -11,7 +10,7 @@ import {
   saveRecord,
 } from './records';
 import { type RecordInput, setRecordsDeleted, writeRecords } from './recordWrites';
-import { accounts, transactions, valuations } from './schema';
+import { transactions, valuations } from './schema';
 import type { WriteSession } from './session';
 import { DEFAULT_CATEGORIES } from '../domain/categories';
 import { CHUNK_ITEM_COUNT, reportProgress, type TaskControl } from '../domain/chunks';
@@ -55,7 +54,7 @@ export const lastImportEntry = defineMetadataEntry<ImportSummary>('lastImport');
 const undoLogEntry = defineMetadataEntry<UndoLog>('lastImportUndoLog');
 
 async function createAccounts(session: WriteSession, changes: AccountChange[]): Promise<void> {
-  const [last] = await session.orm.select({ sortOrder: max(accounts.sortOrder) }).from(accounts);
+  const firstSortOrder = await getNextSortOrder(session);
   const now = session.createTimestamp();
   const records = changes.map(
     ({ account, openingBalanceChange, firstDate }, index): RecordInput => {
@@ -70,7 +69,7 @@ async function createAccounts(session: WriteSession, changes: AccountChange[]): 
           currency,
           openingBalance: openingBalanceChange,
           status: 'active',
-          sortOrder: (last?.sortOrder ?? -1) + 1 + index,
+          sortOrder: firstSortOrder + index,
           // The opening balance dates from the first row, so the next statement adds to the balance.
           createdAt: firstDate ? toDate(firstDate).toISOString() : now,
         },

@@ -1,9 +1,8 @@
 import { createRecurringRule, deleteRecurringRule } from './recurringRules';
-import type { WriteSession } from './session';
+import { getToday, type WriteSession } from './session';
 import { createTransaction, deleteTransaction } from './transactions';
 import type { TemplateInput } from './transactionTemplates';
 import { MAX_NOTE_LENGTH } from '../constants/limits';
-import { toLocalDate } from '../domain/dates';
 import type { CompleteDraft } from '../domain/drafts';
 import type { RecurringRule } from '../domain/records';
 import { getOccurrenceId, listDueDates } from '../domain/recurrence';
@@ -34,7 +33,7 @@ function toTemplateInput(draft: CompleteDraft): TemplateInput {
 }
 
 function listOccurrenceIds(session: WriteSession, rule: RecurringRule): string[] {
-  const dueDates = listDueDates(rule, toLocalDate(session.getNow()));
+  const dueDates = listDueDates(rule, getToday(session));
   return dueDates.map((date) => getOccurrenceId(rule.id, date));
 }
 

@@ -5,10 +5,10 @@ import { mergeChanges, requireRecord, saveRecord } from './records';
 import { getRecordColumns } from './recordTables';
 import { writeRecords } from './recordWrites';
 import { recurringRules } from './schema';
-import type { Session, WriteSession } from './session';
+import { getToday, type Session, type WriteSession } from './session';
 import { resolveTemplate, type TemplateInput } from './transactionTemplates';
 import { MAX_CATCH_UP_COUNT } from '../constants/limits';
-import { type LocalDate, shiftDays, toLocalDate } from '../domain/dates';
+import { type LocalDate, shiftDays } from '../domain/dates';
 import type { RecurringRule, RecurringRuleData } from '../domain/records';
 import { listDueDates } from '../domain/recurrence';
 import { ValidationError } from '../domain/validationError';
@@ -16,10 +16,6 @@ import { ValidationError } from '../domain/validationError';
 export type RecurringRuleInput = TemplateInput & Pick<RecurringRuleData, 'frequency' | 'startDate'>;
 
 export type RecurringRuleChanges = Partial<RecurringRuleInput>;
-
-function getToday(session: WriteSession): LocalDate {
-  return toLocalDate(session.getNow());
-}
 
 async function saveRule(
   session: WriteSession,

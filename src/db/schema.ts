@@ -15,7 +15,7 @@ import {
 // A pull can deliver a transaction before its account, so no table has a foreign key.
 
 /** dirty awaits a push; rejected was refused by the server and awaits its next write. */
-export const SYNC_STATES = ['clean', 'dirty', 'rejected'] as const;
+const SYNC_STATES = ['clean', 'dirty', 'rejected'] as const;
 export type SyncState = (typeof SYNC_STATES)[number];
 
 const IS_NOT_DELETED = sql`deleted_at is null`;

@@ -3,7 +3,7 @@ import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
 import type { SqliteConnection } from './connection';
 import type { Currency } from '../domain/currencies';
-import type { Timestamp } from '../domain/dates';
+import { type LocalDate, type Timestamp, toLocalDate } from '../domain/dates';
 
 /** Exclusive use of the connection, valid until the callback that received it settles. */
 export interface Session {
@@ -22,6 +22,10 @@ export interface WriteContext {
 export interface WriteSession extends Session, WriteContext {
   /** Set when a record becomes dirty; subscribers receive it after the commit. */
   hasLocalChanges: boolean;
+}
+
+export function getToday(session: WriteSession): LocalDate {
+  return toLocalDate(session.getNow());
 }
 
 /**

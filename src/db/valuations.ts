@@ -2,14 +2,7 @@ import { and, eq, isNull } from 'drizzle-orm';
 
 import { isUndeletedAccount } from './accountQueries';
 import { createPage, isAfterCursor, orderNewestFirst, type Page, type PageOptions } from './paging';
-import {
-  deleteRecord,
-  findUndeletedRecord,
-  mergeChanges,
-  requireRecord,
-  restoreRecord,
-  saveRecord,
-} from './records';
+import { deleteRecord, mergeChanges, requireRecord, restoreRecord, saveRecord } from './records';
 import { getRecordColumns } from './recordTables';
 import { valuations } from './schema';
 import type { Session, WriteSession } from './session';
@@ -56,10 +49,6 @@ export function deleteValuation(session: WriteSession, id: string): Promise<void
 
 export function restoreValuation(session: WriteSession, id: string): Promise<void> {
   return restoreRecord(session, 'valuation', id);
-}
-
-export function getValuation(session: Session, id: string): Promise<Valuation | null> {
-  return findUndeletedRecord(session, 'valuation', id);
 }
 
 /** Returns a page of valuations, newest first. */

@@ -7,7 +7,7 @@ const euroAccount = buildAccount({ name: 'Euro', currency: 'EUR' });
 const archivedAccount = buildAccount({ status: 'archived' });
 const { food } = DEFAULT_CATEGORIES;
 
-function resolve(parsed, changes = {}, rates: Record<string, number> = { EUR: 0.92 }) {
+function resolveTestDraft(parsed, changes = {}, rates: Record<string, number> = { EUR: 0.92 }) {
   return resolveDraft(buildParsedDraft({ accountId: card.id, ...parsed }), changes, {
     accountById: new Map([card, euroAccount, archivedAccount].map((item) => [item.id, item])),
     categoryById: new Map([[food.id, food]]),
@@ -20,7 +20,7 @@ describe('a foreign amount', () => {
   const dinner = { amount: '40', currency: 'EUR', isCurrencyNamed: true };
 
   test('is converted to the currency of the account', () => {
-    expect(resolve(dinner)).toMatchObject({
+    expect(resolveTestDraft(dinner)).toMatchObject({
       amount: 4348,
       currency: 'USD',
       statedAmount: 4000,
@@ -29,14 +29,14 @@ describe('a foreign amount', () => {
   });
 
   test('is incomplete with no rate', () => {
-    const draft = resolve(dinner, {}, {});
+    const draft = resolveTestDraft(dinner, {}, {});
 
     expect(draft.amount).toBeNull();
     expect(isDraftComplete(draft)).toBe(false);
   });
 
   test('takes the amount charged over the conversion', () => {
-    const draft = resolve(dinner, { chargedAmount: { amount: 4410, currency: 'USD' } });
+    const draft = resolveTestDraft(dinner, { chargedAmount: { amount: 4410, currency: 'USD' } });
 
     expect(draft.amount).toBe(4410);
   });
@@ -44,7 +44,7 @@ describe('a foreign amount', () => {
   test('needs no conversion after a change to an account in its currency', () => {
     const chargedAmount = { amount: 4410, currency: 'USD' };
 
-    const draft = resolve(dinner, { chargedAmount, accountId: euroAccount.id });
+    const draft = resolveTestDraft(dinner, { chargedAmount, accountId: euroAccount.id });
 
     expect(draft).toMatchObject({ amount: 4000, currency: 'EUR' });
   });
@@ -54,52 +54,55 @@ describe('a transfer', () => {
   const transfer = { type: 'transfer', amount: '100', toAccountId: euroAccount.id };
 
   test('between currencies is prefilled at the rate', () => {
-    expect(resolve(transfer)).toMatchObject({ amount: 10000, toAmount: 9200 });
+    expect(resolveTestDraft(transfer)).toMatchObject({ amount: 10000, toAmount: 9200 });
   });
 
   test('stated in the currency of its destination arrives exactly', () => {
-    const draft = resolve({ ...transfer, currency: 'EUR', isCurrencyNamed: true });
+    const draft = resolveTestDraft({ ...transfer, currency: 'EUR', isCurrencyNamed: true });
 
     expect(draft).toMatchObject({ amount: 10870, toAmount: 10000 });
   });
 
   test('between currencies is incomplete with no rate', () => {
-    expect(isDraftComplete(resolve(transfer, {}, {}))).toBe(false);
+    expect(isDraftComplete(resolveTestDraft(transfer, {}, {}))).toBe(false);
   });
 
   test('to its own source account is incomplete', () => {
-    expect(isDraftComplete(resolve(transfer, { toAccountId: card.id }))).toBe(false);
+    expect(isDraftComplete(resolveTestDraft(transfer, { toAccountId: card.id }))).toBe(false);
   });
 });
 
 test('a bare amount follows the currency of the chosen account', () => {
-  const draft = resolve({ amount: '15' }, { accountId: euroAccount.id });
+  const draft = resolveTestDraft({ amount: '15' }, { accountId: euroAccount.id });
 
   expect(draft).toMatchObject({ amount: 1500, currency: 'EUR' });
 });
 
 test('a named currency is converted after a change to an account in another one', () => {
-  const draft = resolve({ amount: '100', isCurrencyNamed: true }, { accountId: euroAccount.id });
+  const draft = resolveTestDraft(
+    { amount: '100', isCurrencyNamed: true },
+    { accountId: euroAccount.id },
+  );
 
   expect(draft).toMatchObject({ amount: 9200, currency: 'EUR', statedCurrency: 'USD' });
 });
 
 test.each([null, '0.001', '1000000000'])('a draft with amount %p is incomplete', (amount) => {
-  expect(isDraftComplete(resolve({ amount }))).toBe(false);
+  expect(isDraftComplete(resolveTestDraft({ amount }))).toBe(false);
 });
 
 test('a chosen account that has since been archived gives way to the parsed one', () => {
-  expect(resolve({}, { accountId: archivedAccount.id }).account).toBe(card);
+  expect(resolveTestDraft({}, { accountId: archivedAccount.id }).account).toBe(card);
 });
 
 test('a change of type replaces a category of the other type', () => {
-  const draft = resolve({}, { categoryId: food.id, type: 'income' });
+  const draft = resolveTestDraft({}, { categoryId: food.id, type: 'income' });
 
   expect(draft.categoryId).toBe(DEFAULT_CATEGORIES.otherIncome.id);
 });
 
 test('a field that the user has set is no longer doubtful', () => {
-  const draft = resolve({ doubtfulFields: ['category', 'date'] }, { categoryId: food.id });
+  const draft = resolveTestDraft({ doubtfulFields: ['category', 'date'] }, { categoryId: food.id });
 
   expect(draft.doubtfulFields).toEqual(['date']);
 });

@@ -56,12 +56,12 @@ export function annualizeCashFlows(
   if (monthCount === 0) return { monthCount, spending: null, saving: null, loanPayments: 0 };
 
   const { income, expense, transfer } = convertTotals(flows, currency, rateTables);
-  const annualize = (amount: MinorUnits): MinorUnits =>
+  const annualizeAmount = (amount: MinorUnits): MinorUnits =>
     Big(amount).times(MONTHS_PER_YEAR).div(monthCount).round(0, Big.roundHalfUp).toNumber();
   return {
     monthCount,
-    spending: expense > 0 ? annualize(expense) : null,
-    saving: expense > 0 && income > 0 ? annualize(income - expense - transfer) : null,
-    loanPayments: annualize(transfer),
+    spending: expense > 0 ? annualizeAmount(expense) : null,
+    saving: expense > 0 && income > 0 ? annualizeAmount(income - expense - transfer) : null,
+    loanPayments: annualizeAmount(transfer),
   };
 }

@@ -74,8 +74,8 @@ const balanceSchema = createIntegerSchema({
 });
 
 export const accountNameSchema = createNameSchema(MAX_ACCOUNT_NAME_LENGTH);
-export const categoryNameSchema = createNameSchema(MAX_CATEGORY_NAME_LENGTH);
-export const keywordSchema = createNameSchema(MAX_KEYWORD_LENGTH);
+const categoryNameSchema = createNameSchema(MAX_CATEGORY_NAME_LENGTH);
+const keywordSchema = createNameSchema(MAX_KEYWORD_LENGTH);
 export const noteSchema = createTextSchema(MAX_NOTE_LENGTH);
 
 const accountSchema = z

@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 
+import { useCancelableTask } from './useCancelableTask';
 import { RATE_TABLES_QUERY_KEY } from './useLedger';
 import { useTrackFeature } from './useTrackFeature';
 import { MAX_BACKUP_BYTE_COUNT } from '../constants/limits';
@@ -43,31 +44,30 @@ export function useBackup(): BackupFlow {
   const today = useToday();
   const trackFeature = useTrackFeature();
   const [state, setState] = useState<BackupState>(IDLE_STATE);
-  const runningTask = useRef<AbortController | null>(null);
-  useEffect(() => () => runningTask.current?.abort(), []);
+  const { runTask, cancelTask } = useCancelableTask();
 
-  /** Runs one task at a time. Its progress shows from the first report; operation returns the next state. */
-  async function runTask(
+  /** Progress shows from operation's first report. operation returns the next state. */
+  function runStep(
     task: BackupTask,
     operation: (control: TaskControl) => Promise<BackupState>,
   ): Promise<void> {
-    if (runningTask.current) return;
-    runningTask.current = new AbortController();
     const onProgress = (fraction: number): void => setState({ step: 'running', task, fraction });
-    try {
-      setState(await operation({ signal: runningTask.current.signal, onProgress }));
-    } catch (error) {
-      if (error instanceof TaskCanceledError) setState(IDLE_STATE);
-      else setState({ step: 'idle', error: error instanceof BackupError ? error.code : 'failed' });
-    }
-    runningTask.current = null;
+    return runTask(async (signal) => {
+      try {
+        setState(await operation({ signal, onProgress }));
+      } catch (error) {
+        if (error instanceof TaskCanceledError) setState(IDLE_STATE);
+        else
+          setState({ step: 'idle', error: error instanceof BackupError ? error.code : 'failed' });
+      }
+    });
   }
 
   return {
     state,
 
     createBackup: () =>
-      runTask('exporting', async (control) => {
+      runStep('exporting', async (control) => {
         await files.shareFile({
           name: `emberlog-backup-${today}.jsonl`,
           mimeType: 'application/octet-stream',
@@ -82,7 +82,7 @@ export function useBackup(): BackupFlow {
       }),
 
     pickBackup: () =>
-      runTask('inspecting', async (control) => {
+      runStep('inspecting', async (control) => {
         const file = await files.pickFile();
         if (!file) return IDLE_STATE;
         if (file.byteCount > MAX_BACKUP_BYTE_COUNT) throw new BackupError('tooLarge');
@@ -91,7 +91,7 @@ export function useBackup(): BackupFlow {
       }),
 
     applyBackup: (backup) =>
-      runTask('restoring', async (control) => {
+      runStep('restoring', async (control) => {
         await database.write((session) => restoreBackup(session, backup, control));
         await queryClient.invalidateQueries({ queryKey: RATE_TABLES_QUERY_KEY });
         trackFeature('restore');
@@ -101,8 +101,8 @@ export function useBackup(): BackupFlow {
       }),
 
     cancelStep() {
-      if (runningTask.current) runningTask.current.abort();
-      else setState(IDLE_STATE);
+      const wasRunning = cancelTask();
+      if (!wasRunning) setState(IDLE_STATE);
     },
   };
 }

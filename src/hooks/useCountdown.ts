@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-/** Counts from mount, by the clock: timers stop while the user is in their mail app. */
+/** Counts down from mount by the system clock, since timers pause in the background. */
 export function useCountdown(durationSeconds: number): number {
   const [remainingSeconds, setRemainingSeconds] = useState(durationSeconds);
   useEffect(() => {

@@ -9,7 +9,7 @@ import { getCategoryName } from '../i18n/categoryName';
 import { showToast } from '../stores/toast';
 
 /** Writes every transaction to a CSV file and opens the share sheet. A failure shows a message. */
-export function useExportCsv(): UseMutationResult<void, Error, void> {
+export function useCsvExport(): UseMutationResult<void, Error, void> {
   const { t } = useI18n();
   const { files } = useServices();
   const database = useDatabase();

@@ -1,6 +1,6 @@
 import Trash from 'lucide-react-native/icons/trash-2';
 
-import { useExportCsv } from './useCsvExport';
+import { useCsvExport } from './useCsvExport';
 import { useI18n } from '../contexts/i18n';
 import { showDialog } from '../stores/dialog';
 
@@ -10,10 +10,10 @@ interface EraseRequest {
   confirmLabel: string;
 }
 
-/** Returns the function that asks before data is erased for good, and offers an export first. */
+/** Returns the function that asks before a permanent erase, and offers an export first. */
 export function useEraseConfirmation(): (request: EraseRequest) => Promise<boolean> {
   const { t } = useI18n();
-  const csvExport = useExportCsv();
+  const csvExport = useCsvExport();
   return async ({ title, message, confirmLabel }) => {
     for (;;) {
       const actionId = await showDialog({

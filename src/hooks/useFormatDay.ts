@@ -1,6 +1,6 @@
 import { useI18n } from '../contexts/i18n';
 import { useToday } from '../contexts/today';
-import { type LocalDate, shiftDays } from '../domain/dates';
+import { getYear, type LocalDate, shiftDays } from '../domain/dates';
 
 type DayLength = 'short' | 'long';
 
@@ -16,7 +16,7 @@ export function useFormatDay(): (date: LocalDate, length?: DayLength) => string 
   return (date, length = 'short') => {
     if (date === today) return t('common.today');
     if (date === shiftDays(today, -1)) return t('common.yesterday');
-    const isThisYear = date.slice(0, 4) === today.slice(0, 4);
+    const isThisYear = getYear(date) === getYear(today);
     return formatDate(date, DATE_STYLES[length][isThisYear ? 'thisYear' : 'otherYear']);
   };
 }

@@ -53,22 +53,22 @@ function listCategoryNames({ id, name }: Category): string[] {
 
 /** Keeps its last result, so that a change of options repeats only the stages that it affects. */
 function createFileReader(file: PickedFile): FileReader {
-  let last: (ImportOptions & Omit<ImportAnalysis, 'plan'>) | undefined;
+  let previous: (ImportOptions & Omit<ImportAnalysis, 'plan'>) | undefined;
   return async (options, control) => {
     if (file.byteCount > MAX_IMPORT_BYTE_COUNT) throw new FileRefusedError('fileTooLarge');
     const table =
-      last?.tableOptions === options.tableOptions
-        ? last.table
+      previous?.tableOptions === options.tableOptions
+        ? previous.table
         : await readTable(
             await file.readBytes(),
             options.tableOptions,
             createSubtaskControl(control, 0, 0.25),
           );
     const reading =
-      last?.table === table && last.overrides === options.overrides
-        ? last.reading
+      previous?.table === table && previous.overrides === options.overrides
+        ? previous.reading
         : await interpretTable(table, options.overrides, createSubtaskControl(control, 0.25, 1));
-    last = { ...options, table, reading };
+    previous = { ...options, table, reading };
     return { table, reading };
   };
 }

@@ -6,7 +6,7 @@ import type { Session } from '../db/session';
 
 /**
  * Reads once, when the component mounts. An editor starts from this, since a cached record could be
- * outdated and a live one could vanish under the user's hands.
+ * outdated and a live one could be deleted during the edit.
  */
 export function useLedgerSnapshot<Data>(
   read: (session: Session) => Promise<Data>,

@@ -4,7 +4,7 @@ import { useRef } from 'react';
 import { LEDGER_QUERY_KEY } from './useLedger';
 
 interface SessionAction<Input> {
-  start(input: Input): void;
+  startAction(input: Input): void;
   isPending: boolean;
 }
 
@@ -25,10 +25,10 @@ export function useSessionAction<Input = void>(
     },
   });
 
-  function start(input: Input): void {
+  function startAction(input: Input): void {
     if (isRunning.current) return;
     isRunning.current = true;
     mutate(input);
   }
-  return { start, isPending };
+  return { startAction, isPending };
 }

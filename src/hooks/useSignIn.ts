@@ -10,7 +10,7 @@ import { playSuccessHaptic } from '../services/haptics';
 import { useSession } from '../stores/session';
 import { updateSettings } from '../stores/settings';
 
-/** Loose on purpose: the server decides what an address is. */
+/** Catches only obvious typos; the server validates the address. */
 const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+\.[^\s@]+$/;
 
 export type SignInFailure = ApiFailure | { kind: 'deviceError' };
@@ -32,7 +32,7 @@ export interface SignInForm {
   returnToEmail(): void;
 }
 
-/** The email and code steps. Until the session changes, the user keeps every record and their state. */
+/** The email and code steps. No local record changes until manager.signIn runs. */
 export function useSignIn(): SignInForm {
   const { language } = useI18n();
   const { api } = useServices();
@@ -91,8 +91,8 @@ export function useSignIn(): SignInForm {
     isVerifying: verification.isPending,
     setEmailText,
     clearFailure,
-    sendCode: () => sending.start(),
-    verifyCode: verification.start,
+    sendCode: () => sending.startAction(),
+    verifyCode: verification.startAction,
     returnToEmail,
   };
 }

@@ -5,7 +5,7 @@ import type { LocalDate } from '../domain/dates';
 import { getDecimalSeparator } from '../domain/languages';
 import { type MinorUnits, toMajorUnits } from '../domain/money';
 
-export const AMOUNT_MASK = '••••';
+const AMOUNT_MASK = '••••';
 
 const DATE_STYLES = {
   /** Wednesday, January 13 */

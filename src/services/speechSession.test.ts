@@ -18,12 +18,12 @@ jest.mock('expo-speech-recognition', () => ({
   },
 }));
 
-function emit(name, payload = {}) {
+function emitNativeEvent(name, payload = {}) {
   mockEmitter.emit(`native-${name}`, payload);
 }
 
 function emitResult(transcript, isFinal) {
-  emit('result', { isFinal, results: transcript === null ? [] : [{ transcript }] });
+  emitNativeEvent('result', { isFinal, results: transcript === null ? [] : [{ transcript }] });
 }
 
 function requestSession() {
@@ -33,7 +33,7 @@ function requestSession() {
 
 function startSession() {
   const result = requestSession();
-  emit('start');
+  emitNativeEvent('start');
   return result;
 }
 
@@ -57,7 +57,7 @@ test('final results are concatenated, and an empty last one is ignored', () => {
   emitResult('Lunch 15', true);
   emitResult(' taxi 30', true);
   emitResult(null, true);
-  emit('end');
+  emitNativeEvent('end');
 
   expect(listener.onEnd.mock.calls).toEqual([['Lunch 15 taxi 30', null]]);
 });
@@ -81,8 +81,8 @@ test('a stop that ends in a client error still gives the last interim transcript
   emitResult('taxi 30', false);
 
   session.stop();
-  emit('error', { error: 'client' });
-  emit('end');
+  emitNativeEvent('error', { error: 'client' });
+  emitNativeEvent('end');
 
   expect(listener.onEnd.mock.calls).toEqual([['Lunch 15 taxi 30', null]]);
 });
@@ -97,7 +97,7 @@ test.each([
 ])('error %s with no end event finishes the session as %s', (error, failure) => {
   const { listener } = requestSession();
 
-  emit('error', { error });
+  emitNativeEvent('error', { error });
 
   expect(listener.onEnd.mock.calls).toEqual([['', failure]]);
 });
@@ -107,8 +107,8 @@ test('an aborted session reports nothing', () => {
   emitResult('Lunch', false);
 
   session.abort();
-  emit('error', { error: 'aborted' });
-  emit('end');
+  emitNativeEvent('error', { error: 'aborted' });
+  emitNativeEvent('end');
 
   expect(recognition.abort).toHaveBeenCalledTimes(1);
   expect(listener.onEnd).not.toHaveBeenCalled();
@@ -118,8 +118,8 @@ test('late events of an aborted session do not end the next one', () => {
   startSession().session.abort();
   const { listener } = requestSession();
 
-  emit('error', { error: 'aborted' });
-  emit('end');
+  emitNativeEvent('error', { error: 'aborted' });
+  emitNativeEvent('end');
 
   expect(listener.onEnd).not.toHaveBeenCalled();
 });
@@ -129,7 +129,7 @@ test('a stop before the native start is sent after it', () => {
 
   session.stop();
   expect(recognition.stop).not.toHaveBeenCalled();
-  emit('start');
+  emitNativeEvent('start');
 
   expect(recognition.stop).toHaveBeenCalledTimes(1);
 });
@@ -152,7 +152,7 @@ test.each([
 ])('volume %d becomes level %d', (value, level) => {
   const { listener } = startSession();
 
-  emit('volumechange', { value });
+  emitNativeEvent('volumechange', { value });
 
   expect(listener.onVolume).toHaveBeenCalledWith(level);
 });

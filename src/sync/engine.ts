@@ -63,14 +63,14 @@ export function startSyncEngine(options: SyncEngineOptions): SyncEngine {
     if (!signal.aborted) onStatusChange(status);
   }
 
-  function stop(): void {
+  function stopEngine(): void {
     reportStatus({ phase: 'stopped' });
     lifetime.abort();
   }
 
   function onUnauthorized(): void {
     if (signal.aborted) return;
-    stop();
+    stopEngine();
     options.onUnauthorized();
   }
 
@@ -112,6 +112,6 @@ export function startSyncEngine(options: SyncEngineOptions): SyncEngine {
       reopenSocket();
       requestRun();
     },
-    stop,
+    stop: stopEngine,
   };
 }

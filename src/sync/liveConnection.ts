@@ -20,13 +20,13 @@ export function openLiveConnection(options: LiveConnectionOptions): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
   let failureCount = 0;
 
-  function disconnect(): void {
+  function disconnectSocket(): void {
     clearTimeout(timer);
     closeSocket?.();
   }
 
-  function connect(): void {
-    disconnect();
+  function connectSocket(): void {
+    disconnectSocket();
     if (signal.aborted) return;
     let hasReceivedMessage = false;
     closeSocket = api.openLiveSocket(token, {
@@ -37,13 +37,13 @@ export function openLiveConnection(options: LiveConnectionOptions): () => void {
       },
       onClose(reason) {
         if (reason === 'unauthorized') return onUnauthorized();
-        timer = setTimeout(connect, calculateBackoffMs(++failureCount));
+        timer = setTimeout(connectSocket, calculateBackoffMs(++failureCount));
         if (hasReceivedMessage) onSyncNeeded();
       },
     });
   }
 
-  signal.addEventListener('abort', disconnect);
-  connect();
-  return connect;
+  signal.addEventListener('abort', disconnectSocket);
+  connectSocket();
+  return connectSocket;
 }

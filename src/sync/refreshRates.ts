@@ -1,7 +1,7 @@
 import type { Database } from '../db/database';
 import { findMissingRateMonth, rateHistoryFetchDate, ratesFetchDate } from '../db/rateStatus';
 import { saveRateTables } from '../db/rateTables';
-import type { LocalDate } from '../domain/dates';
+import { getYear, type LocalDate } from '../domain/dates';
 import type { Api } from '../services/api/types';
 
 async function refreshLatestRates(database: Database, api: Api, today: LocalDate): Promise<void> {
@@ -17,7 +17,7 @@ async function refreshRateHistory(database: Database, api: Api, today: LocalDate
   if ((await database.read(rateHistoryFetchDate.get)) === today) return;
   const missingMonth = await database.read((session) => findMissingRateMonth(session, today));
   if (missingMonth === null) return;
-  const tables = await api.getRateHistory(Number(missingMonth.slice(0, 4)));
+  const tables = await api.getRateHistory(getYear(missingMonth));
   await database.write(async (session) => {
     await saveRateTables(session, tables);
     await rateHistoryFetchDate.set(session, today);

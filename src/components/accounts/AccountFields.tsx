@@ -1,11 +1,12 @@
 import CircleDollarSign from 'lucide-react-native/icons/circle-dollar-sign';
 import Flag from 'lucide-react-native/icons/flag';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
 import { useI18n } from '../../contexts/i18n';
 import { type AccountFormValues, changeCurrency } from '../../domain/accountForm';
 import { ACCOUNT_KINDS, isLiabilityKind } from '../../domain/records';
+import { useSheets } from '../../hooks/useSheets';
 import { AmountSheet } from '../pickers/AmountSheet';
 import { CurrencySheet } from '../pickers/CurrencySheet';
 import { Card } from '../ui/Card';
@@ -13,7 +14,7 @@ import { FieldRow } from '../ui/FieldRow';
 import { OptionSheet } from '../ui/OptionSheet';
 import { ACCOUNT_KIND_APPEARANCE } from '../ui/recordAppearance';
 
-type Picker = 'kind' | 'currency' | 'openingBalance' | 'marketValue';
+type SheetName = 'kind' | 'currency' | 'openingBalance' | 'marketValue';
 
 interface AccountFieldsProps {
   values: AccountFormValues;
@@ -23,11 +24,7 @@ interface AccountFieldsProps {
 
 export function AccountFields({ values, isLocked, onChange }: AccountFieldsProps): ReactNode {
   const { t, formatMoney } = useI18n();
-  const [picker, setPicker] = useState<Picker | null>(null);
-  const getSheetProps = (name: Picker) => ({
-    isOpen: picker === name,
-    onClose: () => setPicker(null),
-  });
+  const { openSheet, getSheetProps } = useSheets<SheetName>();
 
   const { kind, currency, openingBalance, marketValue } = values;
   const formatAmount = (amount: number): string => formatMoney(amount, currency);
@@ -44,21 +41,21 @@ export function AccountFields({ values, isLocked, onChange }: AccountFieldsProps
         {...ACCOUNT_KIND_APPEARANCE[kind]}
         title={t('accounts.editor.kind')}
         value={t(`common.accountKinds.${kind}`)}
-        onPress={() => setPicker('kind')}
+        onPress={() => openSheet('kind')}
       />
       <FieldRow
         icon={CircleDollarSign}
         color="income"
         title={t('common.fields.currency')}
         value={currency}
-        onPress={isLocked ? undefined : () => setPicker('currency')}
+        onPress={isLocked ? undefined : () => openSheet('currency')}
       />
       <FieldRow
         icon={Flag}
         color="blue"
         title={openingLabel}
         value={formatAmount(openingBalance)}
-        onPress={() => setPicker('openingBalance')}
+        onPress={() => openSheet('openingBalance')}
       />
       {kind === 'investment' && (
         <FieldRow
@@ -66,7 +63,7 @@ export function AccountFields({ values, isLocked, onChange }: AccountFieldsProps
           color="orange"
           title={t('accounts.detail.marketValue')}
           value={marketValue === null ? t('accounts.editor.notSet') : formatAmount(marketValue)}
-          onPress={() => setPicker('marketValue')}
+          onPress={() => openSheet('marketValue')}
         />
       )}
 

@@ -83,7 +83,7 @@ export function DeleteAllDataRow(): ReactNode {
       trailing={
         isDeleting && <ActivityIndicator aria-label={t('common.loading')} color={colors.error} />
       }
-      onPress={() => deletion.start()}
+      onPress={() => deletion.startAction()}
     />
   );
 }

@@ -58,7 +58,7 @@ export function SignOutRow(): ReactNode {
       color="secondaryText"
       title={t('auth.signOut.row')}
       hasChevron={false}
-      onPress={() => signOut.start()}
+      onPress={() => signOut.startAction()}
     />
   );
 }

@@ -2,7 +2,7 @@ import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Coins from 'lucide-react-native/icons/coins';
 import Wallet from 'lucide-react-native/icons/wallet';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
 import { NoteRow } from './NoteRow';
 import { useI18n } from '../../contexts/i18n';
@@ -10,6 +10,7 @@ import { useReferenceData } from '../../contexts/referenceData';
 import { getFallbackCategoryId } from '../../domain/categories';
 import type { ResolvedTransactionForm, TransactionFormValues } from '../../domain/transactionForm';
 import { useFormatDay } from '../../hooks/useFormatDay';
+import { useSheets } from '../../hooks/useSheets';
 import { AccountSheet } from '../pickers/AccountSheet';
 import { AmountSheet } from '../pickers/AmountSheet';
 import { CategorySheet } from '../pickers/CategorySheet';
@@ -18,7 +19,7 @@ import { Card } from '../ui/Card';
 import { FieldRow } from '../ui/FieldRow';
 import { getCategoryColor } from '../ui/recordAppearance';
 
-type Picker = 'category' | 'account' | 'toAccount' | 'toAmount' | 'date';
+type SheetName = 'category' | 'account' | 'toAccount' | 'toAmount' | 'date';
 
 interface TransactionFieldsProps {
   values: TransactionFormValues;
@@ -40,11 +41,7 @@ export function TransactionFields({
   const { t, formatMoney } = useI18n();
   const { accountById, categoryById } = useReferenceData();
   const formatDay = useFormatDay();
-  const [picker, setPicker] = useState<Picker | null>(null);
-  const getSheetProps = (name: Picker) => ({
-    isOpen: picker === name,
-    onClose: () => setPicker(null),
-  });
+  const { openSheet, getSheetProps } = useSheets<SheetName>();
 
   const isTransfer = values.type === 'transfer';
   const categoryType = values.type === 'income' ? 'income' : 'expense';
@@ -73,7 +70,7 @@ export function TransactionFields({
           color={getCategoryColor(category)}
           title={t('common.fields.category')}
           value={category.name}
-          onPress={() => setPicker('category')}
+          onPress={() => openSheet('category')}
         />
       )}
       <FieldRow
@@ -81,7 +78,7 @@ export function TransactionFields({
         title={accountLabel}
         value={getAccountName(values.accountId)}
         error={getError('accountId')}
-        onPress={() => setPicker('account')}
+        onPress={() => openSheet('account')}
       />
       {isTransfer && (
         <FieldRow
@@ -90,7 +87,7 @@ export function TransactionFields({
           title={t('common.fields.toAccount')}
           value={getAccountName(values.toAccountId)}
           error={getError('toAccountId')}
-          onPress={() => setPicker('toAccount')}
+          onPress={() => openSheet('toAccount')}
         />
       )}
       {form.toCurrency && (
@@ -102,7 +99,7 @@ export function TransactionFields({
             form.toAmount === null ? form.toCurrency : formatMoney(form.toAmount, form.toCurrency)
           }
           error={getError('toAmount')}
-          onPress={() => setPicker('toAmount')}
+          onPress={() => openSheet('toAmount')}
         />
       )}
       <FieldRow
@@ -110,7 +107,7 @@ export function TransactionFields({
         color="blue"
         title={dateLabel}
         value={formatDay(values.date)}
-        onPress={() => setPicker('date')}
+        onPress={() => openSheet('date')}
       />
       <NoteRow
         note={values.note}

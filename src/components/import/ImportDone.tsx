@@ -7,7 +7,7 @@ import { describeCounts } from './describeCounts';
 import { useI18n } from '../../contexts/i18n';
 import type { ImportSummary } from '../../db/csvImport';
 import type { AccountBalance } from '../../domain/netWorth';
-import { useImportUndo } from '../../hooks/useImportCommit';
+import { useImportUndo } from '../../hooks/useImportUndo';
 import { useNetWorth } from '../../hooks/useNetWorth';
 import { describeBalance } from '../accounts/balanceText';
 import { Button } from '../ui/Button';

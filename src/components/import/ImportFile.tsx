@@ -60,7 +60,7 @@ export function ImportFile({ file, onPickFile, onCancel, onImported }: ImportFil
       <ImportProgress
         title={t('csv.progress.writing')}
         fraction={commit.progress}
-        onCancel={commit.cancel}
+        onCancel={commit.cancelImport}
       />
     );
   }
@@ -75,7 +75,7 @@ export function ImportFile({ file, onPickFile, onCancel, onImported }: ImportFil
       }
       onChangeDecisions={(changes) => setDecisions({ ...decisions, ...changes })}
       onPickFile={onPickFile}
-      onImport={commit.start}
+      onImport={commit.startImport}
     />
   );
 }

@@ -11,7 +11,7 @@ import { describeCounts } from './describeCounts';
 import { useI18n } from '../../contexts/i18n';
 import { type ImportSummary, lastImportEntry } from '../../db/csvImport';
 import { toLocalDate } from '../../domain/dates';
-import { useImportUndo } from '../../hooks/useImportCommit';
+import { useImportUndo } from '../../hooks/useImportUndo';
 import { useLedgerQuery } from '../../hooks/useLedger';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';

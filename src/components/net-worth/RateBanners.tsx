@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useI18n } from '../../contexts/i18n';
 import { useReferenceData } from '../../contexts/referenceData';
 import { useToday } from '../../contexts/today';
+import { getYear } from '../../domain/dates';
 import type { Account } from '../../domain/records';
 import { useRateStatus, useRequestRates } from '../../hooks/useRates';
 import { showToast } from '../../stores/toast';
@@ -34,10 +35,7 @@ export function RateBanners({ excludedAccounts }: { excludedAccounts: Account[] 
         <Banner
           icon={CloudOff}
           message={t('netWorth.rates.stale', {
-            date: formatDate(
-              staleDate,
-              staleDate.slice(0, 4) === today.slice(0, 4) ? 'short' : 'medium',
-            ),
+            date: formatDate(staleDate, getYear(staleDate) === getYear(today) ? 'short' : 'medium'),
           })}
         />
       )}

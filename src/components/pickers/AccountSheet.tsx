@@ -10,7 +10,6 @@ interface AccountSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose'> {
   title?: string;
   accountId: string | null;
   onSelect(accountId: string): void;
-  footer?: ReactNode;
 }
 
 /** A list of the active accounts. */

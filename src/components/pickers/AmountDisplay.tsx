@@ -15,7 +15,7 @@ import { ErrorText } from '../ui/ErrorText';
 import { FittedText } from '../ui/FittedText';
 import { Text } from '../ui/Text';
 
-export function getAmountErrorMessage(
+function getAmountErrorMessage(
   { t, formatMoney }: I18n,
   error: AmountError,
   currency: Currency,

@@ -17,16 +17,10 @@ import { Sheet, type SheetProps } from '../ui/Sheet';
 interface DateOptionsProps {
   date: LocalDate;
   onSelect(date: LocalDate): void;
-  minDate?: LocalDate;
   maxDate?: LocalDate;
 }
 
-function DateOptions({
-  date,
-  onSelect,
-  minDate = MIN_DATE,
-  maxDate = MAX_DATE,
-}: DateOptionsProps): ReactNode {
+function DateOptions({ date, onSelect, maxDate = MAX_DATE }: DateOptionsProps): ReactNode {
   const { t, formatDate, locale } = useI18n();
   const { colors } = useTheme();
   const { DatePicker } = useServices();
@@ -35,7 +29,7 @@ function DateOptions({
   const shortcuts = [
     { value: today, label: t('common.today'), icon: CalendarCheck },
     { value: shiftDays(today, -1), label: t('common.yesterday'), icon: Calendar },
-  ].filter(({ value }) => value >= minDate && value <= maxDate);
+  ].filter(({ value }) => value <= maxDate);
 
   return (
     <>
@@ -53,7 +47,7 @@ function DateOptions({
         <View>
           <DatePicker
             date={date}
-            minDate={minDate}
+            minDate={MIN_DATE}
             maxDate={maxDate}
             locale={locale}
             accentColor={colors.primary}

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTheme } from '../../contexts/theme';
 
 /** Editors rise from the bottom. They are not native modals, which would cover sheets and dialogs. */
-export const EDITOR_OPTIONS = { animation: 'slide_from_bottom' } as const;
+const EDITOR_OPTIONS = { animation: 'slide_from_bottom' } as const;
 
 export function RootStack(): ReactNode {
   const { colors } = useTheme();

@@ -7,7 +7,7 @@ import { ActivityIndicator } from 'react-native';
 
 import { useI18n } from '../../contexts/i18n';
 import { useTheme } from '../../contexts/theme';
-import { useExportCsv } from '../../hooks/useCsvExport';
+import { useCsvExport } from '../../hooks/useCsvExport';
 import { useTrackFeature } from '../../hooks/useTrackFeature';
 import { CloudRows } from '../auth/CloudRows';
 import { FieldRow } from '../ui/FieldRow';
@@ -17,7 +17,7 @@ export function DataSection(): ReactNode {
   const { t } = useI18n();
   const { colors } = useTheme();
   const trackFeature = useTrackFeature();
-  const csvExport = useExportCsv();
+  const csvExport = useCsvExport();
   return (
     <Section title={t('settings.sections.data')}>
       <CloudRows />

@@ -7,13 +7,14 @@ import Sun from 'lucide-react-native/icons/sun';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 import Tags from 'lucide-react-native/icons/tags';
 import Wallet from 'lucide-react-native/icons/wallet';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
 import { useI18n } from '../../contexts/i18n';
 import { useReferenceData } from '../../contexts/referenceData';
 import { updatePreferences } from '../../db/preferences';
 import { LANGUAGES } from '../../domain/languages';
 import { useLedgerMutation } from '../../hooks/useLedger';
+import { useSheets } from '../../hooks/useSheets';
 import { LANGUAGE_NAMES, type LanguagePreference } from '../../i18n/locale';
 import { type ThemePreference, updateSettings, useSettings } from '../../stores/settings';
 import { AccountSheet } from '../pickers/AccountSheet';
@@ -30,11 +31,7 @@ export function GeneralSection(): ReactNode {
   const theme = useSettings((settings) => settings.theme);
   const language = useSettings((settings) => settings.language);
   const preferencesUpdate = useLedgerMutation(updatePreferences);
-  const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
-  const getSheetProps = (name: SheetName) => ({
-    isOpen: openSheet === name,
-    onClose: () => setOpenSheet(null),
-  });
+  const { openSheet, getSheetProps } = useSheets<SheetName>();
 
   const defaultAccount = accountById.get(defaultAccountId ?? '');
   const themeOptions: Option<ThemePreference>[] = [
@@ -54,29 +51,27 @@ export function GeneralSection(): ReactNode {
         color="income"
         title={t('settings.baseCurrency')}
         value={baseCurrency}
-        onPress={() => setOpenSheet('currency')}
+        onPress={() => openSheet('currency')}
       />
       <FieldRow
         icon={SunMoon}
         color="violet"
         title={t('settings.theme')}
         value={t(`settings.themes.${theme}`)}
-        onPress={() => setOpenSheet('theme')}
+        onPress={() => openSheet('theme')}
       />
       <FieldRow
         icon={Languages}
         color="blue"
         title={t('settings.language')}
         value={LANGUAGE_NAMES[activeLanguage]}
-        onPress={() => setOpenSheet('language')}
+        onPress={() => openSheet('language')}
       />
       <FieldRow
         icon={Wallet}
         title={t('settings.defaultAccount')}
         value={defaultAccount?.name ?? t('settings.noAccount')}
-        onPress={() =>
-          defaultAccount ? setOpenSheet('account') : router.navigate('/account-editor')
-        }
+        onPress={() => (defaultAccount ? openSheet('account') : router.navigate('/account-editor'))}
       />
       <FieldRow
         icon={Tags}

@@ -58,15 +58,13 @@ export function OptionList<Value>({
   );
 }
 
-type OptionSheetProps<Value> = OptionListProps<Value> &
-  Pick<SheetProps, 'isOpen' | 'onClose'> & { footer?: ReactNode };
+type OptionSheetProps<Value> = OptionListProps<Value> & Pick<SheetProps, 'isOpen' | 'onClose'>;
 
 /** Picks one option, then closes. */
 export function OptionSheet<Value>({
   isOpen,
   onClose,
   onSelect,
-  footer,
   ...listProps
 }: OptionSheetProps<Value>): ReactNode {
   return (
@@ -78,7 +76,6 @@ export function OptionSheet<Value>({
           onSelect(value);
         }}
       />
-      {footer}
     </Sheet>
   );
 }

@@ -165,8 +165,8 @@ export function Sheet(props: SheetProps): ReactNode {
     if (!state.isMounted) return;
     Keyboard.dismiss();
     if (isOpen) return;
-    const unmount = (): void => setState((current) => ({ ...current, isMounted: false }));
-    const timeoutId = setTimeout(unmount, ANIMATION_DURATION_MS);
+    const unmountSheet = (): void => setState((current) => ({ ...current, isMounted: false }));
+    const timeoutId = setTimeout(unmountSheet, ANIMATION_DURATION_MS);
     return () => clearTimeout(timeoutId);
   }, [isOpen, state.isMounted]);
 

@@ -1,4 +1,11 @@
-import { createLocalDate, getMonthEnd, isLocalDate, type LocalDate, shiftDays } from '../dates';
+import {
+  createLocalDate,
+  getMonth,
+  getMonthEnd,
+  isLocalDate,
+  type LocalDate,
+  shiftDays,
+} from '../dates';
 import { normalizeText } from '../text';
 import { DATE_ORDERS, type DateOrder } from './types';
 
@@ -95,7 +102,7 @@ export function parseMonthEnd(cleanText: string): LocalDate | null {
   const monthFirstParts = /^(?:(\d{1,2})[-/](\d{4})|([a-z]+)\W+(\d{4}|\d{2}))$/.exec(cleanText);
   const [month, year] = monthFirstParts?.slice(1).filter(Boolean) ?? [];
   const firstDay = joinDate(yearFirstParts?.[1] ?? year, yearFirstParts?.[2] ?? month, '1');
-  return firstDay && getMonthEnd(firstDay.slice(0, 7));
+  return firstDay && getMonthEnd(getMonth(firstDay));
 }
 
 /** Returns whether text is a date or month that no amount or reference number looks like. */

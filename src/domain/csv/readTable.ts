@@ -10,7 +10,7 @@ import { splitRows } from './splitRows';
 import type { Table, TableRow } from './types';
 import { MAX_IMPORT_BYTE_COUNT, MAX_IMPORT_ROW_COUNT } from '../../constants/limits';
 
-export const DELIMITERS = ['\t', ';', '|', ','];
+const DELIMITERS = ['\t', ';', '|', ','];
 
 export interface TableOptions {
   encoding?: string;

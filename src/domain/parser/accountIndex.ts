@@ -2,7 +2,7 @@ import type { AccountKind } from '../records';
 import type { Lexicon } from './grammar/lexicon';
 import type { AccountHint } from './grammar/types';
 import { createTermIndex, findLongestTerm, type TermIndex, updateTerm } from './text/termIndex';
-import { tokenize } from './text/tokenize';
+import { tokenizeText } from './text/tokenize';
 import type { ParserAccount, ParserContext } from './types';
 
 export interface AccountIndex {
@@ -26,7 +26,7 @@ export function createAccountIndex(context: ParserContext, lexicon: Lexicon): Ac
 
   for (const account of accounts) {
     // An emoji in a name is not spoken.
-    const tokens = tokenize(account.name).filter(({ script }) => script !== 'symbol');
+    const tokens = tokenizeText(account.name).filter(({ script }) => script !== 'symbol');
     const parts = tokens.map(({ key }) => key);
     updateTerm(byName, parts, (current) => current ?? account);
     tokens.forEach(({ text, script }, index) => {

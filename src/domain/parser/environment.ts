@@ -2,7 +2,7 @@ import { findLanguage, getDecimalSeparator, type Language } from '../languages';
 import { type AccountIndex, createAccountIndex } from './accountIndex';
 import type { RankedMatch } from './categories/rankMatches';
 import { createUserIndex, type UserIndex } from './categories/userIndex';
-import { getVocabularyIndex, type TermsIndex } from './categories/vocabularyIndex';
+import { getVocabularyIndex, type CategoryTermIndex } from './categories/vocabularyIndex';
 import { getLexicon } from './grammar';
 import type { Lexicon } from './grammar/lexicon';
 import type { Syntax } from './grammar/types';
@@ -14,7 +14,7 @@ export interface Environment {
   language: Language;
   lexicon: Lexicon;
   syntax: Syntax;
-  vocabulary: TermsIndex;
+  vocabulary: CategoryTermIndex;
   accounts: AccountIndex;
   user: UserIndex;
   /** "1/9" is January 9. */

@@ -12,7 +12,9 @@ export interface CategoryResolver {
   resolveCategoryId(row: ImportRow, type: CategoryType): string;
 }
 
-function memoize(calculate: (text: string, type: CategoryType) => string): typeof calculate {
+function memoizeResolver(
+  calculate: (text: string, type: CategoryType) => string,
+): typeof calculate {
   const results = { expense: new Map<string, string>(), income: new Map<string, string>() };
   return (text, type) => {
     const result = results[type].get(text) ?? calculate(text, type);
@@ -34,9 +36,9 @@ export function createCategoryResolver(context: PlanContext): CategoryResolver {
           .map((name) => [toKey(name, category.type), category.id] as const),
       ),
   );
-  const categorizeNote = memoize(context.categorizeNote);
+  const categorizeNote = memoizeResolver(context.categorizeNote);
 
-  const resolveExportedName = memoize((fullName, type) => {
+  const resolveExportedName = memoizeResolver((fullName, type) => {
     const name = truncateText(fullName, MAX_CATEGORY_NAME_LENGTH).trim();
     const id = idByKey.get(toKey(name, type)) ?? deriveId('category', toKey(name, type));
     const isKnown = [...context.categories, ...newCategories].some(
@@ -46,7 +48,7 @@ export function createCategoryResolver(context: PlanContext): CategoryResolver {
     return id;
   });
 
-  const resolveForeignName = memoize((name, type) => {
+  const resolveForeignName = memoizeResolver((name, type) => {
     const id = idByKey.get(toKey(name, type)) ?? categorizeNote(name, type);
     const expenseId = idByKey.get(toKey(name, 'expense'));
     const isRefund = isFallbackCategory(id) && expenseId && !isFallbackCategory(expenseId);

@@ -1,4 +1,4 @@
-import type { CategoryTerm, TermsIndex } from './vocabularyIndex';
+import type { CategoryTerm, CategoryTermIndex } from './vocabularyIndex';
 import type { Syntax } from '../grammar/types';
 import { findLongestTerm, type TermMatch } from '../text/termIndex';
 import type { Token } from '../text/tokenize';
@@ -19,14 +19,14 @@ const MAX_EMBEDDED_KATAKANA_LENGTH = 2;
 /** Returns the longest term at each position. Of two that are as long, the earlier index wins. */
 export function matchTerms(
   tokens: readonly Token[],
-  indexes: readonly TermsIndex[],
+  indexes: readonly CategoryTermIndex[],
   syntax: Syntax,
 ): CategoryMatch[] {
   const matches: CategoryMatch[] = [];
   for (let tokenIndex = 0; tokenIndex < tokens.length;) {
     let longest: CategoryMatch | undefined;
     for (const index of indexes) {
-      const match = matchAt(tokens, tokenIndex, index, syntax);
+      const match = matchTermAt(tokens, tokenIndex, index, syntax);
       if (match && match.tokenCount > (longest?.tokenCount ?? 0)) longest = match;
     }
     const previous = matches.at(-1);
@@ -38,10 +38,10 @@ export function matchTerms(
   return matches;
 }
 
-function matchAt(
+function matchTermAt(
   tokens: readonly Token[],
   tokenIndex: number,
-  index: TermsIndex,
+  index: CategoryTermIndex,
   syntax: Syntax,
 ): CategoryMatch | undefined {
   if (index.values.size === 0) return undefined;
@@ -58,7 +58,7 @@ function findInflectedTerm(
   tokens: readonly Token[],
   tokenIndex: number,
   minTokenCount: number,
-  index: TermsIndex,
+  index: CategoryTermIndex,
   syntax: Syntax,
 ): TermMatch<CategoryTerm> | undefined {
   const firstKey = tokens[tokenIndex]?.key ?? '';
@@ -75,10 +75,10 @@ function findInflectedTerm(
   return match;
 }
 
-export function findInflection(
+function findInflection(
   prefix: string,
   word: string,
-  index: TermsIndex,
+  index: CategoryTermIndex,
   syntax: Syntax,
 ): CategoryTerm | undefined {
   for (const [suffix, replacement] of syntax.inflections) {
@@ -115,7 +115,7 @@ function isInsideKatakanaWord(
  */
 export function matchCompound(
   word: string,
-  index: TermsIndex,
+  index: CategoryTermIndex,
   syntax: Syntax,
   isGeneric: (part: string) => boolean,
 ): CategoryTerm | undefined {
@@ -138,7 +138,7 @@ export function matchCompound(
 /** Returns the longest term of at least minLength letters that starts word. */
 export function matchPrefix(
   word: string,
-  index: TermsIndex,
+  index: CategoryTermIndex,
   minLength: number,
 ): CategoryTerm | undefined {
   const maxLength = Math.min(word.length - MIN_STEM_LENGTH, MAX_COMPOUND_LENGTH);

@@ -2,13 +2,13 @@ import { findDefaultCategoryKey, isFallbackCategory } from '../../categories';
 import type { CategoryType } from '../../records';
 import { createTermIndex, splitTerm, updateTerm } from '../text/termIndex';
 import type { ParserCategory } from '../types';
-import type { CategoryTerm, TermsIndex } from './vocabularyIndex';
+import type { CategoryTerm, CategoryTermIndex } from './vocabularyIndex';
 
 export interface UserIndex {
   /** The user's keywords and the names of their own categories. */
-  keywords: TermsIndex;
+  keywords: CategoryTermIndex;
   /** These rank as ordinary words, or the name "Food" would claim "dog food". */
-  defaultNames: TermsIndex;
+  defaultNames: CategoryTermIndex;
   /** Holds the active categories only. */
   typesById: Map<string, CategoryType>;
 }

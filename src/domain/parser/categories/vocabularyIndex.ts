@@ -15,7 +15,9 @@ export interface CategoryTerm {
   source: 'word' | 'merchant' | 'user';
 }
 
-export type TermsIndex = TermIndex<CategoryTerm>;
+export type CategoryTermIndex = TermIndex<CategoryTerm>;
+
+const FIRST_NON_LATIN_CHARACTER = '\u0250';
 
 /** The everyday words and the merchants of a language. A word wins over a merchant of its name. */
 export const getVocabularyIndex = memoizeByLanguage((language) => {
@@ -31,7 +33,7 @@ export const getTypoIndex = memoizeByLanguage((language): TypoIndex =>
 );
 
 function addTerms(
-  index: TermsIndex,
+  index: CategoryTermIndex,
   termsByCategory: Record<DefaultCategoryKey, string[]>,
   source: CategoryTerm['source'],
 ): void {
@@ -43,7 +45,7 @@ function addTerms(
       const parts = splitTerm(term, 'key');
       updateTerm(index, parts, keepFirst);
       // "Burger King" is also typed, and printed by banks, as "burgerking".
-      if (parts.length > 1 && parts.every((part) => part < '\u0250')) {
+      if (parts.length > 1 && parts.every((part) => part < FIRST_NON_LATIN_CHARACTER)) {
         updateTerm(index, [parts.join('')], keepFirst);
       }
     }

@@ -25,7 +25,7 @@ const ACCOUNT_CLASSES: WordClass[] = [
 
 /** Merges each reference to an account with its article and preposition: "on my Visa card". */
 export function recognizeAccounts(words: readonly Word[], environment: Environment): Word[] {
-  if (!words.some((word) => listCandidates(word, environment).length > 0)) return [...words];
+  if (!words.some((word) => listCandidateAccounts(word, environment).length > 0)) return [...words];
   const concernsAccounts = ACCOUNT_CLASSES.some((wordClass) => hasWordClass(words, wordClass));
   const termCount = words.filter(({ term }) => term).length;
   const { hasPostpositions } = environment.syntax;
@@ -66,7 +66,7 @@ function isAccountMarker({ source, destination, instrument }: Meaning): boolean 
   return source ?? destination ?? instrument ?? false;
 }
 
-function listCandidates(word: Word | undefined, { accounts }: Environment): ParserAccount[] {
+function listCandidateAccounts(word: Word | undefined, { accounts }: Environment): ParserAccount[] {
   if (!word || word.number) return [];
   if (word.namedAccount) return [word.namedAccount];
   const { accountHint, accountNoun } = word.meaning;
@@ -80,11 +80,11 @@ function readAccountName(
   startIndex: number,
   environment: Environment,
 ): Reading<ParserAccount> | undefined {
-  let candidates = listCandidates(words[startIndex], environment);
+  let candidates = listCandidateAccounts(words[startIndex], environment);
   if (candidates.length === 0) return undefined;
   let endIndex = startIndex + 1;
   for (; endIndex < startIndex + MAX_NAME_WORD_COUNT; endIndex++) {
-    const nextCandidates = listCandidates(words[endIndex], environment);
+    const nextCandidates = listCandidateAccounts(words[endIndex], environment);
     const sharedCandidates = candidates.filter((account) => nextCandidates.includes(account));
     if (sharedCandidates.length > 0) {
       candidates = sharedCandidates;
@@ -98,7 +98,7 @@ function readAccountName(
   return candidates[0] && { value: candidates[0], endIndex };
 }
 
-interface Surroundings {
+interface MentionContext {
   /** Has a preposition such as "from" or "with". */
   isMarked: boolean;
   /** Directly follows an amount. */
@@ -109,8 +109,8 @@ interface Surroundings {
 }
 
 /** Tells "on my card" from "birthday card", and an account named Car from "car repair". */
-function isAccountMeant(word: Word, account: ParserAccount, surroundings: Surroundings): boolean {
-  const { isMarked, isTrailing, precedesContent, concernsAccounts } = surroundings;
+function isAccountMeant(word: Word, account: ParserAccount, context: MentionContext): boolean {
+  const { isMarked, isTrailing, precedesContent, concernsAccounts } = context;
   const { accountHint, accountNoun } = word.meaning;
   if (account.kind === 'otherAsset' && word.term) return false;
   if (word.namedAccount) {

@@ -1,9 +1,21 @@
-import { addToMonth, createLocalDate, getMonth, isLocalDate, type LocalDate } from '../../dates';
+import {
+  addToMonth,
+  createLocalDate,
+  getMonth,
+  getYear,
+  isLocalDate,
+  type LocalDate,
+} from '../../dates';
 import type { Environment } from '../environment';
-import { getMeaning, isContentWord, type Reading, type Word } from '../words';
-import { createDateInMonth, hasOtherNumeral, readDay, readMonth, readYear } from './dateParts';
-
-type DateReading = Reading<LocalDate> | undefined;
+import { getMeaning, isContentWord, type Word } from '../words';
+import {
+  createDateInMonth,
+  type DateReading,
+  hasOtherNumeral,
+  readDay,
+  readMonth,
+  readYear,
+} from './dateParts';
 
 const YEAR_FIRST_DATE = /^(\d{4})[./-](\d\d?)[./-](\d\d?)$/;
 const YEAR_LAST_DATE = /^(\d\d?)([./-])(\d\d?)(?:\2(\d\d|\d{4}))?$/;
@@ -33,7 +45,7 @@ function resolveDate(
   today: LocalDate,
 ): DateReading {
   for (let yearsBack = 0; yearsBack <= (year ? 0 : MAX_YEARS_BACK); yearsBack++) {
-    const date = createLocalDate(year ?? Number(today.slice(0, 4)) - yearsBack, month, day);
+    const date = createLocalDate(year ?? getYear(today) - yearsBack, month, day);
     if (isLocalDate(date) && (year ?? date <= today)) return { value: date, endIndex };
   }
   return undefined;

@@ -143,7 +143,7 @@ function applySummand(
   summands.push({
     value: omitsUnit ? Big(value).times(last.scale).div(10) : Big(value),
     scale: 1,
-    limit: isComplete ? 0 : getLimit(value),
+    limit: isComplete ? 0 : getSummandLimit(value),
   });
   return valueIndex + 1;
 }
@@ -156,7 +156,7 @@ function isTens(value: number): boolean {
   return value >= 20 && value < 100 && value % 10 === 0;
 }
 
-function getLimit(value: number): number {
+function getSummandLimit(value: number): number {
   if (value === 0 || value % 10 !== 0) return 0;
   return value % 100 === 0 ? 100 : 10;
 }

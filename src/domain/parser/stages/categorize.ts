@@ -5,7 +5,7 @@ import { findMatches } from '../categories/findMatches';
 import { MIN_CERTAIN_SCORE, type RankedMatch, rankMatches } from '../categories/rankMatches';
 import type { CategoryTerm } from '../categories/vocabularyIndex';
 import type { Environment } from '../environment';
-import { type Token, tokenize } from '../text/tokenize';
+import { type Token, tokenizeText } from '../text/tokenize';
 import { isFieldWord, type Word } from '../words';
 import type { Direction } from './classify';
 
@@ -111,7 +111,11 @@ export function categorizeNote(note: string, type: CategoryType, environment: En
   const { descriptionMatches } = environment;
   let matches = descriptionMatches.get(description);
   if (!matches) {
-    matches = rankTokens(tokenize(description), environment, STATEMENT_PATTERN.test(description));
+    matches = rankTokens(
+      tokenizeText(description),
+      environment,
+      STATEMENT_PATTERN.test(description),
+    );
     if (descriptionMatches.size < MAX_CACHED_DESCRIPTION_COUNT)
       descriptionMatches.set(description, matches);
   }

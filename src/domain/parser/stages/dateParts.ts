@@ -1,7 +1,9 @@
-import { isLocalDate, type LocalDate, type Month } from '../../dates';
+import { getYear, isLocalDate, type LocalDate, type Month } from '../../dates';
 import type { Environment } from '../environment';
 import { getMeaning, isContentWord, isNumeral, type Reading, type Word } from '../words';
 import { readSmallInteger } from './cardinals';
+
+export type DateReading = Reading<LocalDate> | undefined;
 
 interface DayReading extends Reading<number> {
   isOrdinal: boolean;
@@ -33,7 +35,7 @@ export function readYear(
   const word = words[index];
   if (word?.script !== 'digits') return undefined;
   const year = Number(word.text);
-  const yearsBack = Number(today.slice(0, 4)) - year;
+  const yearsBack = getYear(today) - year;
   const next = getMeaning(words, index + 1);
   const isRecent = Number.isInteger(year) && yearsBack >= -1 && yearsBack <= MAX_NAMED_YEARS_BACK;
   if (!isRecent || next.currencies) return undefined;

@@ -1,7 +1,7 @@
-import type { LocalDate } from '../../dates';
 import type { Environment } from '../environment';
-import { getMeaning, mergeWords, NO_MEANING, type Reading, type Word } from '../words';
+import { getMeaning, mergeWords, NO_MEANING, type Word } from '../words';
 import { readCalendarDate } from './calendarDates';
+import type { DateReading } from './dateParts';
 import { readRecurrence } from './recurrence';
 import { readRelativeDate } from './relativeDates';
 
@@ -34,7 +34,7 @@ function readDate(
   words: readonly Word[],
   startIndex: number,
   environment: Environment,
-): Reading<LocalDate> | undefined {
+): DateReading {
   for (let index = startIndex; index <= startIndex + MAX_PREFIX_COUNT; index++) {
     const date = readBareDate(words, index, environment);
     if (date) return { ...date, endIndex: skipSuffixes(words, date.endIndex, environment) };
@@ -48,7 +48,7 @@ export function readBareDate(
   words: readonly Word[],
   index: number,
   environment: Environment,
-): Reading<LocalDate> | undefined {
+): DateReading {
   const relativeDate = readRelativeDate(words, index, environment);
   if (!relativeDate) return readCalendarDate(words, index, environment);
   // In "Friday Jan 8", the calendar date is the more exact.

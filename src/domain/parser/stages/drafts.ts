@@ -74,9 +74,9 @@ function findPaymentAccount(
   category: CategoryChoice,
 ): ParserAccount | undefined {
   const mention = words.find((word) => word.mention)?.mention ?? sharedMention;
-  const isPlace =
+  const isDestination =
     mention?.marker.destination && !mention.marker.instrument && mention.account.kind !== 'credit';
-  return category.type === 'expense' && isPlace ? undefined : mention?.account;
+  return category.type === 'expense' && isDestination ? undefined : mention?.account;
 }
 
 /** A shared symbol or name means the account's currency when that uses it, else the base one. */

@@ -3,7 +3,7 @@ import { WORD_LIKE_CODES } from '../grammar/common';
 import type { Lexicon } from '../grammar/lexicon';
 import type { Meaning } from '../grammar/types';
 import { findLongestTerm } from '../text/termIndex';
-import { type Token, tokenize } from '../text/tokenize';
+import { type Token, tokenizeText } from '../text/tokenize';
 import { correctTypo } from '../text/typos';
 import { NO_MEANING, type Word } from '../words';
 
@@ -17,7 +17,7 @@ const MIN_DATE_TYPO_LENGTH = 6;
  * that "Five Guys" and "三明治" hold no number.
  */
 export function lexPhrase(phrase: string, environment: Environment): Word[] {
-  const tokens = tokenize(phrase);
+  const tokens = tokenizeText(phrase);
   const words: Word[] = [];
   for (let index = 0, token = tokens[0]; token; token = tokens[index]) {
     const word = readWord(tokens, index, token, environment);

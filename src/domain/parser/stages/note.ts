@@ -14,7 +14,7 @@ export function createNote(words: readonly Word[], phrase: string): string {
     .map((fragment) => closeBrackets(phrase.slice(fragment[0]?.start, fragment.at(-1)?.end)))
     .join(' ');
   const note = removeUnstorableCharacters(text).replace(/\s+/g, ' ').trim();
-  return truncateText(capitalize(note), MAX_NOTE_LENGTH);
+  return truncateText(capitalizeNote(note), MAX_NOTE_LENGTH);
 }
 
 /** Returns the runs between field words that hold more than function words. */
@@ -59,7 +59,7 @@ function closeBrackets(text: string): string {
 }
 
 /** Leaves a name such as "iPhone" or "eBay" as typed. */
-function capitalize(text: string): string {
+function capitalizeNote(text: string): string {
   if (/^\p{Ll}\p{Lu}/u.test(text)) return text;
   return text.replace(/^\p{Ll}/u, (letter) => letter.toUpperCase());
 }

@@ -3,6 +3,7 @@ import {
   getMonth,
   getMonthEnd,
   getMonthStart,
+  getYear,
   type LocalDate,
   shiftDays,
 } from '../../dates';
@@ -46,7 +47,7 @@ export function getCalendarRange(unit: TimeUnit, date: LocalDate): DateRange {
     case 'month':
       return { startDate: getMonthStart(getMonth(date)), endDate: getMonthEnd(getMonth(date)) };
     case 'year':
-      return { startDate: `${date.slice(0, 4)}-01-01`, endDate: `${date.slice(0, 4)}-12-31` };
+      return { startDate: `${getYear(date)}-01-01`, endDate: `${getYear(date)}-12-31` };
   }
 }
 
@@ -63,7 +64,7 @@ function readRange(words: readonly Word[], index: number, environment: Environme
   const { unit, offset } = period.value;
   const dateInPeriod = shiftDate(environment.context.today, unit, offset);
   const month = unit === 'year' && readMonth(words, period.endIndex, environment);
-  if (month) return createMonthRange(Number(dateInPeriod.slice(0, 4)), month.value, month.endIndex);
+  if (month) return createMonthRange(getYear(dateInPeriod), month.value, month.endIndex);
   return { value: getCalendarRange(unit, dateInPeriod), endIndex: period.endIndex };
 }
 
@@ -89,7 +90,7 @@ function readNamedRange(
   const yearIndex = month.endIndex + (getMeaning(words, month.endIndex).dateJoiner ? 1 : 0);
   const year = readYear(words, yearIndex, today);
   if (year) return createMonthRange(year.value, month.value, year.endIndex);
-  const currentYear = Number(today.slice(0, 4));
+  const currentYear = getYear(today);
   const period = readPeriod(words, yearIndex);
   if (period?.value.unit === 'year') {
     return createMonthRange(currentYear + period.value.offset, month.value, period.endIndex);

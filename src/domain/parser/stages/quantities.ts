@@ -12,7 +12,6 @@ export interface Neighbors {
 }
 
 const MAX_QUANTITY = 36;
-
 const MAX_ORDER_SIZE = 4;
 
 /** Returns whether a bare integer counts or labels something, and so is no price. */

@@ -1,6 +1,7 @@
 import {
   createLocalDate,
   getMonth,
+  getYear,
   type LocalDate,
   shiftDays,
   shiftMonths,
@@ -10,9 +11,7 @@ import type { Environment } from '../environment';
 import { readSmallInteger } from './cardinals';
 import type { TimeUnit } from '../grammar/types';
 import { getMeaning, type Reading, type Word } from '../words';
-import { createDateInMonth, readDay, readMonth } from './dateParts';
-
-type DateReading = Reading<LocalDate> | undefined;
+import { createDateInMonth, type DateReading, readDay, readMonth } from './dateParts';
 
 export interface Period {
   unit: TimeUnit;
@@ -47,7 +46,7 @@ function readHoliday(words: readonly Word[], index: number, { context }: Environ
   if (!holiday) return undefined;
   const earliestDate = shiftDays(context.today, -MAX_DAYS_SINCE_HOLIDAY);
   const date = [earliestDate, context.today]
-    .map((dateInYear) => `${dateInYear.slice(0, 4)}-${holiday}`)
+    .map((dateInYear) => `${getYear(dateInYear)}-${holiday}`)
     .find((candidate) => candidate >= earliestDate && candidate <= context.today);
   return date ? { value: date, endIndex: index + 1 } : undefined;
 }
@@ -125,7 +124,7 @@ function readDateInPeriod(
   const month = unit === 'year' ? readMonth(words, detailIndex, environment) : undefined;
   const hasMonth = month !== undefined || unit === 'month';
   const day = hasMonth ? readDay(words, month?.endIndex ?? detailIndex, environment) : undefined;
-  const dateOfMonth = month ? createLocalDate(parseInt(date, 10), month.value, 1) : date;
+  const dateOfMonth = month ? createLocalDate(getYear(date), month.value, 1) : date;
   const dateInMonth = day?.isOrdinal && createDateInMonth(getMonth(dateOfMonth), day.value);
   if (dateInMonth) return { value: dateInMonth, endIndex: day.endIndex };
   // "rent for next month" and "先月の電気代" say what was paid for, and not when.

@@ -26,11 +26,11 @@ export function segmentItems(words: readonly Word[], syntax: Syntax): Item[] {
     syntax.hasLeadingDates ?? words.slice(0, amountIndexes[0]).some(({ date }) => date);
   const groups: Word[][] = [];
   let startIndex = 0;
-  amountIndexes.forEach((amountIndex, position) => {
-    const nextAmountIndex = amountIndexes[position + 1];
+  amountIndexes.forEach((amountIndex, itemIndex) => {
+    const nextAmountIndex = amountIndexes[itemIndex + 1];
     if (nextAmountIndex === undefined) return;
     const gap = words.slice(amountIndex + 1, nextAmountIndex);
-    const nextGap = words.slice(nextAmountIndex + 1, amountIndexes[position + 2]);
+    const nextGap = words.slice(nextAmountIndex + 1, amountIndexes[itemIndex + 2]);
     const cutIndex = words.slice(startIndex, amountIndex).some(isContentWord)
       ? findCutAfterSubject(gap, datesLead, syntax)
       : findCutAfterAmount(gap, nextGap);

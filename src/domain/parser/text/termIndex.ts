@@ -1,4 +1,4 @@
-import { type Token, tokenize } from './tokenize';
+import { type Token, tokenizeText } from './tokenize';
 
 /** Maps terms of one or more tokens to values. */
 export interface TermIndex<Value> {
@@ -25,7 +25,7 @@ export function createTermIndex<Value>(tokenField: 'text' | 'key'): TermIndex<Va
 export function splitTerm(term: string, tokenField: 'text' | 'key'): string[] {
   if (PLAIN_TERM.test(term)) return term.toLowerCase().split(' ');
   if (HAN_TERM.test(term)) return term.split('');
-  return tokenize(term).map((token) => token[tokenField]);
+  return tokenizeText(term).map((token) => token[tokenField]);
 }
 
 /** Stores what getValue returns for the term's current value. */

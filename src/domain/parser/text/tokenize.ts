@@ -21,7 +21,7 @@ const LETTER = /^[a-z\u00df-\u00f6\u00f8-\u024f\u0370-\u052f]/;
 const NUMERAL = /^[.,]?\d/;
 const MAX_ABBREVIATION_LENGTH = 3;
 
-export function tokenize(source: string): Token[] {
+export function tokenizeText(source: string): Token[] {
   const { text, sourceOffsets } = normalizePhrase(source);
   const tokens: Token[] = [];
   TOKEN.lastIndex = 0;

@@ -7,7 +7,6 @@ export const common: Messages['common'] = {
   close: 'Schließen',
   save: 'Speichern',
   done: 'Fertig',
-  edit: 'Bearbeiten',
   delete: 'Löschen',
   discard: 'Verwerfen',
   undo: 'Rückgängig',

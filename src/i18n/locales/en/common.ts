@@ -5,7 +5,6 @@ export const common = {
   close: 'Close',
   save: 'Save',
   done: 'Done',
-  edit: 'Edit',
   delete: 'Delete',
   discard: 'Discard',
   undo: 'Undo',

@@ -7,7 +7,6 @@ export const common: Messages['common'] = {
   close: 'Cerrar',
   save: 'Guardar',
   done: 'Listo',
-  edit: 'Editar',
   delete: 'Eliminar',
   discard: 'Descartar',
   undo: 'Deshacer',

@@ -7,7 +7,6 @@ export const common: Messages['common'] = {
   close: 'Fermer',
   save: 'Enregistrer',
   done: 'Terminé',
-  edit: 'Modifier',
   delete: 'Supprimer',
   discard: 'Abandonner',
   undo: 'Annuler',

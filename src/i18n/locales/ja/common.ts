@@ -7,7 +7,6 @@ export const common: Messages['common'] = {
   close: '閉じる',
   save: '保存',
   done: '完了',
-  edit: '編集',
   delete: '削除',
   discard: '破棄',
   undo: '元に戻す',

@@ -7,7 +7,6 @@ export const common: Messages['common'] = {
   close: 'Fechar',
   save: 'Salvar',
   done: 'Concluir',
-  edit: 'Editar',
   delete: 'Excluir',
   discard: 'Descartar',
   undo: 'Desfazer',

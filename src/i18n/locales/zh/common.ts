@@ -7,7 +7,6 @@ export const common: Messages['common'] = {
   close: '关闭',
   save: '保存',
   done: '完成',
-  edit: '编辑',
   delete: '删除',
   discard: '放弃',
   undo: '撤销',
