@@ -82,3 +82,9 @@ test('hiding amounts leaves no amount in any text or label', async () => {
   expect(screen.queryAllByText(/\$|% of/)).toEqual([]);
   expect(screen.queryAllByLabelText(/\$/)).toEqual([]);
 });
+
+test('Insights is announced as coming soon', async () => {
+  await renderApp(await createPhoneWithAccounts(), '/net-worth');
+
+  expect(await screen.findByText(/Coming soon/)).toBeOnTheScreen();
+});

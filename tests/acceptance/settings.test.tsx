@@ -6,6 +6,12 @@ import { getPreferences } from '../../src/db/preferences';
 import { addAccount, addTransaction } from '../support/factories';
 import { createPhone, pressControl, renderApp, screen } from '../support/renderApp';
 
+jest.mock('expo-constants', () => ({
+  ...jest.requireActual('expo-constants'),
+  __esModule: true,
+  default: { expoConfig: { version: '9.8.7', scheme: 'emberlog' } },
+}));
+
 afterEach(() => jest.restoreAllMocks());
 
 async function getHeading(name) {
@@ -89,4 +95,10 @@ test("pressing a switch's row toggles it", async () => {
   fireEvent.press(await screen.findByText('Hide amounts'));
 
   expect(await screen.findByRole('switch', { name: 'Hide amounts' })).toBeChecked();
+});
+
+test("Settings shows the app's version", async () => {
+  await renderApp(await createPhone(), '/settings');
+
+  expect(await screen.findByText('Version 9.8.7')).toBeOnTheScreen();
 });

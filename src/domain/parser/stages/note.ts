@@ -35,6 +35,8 @@ function splitFragments(words: readonly Word[]): Word[][] {
 }
 
 function isNoteWord({ meaning, term }: Word): boolean {
+  // An interval that cannot recur stays whole in the note: "every 2 weeks".
+  if (meaning.article && meaning.frequency) return true;
   // "Got paid" is a verb and also the whole subject.
   return !meaning.isFunctionWord || (term?.type === 'income' && !meaning.preposition);
 }

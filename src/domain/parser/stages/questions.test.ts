@@ -91,3 +91,14 @@ it.each([
 ])('records %s %j', (locale, phrase) => {
   expect(createTestParser(locale).parsePhrase(phrase).kind).toBe('drafts');
 });
+
+it.each([
+  ['es-ES', '¿gasté más de 50 en café?'],
+  ['de-DE', 'habe ich 50 Euro für Kaffee ausgegeben?'],
+  ['pt-BR', 'gastei mais de 50 em café?'],
+  ['fr-FR', "j'ai payé les 800 du loyer ?"],
+  ['ja-JP', '今月コーヒーに5000円以上使った？'],
+  ['ja-JP', '家賃80000円を払いましたか'],
+])('makes no draft of a yes-or-no question: %s %j', (locale, phrase) => {
+  expect(createTestParser(locale).parsePhrase(phrase).kind).toBe('question');
+});

@@ -7,6 +7,9 @@ import { interpretQuestion, isQuestionSubject } from './interpretQuestion';
 import { recognizeNumbers } from './numbers';
 import { recognizePeriods } from './periods';
 
+/** A polite Japanese question, whose ending the lexer joins to the verb before it. */
+const QUESTION_ENDING = /(ます|ました|です)か[。?？]?$/;
+
 /** Returns undefined when the phrase records something and asks nothing. */
 export function recognizeQuestion(
   lexedWords: readonly Word[],
@@ -18,7 +21,8 @@ export function recognizeQuestion(
   const hasQuestionWord = hasOpener || hasWordClass(lexedWords, 'questionWord');
   const hasQuestionMark = lexedWords.some(({ text }) => text === '?' || text === '¿');
   const hasTopic = lexedWords.some(({ meaning }) => isTopic(meaning));
-  if (!hasQuestionWord && !hasQuestionMark && !hasTopic) return undefined;
+  const hasQuestionEnding = QUESTION_ENDING.test(phrase.trimEnd());
+  if (!hasQuestionWord && !hasQuestionMark && !hasQuestionEnding && !hasTopic) return undefined;
 
   let words = recognizePeriods(lexedWords, environment);
   words = recognizeNumbers(words, environment.syntax);
@@ -27,13 +31,15 @@ export function recognizeQuestion(
   if (words.some(({ number }) => number && number.form !== 'count')) {
     // "did I spend 50 on gas?" asks; "lunch 15?" and "いくら丼 1500円" record.
     const startsAsking = opening?.meaning.questionWord && !environment.syntax.hasLeadingDates;
-    const isQuestion = startsAsking || (hasQuestionMark && hasQuestionWord);
+    const isSentence = hasQuestionWord || lexedWords.some(isSentenceWord);
+    const isQuestion = startsAsking || hasQuestionEnding || (hasQuestionMark && isSentence);
     return isQuestion || statesBalance(words) ? { kind: 'unsupported' } : undefined;
   }
   // "food expenses this month" asks; "work expenses" is an entry whose amount is still to come.
   const isEntry =
     !hasQuestionWord &&
     !hasQuestionMark &&
+    !hasQuestionEnding &&
     words.some(isQuestionSubject) &&
     !words.some(({ range }) => range);
   return isEntry ? undefined : interpretQuestion(words, phrase, environment);
@@ -41,6 +47,11 @@ export function recognizeQuestion(
 
 function opensQuestion({ questionWord, questionOpener }: Meaning): boolean {
   return questionWord ?? questionOpener ?? false;
+}
+
+/** A verb or `¿` makes a question mark a yes-or-no question, and no mere doubt about the amount. */
+function isSentenceWord({ meaning, text }: Word): boolean {
+  return meaning.spendVerb ?? meaning.incomeVerb ?? meaning.transferVerb ?? text === '¿';
 }
 
 function isTopic({ netWorthNoun, balanceNoun, spendingNoun, incomeNoun }: Meaning): boolean {

@@ -31,3 +31,10 @@ it.each([
     amount: '15',
   });
 });
+
+it.each([
+  ['rent 1500 every 2 weeks', 'Rent every 2 weeks'],
+  ['gym 10 every other week', 'Gym every other week'],
+])('keeps an interval that cannot recur in the note: %j', (phrase, note) => {
+  expect(parseSingleDraft(phrase)).toMatchObject({ note, frequency: null });
+});
