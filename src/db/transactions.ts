@@ -1,3 +1,4 @@
+import { getNextCreatedAt } from './creationTime';
 import {
   deleteRecord,
   findRecord,
@@ -36,7 +37,7 @@ export async function createTransaction(
     ...mergeChanges<TransactionDetails>(DEFAULT_TRANSACTION_DETAILS, input),
     ...(await resolveTemplate(session, input)),
     date: input.date,
-    createdAt: session.createTimestamp(),
+    createdAt: await getNextCreatedAt(session, input.date),
   });
 }
 

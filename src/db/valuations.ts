@@ -1,6 +1,7 @@
 import { and, eq, isNull } from 'drizzle-orm';
 
 import { isUndeletedAccount } from './accountQueries';
+import { getNextCreatedAt } from './creationTime';
 import { createPage, isAfterCursor, orderNewestFirst, type Page, type PageOptions } from './paging';
 import { deleteRecord, mergeChanges, requireRecord, restoreRecord, saveRecord } from './records';
 import { getRecordColumns } from './recordTables';
@@ -29,8 +30,11 @@ async function saveValuation(
   return saveRecord(session, 'valuation', id, data);
 }
 
-export function createValuation(session: WriteSession, input: ValuationInput): Promise<Valuation> {
-  const createdAt = session.createTimestamp();
+export async function createValuation(
+  session: WriteSession,
+  input: ValuationInput,
+): Promise<Valuation> {
+  const createdAt = await getNextCreatedAt(session, input.date);
   return saveValuation(session, session.createId(), { ...input, createdAt });
 }
 
