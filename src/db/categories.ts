@@ -1,7 +1,7 @@
-import { and, desc, eq, isNull, sql } from 'drizzle-orm';
+import { and, desc, eq, isNull, or, sql } from 'drizzle-orm';
 
 import { isUndeletedAccount } from './accountQueries';
-import { deleteRecord, mergeChanges, requireRecord, saveRecord } from './records';
+import { deleteRecord, mergeChanges, saveRecord } from './records';
 import { getRecordColumns } from './recordTables';
 import { categories, monthlyTotals, recurringRules } from './schema';
 import type { Session, WriteSession } from './session';
@@ -21,20 +21,38 @@ export interface CategoryUsage {
   recurringRuleCount: number;
 }
 
-/** Returns active and archived categories: the defaults, the user's by name, then the fallbacks. */
+const IS_IN_USE = sql`(
+  exists (select 1 from monthly_totals
+    where category_id = categories.id and ${isUndeletedAccount(monthlyTotals.accountId)})
+  or exists (select 1 from recurring_rules
+    where category_id = categories.id and recurring_rules.deleted_at is null))`;
+
+/**
+ * Returns active and archived categories: the defaults, the user's by name, then the fallbacks.
+ * A deleted category is listed as archived while it is in use, which another phone or an undo can cause.
+ */
 export async function listCategories(session: Session): Promise<Category[]> {
-  const rows = await session.orm
+  const storedRows = await session.orm
     .select(getRecordColumns(categories))
     .from(categories)
-    .where(isNull(categories.deletedAt))
+    .where(or(isNull(categories.deletedAt), IS_IN_USE))
     .orderBy(
       desc(categories.isDefault),
       sql`iif(${categories.isDefault}, ${categories.id}, ${categories.name}) collate nocase`,
     );
+  const rows = storedRows.map((row): Category =>
+    row.deletedAt ? { ...row, status: 'archived' } : row,
+  );
   return [
     ...rows.filter(({ id }) => !isFallbackCategory(id)),
     ...rows.filter(({ id }) => isFallbackCategory(id)),
   ];
+}
+
+async function requireCategory(session: Session, id: string): Promise<Category> {
+  const category = (await listCategories(session)).find((candidate) => candidate.id === id);
+  if (!category) throw new ValidationError('notFound', 'id');
+  return category;
 }
 
 export async function getCategoryUsage(session: Session, id: string): Promise<CategoryUsage> {
@@ -62,18 +80,18 @@ export async function updateCategory(
   id: string,
   { name, icon, keywords }: CategoryChanges,
 ): Promise<Category> {
-  const category = await requireRecord(session, 'category', id);
+  const category = await requireCategory(session, id);
   return saveRecord(session, 'category', id, mergeChanges(category, { name, icon, keywords }));
 }
 
 export async function archiveCategory(session: WriteSession, id: string): Promise<void> {
   if (isFallbackCategory(id)) throw new ValidationError('immutable', 'id');
-  const category = await requireRecord(session, 'category', id);
+  const category = await requireCategory(session, id);
   await saveRecord(session, 'category', id, { ...category, status: 'archived' });
 }
 
 export async function unarchiveCategory(session: WriteSession, id: string): Promise<void> {
-  const category = await requireRecord(session, 'category', id);
+  const category = await requireCategory(session, id);
   await saveRecord(session, 'category', id, { ...category, status: 'active' });
 }
 

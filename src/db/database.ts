@@ -25,7 +25,10 @@ export interface Database {
   /** Whether this call of openDatabase created the schema. */
   isNew: boolean;
   read<Result>(operation: (session: Session) => Promise<Result>): Promise<Result>;
-  /** Runs operation in one SQL transaction. A silent write does not call the subscribers. */
+  /**
+   * Runs operation in one SQL transaction. A silent write calls the subscribers only if it left
+   * records to push.
+   */
   write<Result>(
     operation: (session: WriteSession) => Promise<Result>,
     options?: { isSilent: boolean },
@@ -79,7 +82,7 @@ export async function openDatabase({ connection, ...options }: DatabaseOptions):
           return { result: await operation(session), hasLocalChanges: session.hasLocalChanges };
         }),
       );
-      if (!writeOptions?.isSilent) publishChange({ hasLocalChanges });
+      if (hasLocalChanges || !writeOptions?.isSilent) publishChange({ hasLocalChanges });
       return result;
     },
     notifySubscribers: () => publishChange({ hasLocalChanges: false }),

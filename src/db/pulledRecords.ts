@@ -1,3 +1,4 @@
+import { resolveCurrencyConflicts } from './currencyConflicts';
 import { defineMetadataEntry } from './metadata';
 import { applyRemoteRecords } from './recordWrites';
 import type { Session, WriteSession } from './session';
@@ -45,10 +46,8 @@ async function applyReadableRecords(
 }
 
 /** Stores a page together with its cursor. Returns whether it changed anything that a screen shows. */
-export async function storePulledPage(
-  session: WriteSession,
-  { records, nextSince }: PullPage,
-): Promise<boolean> {
+export async function storePulledPage(session: WriteSession, page: PullPage): Promise<boolean> {
+  const { records, nextSince } = page;
   const { appliedCount, unreadable } = await applyReadableRecords(session, records);
   const previous = (await unreadableRecords.get(session)) ?? [];
   if (previous.length + unreadable.length > 0) {
@@ -56,6 +55,7 @@ export async function storePulledPage(
     const remaining = previous.filter((record) => !pulledKeys.has(getRecordKey(record)));
     await unreadableRecords.set(session, [...remaining, ...unreadable]);
   }
+  await resolveCurrencyConflicts(session, page);
   await syncCursor.set(session, nextSince);
   return appliedCount + unreadable.length > 0;
 }
