@@ -94,10 +94,14 @@ export function createSessionManager(options: SessionManagerOptions): SessionMan
     });
   }
 
+  /** After an erase, the write-ahead log still holds the erased pages. */
+  async function truncateLog(): Promise<void> {
+    await database.read((session) => session.orm.run('PRAGMA wal_checkpoint(TRUNCATE)'));
+  }
+
   async function eraseDatabase(): Promise<void> {
     await database.write(eraseAllData);
-    // The write-ahead log still holds the erased pages.
-    await database.read((session) => session.orm.run('PRAGMA wal_checkpoint(TRUNCATE)'));
+    await truncateLog();
   }
 
   return {
@@ -115,6 +119,7 @@ export function createSessionManager(options: SessionManagerOptions): SessionMan
         // In this order, no crash leaves one user's token beside another user's records.
         await clearToken();
         await database.write((session) => assignOwner(session, credentials, choice));
+        if (choice === 'erase') await truncateLog();
         await tokenStore.setToken(credentials.token);
         token = credentials.token;
       }),
