@@ -1,11 +1,13 @@
 import { and, isNull, sql } from 'drizzle-orm';
 
 import { recordBackupDate } from './backupReminder';
-import { MIN_EDIT_TIMESTAMP, reconcileOccurrences } from './occurrences';
+import { clearLastImport } from './csvImport';
+import { ledgerOwner } from './ledgerOwner';
+import { MIN_EDIT_TIMESTAMP, reconcileOccurrences, resetEditedOccurrences } from './occurrences';
 import { saveRateTables } from './rateTables';
 import { isAmongIds, listRecords } from './records';
 import { RECORD_TABLES, RECORD_TYPES } from './recordTables';
-import { reviseRecords, setRecordsDeleted, writeRecords } from './recordWrites';
+import { reviseRecords, setRecordsDeleted, writeDatedRecords, writeRecords } from './recordWrites';
 import { transactions } from './schema';
 import { getToday, type WriteSession } from './session';
 import { type RecordSection, RECORDS_PER_SECTION } from '../domain/backup/format';
@@ -30,18 +32,25 @@ function isEqualToStored(record: SyncRecord, stored: RecordMetadata): boolean {
 async function writeDifferingRecords(
   session: WriteSession,
   { recordType, records }: RecordSection,
+  isGuest: boolean,
 ): Promise<void> {
   const ids = records.map(({ id }) => id);
   const where = isAmongIds(RECORD_TABLES[recordType].id, ids);
   const storedRecords = await listRecords(session, recordType, { where, limit: ids.length });
   const storedById = new Map(storedRecords.map((stored) => [stored.id, stored]));
 
+  const differingRecords = records.filter((record) => {
+    const stored = storedById.get(record.id);
+    return !stored || !isEqualToStored(record, stored);
+  });
+  // Dated now, an old backup would overwrite the newer cloud copy when the guest signs in.
+  if (isGuest) return writeDatedRecords(session, differingRecords);
+
   const edits: SyncRecord[] = [];
   // Written as an edit, an occurrence would no longer follow its rule's end date.
   const uneditedOccurrences: SyncRecord[] = [];
-  for (const record of records) {
+  for (const record of differingRecords) {
     const stored = storedById.get(record.id);
-    if (stored && isEqualToStored(record, stored)) continue;
     const isUnedited =
       recordType === 'transaction' &&
       [record, stored ?? record].every(({ updatedAt }) => updatedAt < MIN_EDIT_TIMESTAMP);
@@ -83,11 +92,12 @@ export async function restoreBackup(
   const backupIds = Object.fromEntries(
     RECORD_TYPES.map((recordType) => [recordType, new Set()]),
   ) as Record<RecordType, Set<string>>;
+  const isGuest = (await ledgerOwner.get(session)) === null;
 
   await readBackup(backup.bytes, createSubtaskControl(control, 0, WRITE_FRACTION), (section) => {
     if ('rateTables' in section) return saveRateTables(session, section.rateTables);
     for (const { id } of section.records) backupIds[section.recordType].add(id);
-    return writeDifferingRecords(session, section);
+    return writeDifferingRecords(session, section, isGuest);
   });
 
   const deletionControl = createSubtaskControl(control, WRITE_FRACTION, 1);
@@ -101,6 +111,9 @@ export async function restoreBackup(
     }
   }
 
-  await reconcileOccurrences(session, getToday(session));
+  const today = getToday(session);
+  await resetEditedOccurrences(session, today, backupIds.transaction);
+  await reconcileOccurrences(session, today);
+  await clearLastImport(session);
   await recordBackupDate(session, backup.date);
 }

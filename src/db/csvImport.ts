@@ -155,6 +155,12 @@ export async function commitImport(
   return summary;
 }
 
+/** Ends the chance to undo the last import. */
+export async function clearLastImport(session: WriteSession): Promise<void> {
+  await lastImportEntry.set(session, null);
+  await undoLogEntry.set(session, null);
+}
+
 /** Reverts the last import. It keeps an account, category or balance that the user built on since. */
 export async function undoImport(session: WriteSession): Promise<void> {
   const log = await undoLogEntry.get(session);
@@ -178,6 +184,5 @@ export async function undoImport(session: WriteSession): Promise<void> {
     const { transactionCount, recurringRuleCount } = await getCategoryUsage(session, id);
     if (transactionCount + recurringRuleCount === 0) await deleteRecord(session, 'category', id);
   }
-  await lastImportEntry.set(session, null);
-  await undoLogEntry.set(session, null);
+  await clearLastImport(session);
 }

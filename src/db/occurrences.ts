@@ -1,8 +1,15 @@
 import { and, eq, gt, gte, lt, or } from 'drizzle-orm';
 
+import { listAccounts } from './accountQueries';
 import type { Database } from './database';
+import { isAmongIds } from './records';
 import { getRecordColumns } from './recordTables';
-import { insertRecordsIfAbsent, type RecordInput, reviseRecords } from './recordWrites';
+import {
+  insertRecordsIfAbsent,
+  type RecordInput,
+  reviseRecords,
+  writeRecords,
+} from './recordWrites';
 import { accounts, recurringRules, transactions } from './schema';
 import type { Session, WriteSession } from './session';
 import { DEFAULT_TRANSACTION_DETAILS } from './transactions';
@@ -57,18 +64,29 @@ async function listMissingDates(
 ): Promise<LocalDate[]> {
   const dueDates = isRunning(rule) ? listDueDates(rule, today) : [];
   if (dueDates.length === 0) return [];
-  const stored = await session.orm
-    .select({ id: transactions.id, date: transactions.date, updatedAt: transactions.updatedAt })
-    .from(transactions)
-    .where(eq(transactions.recurringRuleId, rule.id));
-  const storedIds = new Set(stored.map(({ id }) => id));
   // An unedited occurrence still has its scheduled date, which saves hashing that date's id.
-  const uneditedDates = new Set(
-    stored.filter(({ updatedAt }) => updatedAt < MIN_EDIT_TIMESTAMP).map(({ date }) => date),
+  const unedited = await session.orm
+    .select({ date: transactions.date })
+    .from(transactions)
+    .where(
+      and(
+        eq(transactions.recurringRuleId, rule.id),
+        lt(transactions.updatedAt, MIN_EDIT_TIMESTAMP),
+      ),
+    );
+  const uneditedDates = new Set(unedited.map(({ date }) => date));
+  const dateById = new Map(
+    dueDates
+      .filter((date) => !uneditedDates.has(date))
+      .map((date) => [getOccurrenceId(rule.id, date), date]),
   );
-  return dueDates
-    .filter((date) => !uneditedDates.has(date) && !storedIds.has(getOccurrenceId(rule.id, date)))
-    .slice(0, MAX_CATCH_UP_COUNT);
+  // The others are found by id, since an occurrence that an import wrote again names no rule.
+  const stored = await session.orm
+    .select({ id: transactions.id })
+    .from(transactions)
+    .where(isAmongIds(transactions.id, [...dateById.keys()]));
+  for (const { id } of stored) dateById.delete(id);
+  return [...dateById.values()].slice(0, MAX_CATCH_UP_COUNT);
 }
 
 /** Returns the dates of unedited occurrences that an older version of rule made, and this one governs. */
@@ -136,6 +154,36 @@ export async function reconcileOccurrences(
   const { insertions, revisions } = await listPendingWrites(session, today, ruleId);
   await insertRecordsIfAbsent(session, insertions);
   await reviseRecords(session, revisions);
+}
+
+/** Overwrites each due occurrence that the user edited or deleted, except those in keptIds. */
+export async function resetEditedOccurrences(
+  session: WriteSession,
+  today: LocalDate,
+  keptIds: ReadonlySet<string>,
+): Promise<void> {
+  const rules = await session.orm.select(getRecordColumns(recurringRules)).from(recurringRules);
+  const activeAccountIds = (await listAccounts(session))
+    .filter(({ status }) => status === 'active')
+    .map(({ id }) => id);
+  for (const rule of rules.filter(isRunning)) {
+    if (!listRuleAccountIds(rule).every((id) => activeAccountIds.includes(id))) continue;
+    const edited = await session.orm
+      .select({ id: transactions.id })
+      .from(transactions)
+      .where(
+        and(
+          eq(transactions.recurringRuleId, rule.id),
+          gte(transactions.updatedAt, MIN_EDIT_TIMESTAMP),
+        ),
+      );
+    const resetIds = new Set(edited.map(({ id }) => id).filter((id) => !keptIds.has(id)));
+    const occurrences = listDueDates(rule, today).map((date) => buildOccurrence(rule, date));
+    await writeRecords(
+      session,
+      occurrences.filter(({ id }) => resetIds.has(id)),
+    );
+  }
 }
 
 /** Opens a write only if something is due, since each commit refreshes every screen. */

@@ -151,6 +151,17 @@ export async function reviseRecords(
   });
 }
 
+/**
+ * Writes records as local changes that keep their own updatedAt, unless the stored version is as
+ * new. They therefore lose to any later version in a cloud copy.
+ */
+export async function writeDatedRecords(
+  session: WriteSession,
+  records: readonly SyncRecord[],
+): Promise<void> {
+  await upsertRecords(session, records, { onConflict: 'supersede', syncState: 'dirty' });
+}
+
 /** Stores pulled records as clean, unless the local version is newer. Returns the number stored. */
 export function applyRemoteRecords(
   session: WriteSession,

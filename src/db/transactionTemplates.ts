@@ -70,6 +70,13 @@ export async function resolveTemplate(
 
   if (!toAccountId) throw new ValidationError('required', 'toAccountId');
   const toAccount = await resolveAccount(session, toAccountId, 'toAccountId', previous);
-  const toAmount = resolveToAmount(input.toAmount, account, toAccount);
+  // An import can record a fee as a smaller toAmount in the same currency, which no form shows.
+  const isSameTransfer =
+    previous?.amount === amount &&
+    previous.accountId === accountId &&
+    previous.toAccountId === toAccountId;
+  const toAmount =
+    resolveToAmount(input.toAmount, account, toAccount) ??
+    (isSameTransfer ? previous.toAmount : null);
   return { ...common, categoryId: null, toAccountId, toAmount };
 }
