@@ -1,6 +1,6 @@
 import { createFakeServer } from '../../dev/fakes/server';
-import { undoImport } from '../../src/db/csvImport';
 import { exportCsv } from '../../src/db/csvExport';
+import { undoImport } from '../../src/db/csvImport';
 import { catchUpOccurrences } from '../../src/db/occurrences';
 import { deleteTransaction, updateTransaction } from '../../src/db/transactions';
 import { getOccurrenceId } from '../../src/domain/recurrence';

@@ -5,7 +5,8 @@ import { startPostgresCluster } from './postgresCluster';
 import { startTemporaryServer } from '../../dev/temporaryServer';
 import { createEmail } from '../support/server';
 
-const { POSTGRES_BIN_DIRECTORY, TEST_POSTGRES_PORT = '54330' } = process.env;
+const POSTGRES_BIN_DIRECTORY = process.env.POSTGRES_BIN_DIRECTORY;
+const POSTGRES_PORT = Number(process.env.TEST_POSTGRES_PORT ?? 54330);
 const PHONES_PER_USER = 3;
 const RECOVERY_TIMEOUT_MS = 120_000;
 
@@ -81,7 +82,7 @@ test('phones catch up after the server is killed and its database connections ar
 
 test('phones catch up after PostgreSQL restarts or crashes and the server is killed', async () => {
   test.skip(!POSTGRES_BIN_DIRECTORY, 'Set POSTGRES_BIN_DIRECTORY to the directory of initdb');
-  const cluster = await startPostgresCluster(POSTGRES_BIN_DIRECTORY, Number(TEST_POSTGRES_PORT));
+  const cluster = await startPostgresCluster(POSTGRES_BIN_DIRECTORY, POSTGRES_PORT);
   try {
     const server = await startTemporaryServer(cluster.url);
     const faults = [
