@@ -20,6 +20,10 @@ const INFLOW = createCellPattern(`\\+, c, cr, crdt, credit, in, inflow, incoming
 const TRANSFER = createCellPattern(`transfers?, neutral, (internal|account) transfers?,
   credit card payments?, payment/credit, balance correction, umbuchung, traspaso, transferencias?,
   virements? internes?, transfert, 转账, 振替`);
+const FEE = createCellPattern('fees?, gebuhr(en)?, comision, frais, tarifa, 手续费, 手数料');
+const PURCHASE = createCellPattern('purchase, sale');
+const PAYMENT = createCellPattern('payment');
+const INTEREST = createCellPattern('interest( charged?)?');
 const NOT_COMPLETED = createCellPattern(`cancell?ed, declined, denied, failed, rejected, reverted,
   void(ed)?, pending, storniert, abgelehnt, fehlgeschlagen, ruckgangig gemacht, ausstehend,
   (umsatz )?vorgemerkt, (cancel|rechaz|rejeit|recus|anul)ad[oa], revertid[oa], pendi?ente, annulee?,
@@ -34,7 +38,11 @@ const STATEMENT_BALANCE =
 const SUMMARY_LABEL =
   /^(sub|grand )?tota(l|is|ux)|^sum(me|a)?\b|^gesamt|balance|saldo|solde|kontostand|[合总小][计計]|残高/;
 const CARD_PAYMENT =
-  /payment\W+thank ?you|payment received|pagamento recebido|pago recibido|gracias por su pago|paiement.*merci|zahlung.*erhalten/i;
+  /payment\W+thank ?you|payment received|pagamento recebido|inclus[aã]o de pagamento|pago recibido|gracias por su pago|paiement.*merci|zahlung.*erhalten/i;
+const BILL_PAYMENT = /auto-?pay|(automatic|online) payment/i;
+const REFUND = /refund|erstattung|reembolso|remboursement|estorno|退款|返金/i;
+const SALARY =
+  /sal[aá]r[iy]|salaire|payroll|paycheck|wages|gehalt|\blohn|n[oó]mina\b|sueldo|工资|給[与料]/i;
 const TRANSFER_WORD = /transfer|umbuchung|übertrag|traspaso|virement|转账|振替/i;
 
 /** The first match wins, so that a car loan is a loan. */
@@ -66,6 +74,20 @@ export function findDirection(text: string): Direction | null {
   return isTransferLabel(text) ? 'transfer' : null;
 }
 
+/** Also reads a card's types. On a bank account, a payment or interest can have either sign. */
+export function findCardDirection(text: string): Direction | null {
+  if (matchesCell(PAYMENT, text)) return 'inflow';
+  return isFeeLabel(text) || matchesCell(INTEREST, text) ? 'outflow' : findDirection(text);
+}
+
+export function isFeeLabel(text: string): boolean {
+  return matchesCell(FEE, text);
+}
+
+export function isPurchaseLabel(text: string): boolean {
+  return matchesCell(PURCHASE, text);
+}
+
 export function isTransferLabel(text: string): boolean {
   return matchesCell(TRANSFER, text);
 }
@@ -92,6 +114,19 @@ export function isSummaryLabel(text: string): boolean {
 /** Returns whether text is how a card statement describes the payment of its bill. */
 export function isCardPaymentNote(text: string): boolean {
   return CARD_PAYMENT.test(text.slice(0, MAX_NOTE_LENGTH));
+}
+
+/** Returns whether text describes a card payment if it is an inflow, and any bill otherwise. */
+export function isBillPaymentNote(text: string): boolean {
+  return BILL_PAYMENT.test(text);
+}
+
+export function isRefundNote(text: string): boolean {
+  return REFUND.test(text);
+}
+
+export function isSalaryNote(text: string): boolean {
+  return SALARY.test(text);
 }
 
 export function hasTransferWord(note: string): boolean {

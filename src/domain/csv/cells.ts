@@ -28,6 +28,10 @@ export interface Column {
   cells: string[];
 }
 
+export function countNonZeroCells({ cells }: Column): number {
+  return cells.filter((cell) => /[1-9]/.test(cell)).length;
+}
+
 export function listColumns(table: Table): Column[] {
   return Array.from({ length: table.columnCount }, (_, index) => ({
     index,

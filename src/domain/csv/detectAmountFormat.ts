@@ -2,14 +2,32 @@ import { getMinorUnitDigits } from '../currencies';
 import type { Language } from '../languages';
 import { normalizeText } from '../text';
 import { type AmountCell, findCurrency, parseAmountCell } from './amountCells';
-import { getCell } from './cells';
-import { findDirection, isCardPaymentNote } from './cellVocabulary';
+import { getCell, sampleColumn } from './cells';
+import {
+  findCardDirection,
+  findDirection,
+  isBillPaymentNote,
+  isCardPaymentNote,
+  isPurchaseLabel,
+  isRefundNote,
+  isSalaryNote,
+} from './cellVocabulary';
 import { forEachInChunks, type TaskControl } from '../chunks';
 import type { Detection } from './detectDateOrder';
 import { findHeaderCurrency } from './headers';
 import type { CellFormat, ColumnMapping, DecimalMark, Table, TableRow } from './types';
 
-type SignGroup = 'all' | 'outflow' | 'notOutflow' | 'cardPayment' | 'debit' | 'credit';
+type SignGroup =
+  | 'all'
+  | 'outflow'
+  | 'notOutflow'
+  | 'inflow'
+  | 'cardPayment'
+  | 'cardCredit'
+  | 'salary'
+  | 'debit'
+  | 'credit'
+  | 'fee';
 
 interface AmountEvidence {
   markCounts: Record<DecimalMark, number>;
@@ -18,12 +36,18 @@ interface AmountEvidence {
   signCounts: Record<SignGroup, { positive: number; negative: number }>;
   /** The directions that cells show by marks such as `CR`. */
   markedSigns: Set<'negative' | 'positive'>;
+  hasCardDirections: boolean;
   firstAmount?: { line: number; value: string };
 }
 
 export type AmountFormat = Pick<
   CellFormat,
-  'isSignFromDirection' | 'isUnmarkedDebit' | 'isDebitNegative' | 'isCreditNegative'
+  | 'isSignFromDirection'
+  | 'isUnmarkedDebit'
+  | 'isDebitNegative'
+  | 'isCreditNegative'
+  | 'isFeeNegative'
+  | 'hasCardDirections'
 > & {
   decimalMark: Detection<DecimalMark>;
   isSignFlipped: Detection<boolean>;
@@ -41,13 +65,20 @@ async function collectEvidence(
   const evidence: AmountEvidence = {
     markCounts: { '.': 0, ',': 0 },
     markedSigns: new Set(),
+    hasCardDirections:
+      columns.direction !== undefined &&
+      sampleColumn(table, columns.direction).some(isPurchaseLabel),
     signCounts: {
       all: createCounts(),
       outflow: createCounts(),
       notOutflow: createCounts(),
+      inflow: createCounts(),
       cardPayment: createCounts(),
+      cardCredit: createCounts(),
+      salary: createCounts(),
       debit: createCounts(),
       credit: createCounts(),
+      fee: createCounts(),
     },
   };
 
@@ -75,21 +106,24 @@ async function collectEvidence(
     evidence.signCounts[group][cell.isNegative ? 'negative' : 'positive'] += 1;
   }
 
+  const findRowDirection = evidence.hasCardDirections ? findCardDirection : findDirection;
   await forEachInChunks(table.rows, control, (row) => {
     for (const index of [columns.balance, ...valueColumns]) recordMark(row, index);
     recordSign('debit', recordMark(row, columns.debit));
     recordSign('credit', recordMark(row, columns.credit));
+    if (columns.fee !== undefined) recordSign('fee', parseAmountCell(getCell(row, columns.fee)));
     const cell = recordMark(row, columns.amount);
     if (!cell || !/\d/.test(getCell(row, columns.date))) return;
     evidence.firstAmount ??= { line: row.line, value: getCell(row, columns.amount) };
     if (cell.hasDirectionMark) evidence.markedSigns.add(cell.isNegative ? 'negative' : 'positive');
     recordSign('all', cell);
-    recordSign(
-      findDirection(getCell(row, columns.direction)) === 'outflow' ? 'outflow' : 'notOutflow',
-      cell,
-    );
-    if (isCardPaymentNote(getCell(row, columns.description ?? columns.payee)))
-      recordSign('cardPayment', cell);
+    const direction = findRowDirection(getCell(row, columns.direction));
+    recordSign(direction === 'outflow' ? 'outflow' : 'notOutflow', cell);
+    if (direction === 'inflow') recordSign('inflow', cell);
+    const note = getCell(row, columns.description ?? columns.payee);
+    if (isCardPaymentNote(note)) recordSign('cardPayment', cell);
+    if (isBillPaymentNote(note) || isRefundNote(note)) recordSign('cardCredit', cell);
+    if (isSalaryNote(note)) recordSign('salary', cell);
   });
   return evidence;
 }
@@ -123,36 +157,42 @@ export async function detectAmountFormat(
   control: TaskControl,
 ): Promise<AmountFormat> {
   const evidence = await collectEvidence(table, columnMapping, control);
-  const { all, outflow } = evidence.signCounts;
+  const { all, outflow, salary, cardPayment } = evidence.signCounts;
   const isMostlyNegative = (group: SignGroup): boolean =>
     evidence.signCounts[group].negative > evidence.signCounts[group].positive;
 
   const hasPositiveOutflows = outflow.positive > outflow.negative;
   const isSignFromDirection =
     columnMapping.columns.direction !== undefined &&
-    (all.negative === 0 || (hasPositiveOutflows && !isMostlyNegative('notOutflow')));
+    (all.negative === 0 ||
+      (hasPositiveOutflows && !isMostlyNegative('notOutflow') && !isMostlyNegative('inflow')));
 
   function decideSignFlip(): Detection<boolean> {
     if (isSignFromDirection || evidence.markedSigns.size > 0) return { value: false };
     if (hints.layoutFormat?.isSignFlipped !== undefined)
       return { value: hints.layoutFormat.isSignFlipped };
     if (hasPositiveOutflows) return { value: true };
-    const isMostlyPositive = all.positive > all.negative;
     if (isMostlyNegative('cardPayment') && all.positive >= all.negative) return { value: true };
-    const isCardFile = table.header.some((name) => CARD_HEADER.test(normalizeText(name)));
-    const isUnsettled = isMostlyPositive && (all.negative === 0 || isCardFile);
-    const value = isUnsettled && isCardFile && all.negative === 0;
-    return { value, ambiguousCell: isUnsettled ? evidence.firstAmount : undefined };
+    if (all.positive <= all.negative || isMostlyNegative('outflow')) return { value: false };
+
+    const hasCardHeader = table.header.some((name) => CARD_HEADER.test(normalizeText(name)));
+    const hasPositiveInflows = salary.positive + cardPayment.positive > 0;
+    return {
+      value: (hasCardHeader || isMostlyNegative('cardCredit')) && !hasPositiveInflows,
+      ambiguousCell: evidence.firstAmount,
+    };
   }
 
   return {
     decimalMark: decideDecimalMark(evidence, hints.language, hints.layoutFormat?.decimalMark),
     isSignFlipped: decideSignFlip(),
     isSignFromDirection,
+    hasCardDirections: evidence.hasCardDirections,
     // A statement that marks only its credits with `CR` leaves its debits bare.
     isUnmarkedDebit:
       evidence.markedSigns.size === 1 && evidence.markedSigns.has('positive') && all.negative === 0,
     isDebitNegative: isMostlyNegative('debit'),
     isCreditNegative: isMostlyNegative('credit'),
+    isFeeNegative: isMostlyNegative('fee'),
   };
 }

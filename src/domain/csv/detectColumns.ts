@@ -1,5 +1,6 @@
+import { findBilledColumns } from './billedColumns';
 import { findCurrency, isAmountCell, isBlankAmount } from './amountCells';
-import { type Column, isMostly, listColumns } from './cells';
+import { type Column, countNonZeroCells, isMostly, listColumns } from './cells';
 import { findDirection } from './cellVocabulary';
 import { cleanDateCell, isDateCell, parseDate } from './dateCells';
 import {
@@ -29,6 +30,8 @@ export interface ColumnDetection {
   columnMapping: ColumnMapping;
   /** The date or amount column was chosen by its cells alone, so the user must confirm it. */
   isGuess: boolean;
+  /** No layout names the fee column, so the amounts may include its fees already. */
+  isFeeUnconfirmed?: boolean;
 }
 
 const ACCOUNT_NUMBER = /\d{6}|^[A-Z]{2}\d\d /;
@@ -55,13 +58,8 @@ const CELL_CHECKS: Partial<Record<ColumnRole, (cells: string[]) => boolean>> = {
   account: (cells) => isMostly(cells, (cell) => /\p{L}/u.test(cell) && !ACCOUNT_NUMBER.test(cell)),
   payee: (cells) => cells.length > 0,
   description: (cells) => cells.some((cell) => !/^(debit|credit)$/i.test(cell)),
-  // A fee is usually part of the amount already. A layout maps it where it is not.
-  fee: () => false,
+  fee: hasAmountsOrNothing,
 };
-
-function countNonZeroCells({ cells }: Column): number {
-  return cells.filter((cell) => /[1-9]/.test(cell)).length;
-}
 
 /** A currency right after a foreign amount is that amount's, not the account's. */
 function isForeignCurrency({ role, index }: Candidate, fileColumns: Column[]): boolean {
@@ -137,9 +135,14 @@ export function detectColumns(table: Table): ColumnDetection {
     ...matches.filter(({ role }) => !AMOUNT_ROLES.includes(role)),
     ...amountMatches,
   ];
+  const namedColumns: Columns = Object.fromEntries(
+    usedMatches.map(({ role, index }) => [role, index]),
+  );
+  const layoutColumns = findLayoutColumns(table.header);
   const columns: Columns = {
-    ...Object.fromEntries(usedMatches.map(({ role, index }) => [role, index])),
-    ...findLayoutColumns(table.header),
+    ...namedColumns,
+    ...findBilledColumns(fileColumns, namedColumns),
+    ...layoutColumns,
   };
   const listUnusedColumns = (): Column[] =>
     fileColumns.filter(({ index }) => !Object.values(columns).includes(index));
@@ -169,5 +172,6 @@ export function detectColumns(table: Table): ColumnDetection {
   return {
     columnMapping: { content: 'transactions', columns, valueColumns: [] },
     isGuess: !hasNamedDate || !hasAmount,
+    isFeeUnconfirmed: columns.fee !== layoutColumns.fee,
   };
 }

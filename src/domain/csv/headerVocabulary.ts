@@ -20,7 +20,7 @@ export const HEADER_NAMES: Record<Language, Partial<Record<ColumnRole, string>>>
       lodgements, money in, paid in, inflow, in, cr, income, received, receipts`,
     direction: `debit credit, credit debit, dr cr, cr dr, credit debit indicator, direction,
       income expense, transaction type, type`,
-    fee: 'fee',
+    fee: 'fee, fees, fee amount',
     balance: `balance, running balance, running bal, account balance, closing balance,
       ending balance, market value`,
     currency: 'currency, currency code, transaction currency, ccy',
@@ -43,7 +43,7 @@ export const HEADER_NAMES: Record<Language, Partial<Record<ColumnRole, string>>>
     debit: 'cargo, cargos, débito, débitos, debe, retiro, retiros, gasto, gastos, egreso, egresos',
     credit: 'abono, abonos, crédito, créditos, haber, depósito, depósitos, ingreso, ingresos',
     direction: 'tipo, tipo de movimiento, cargo abono, debe haber, naturaleza',
-    fee: 'comisión',
+    fee: 'comisión, comisiones',
     balance: 'saldo, disponible, saldo disponible',
     currency: 'divisa, moneda',
     status: 'estado',
@@ -60,7 +60,7 @@ export const HEADER_NAMES: Record<Language, Partial<Record<ColumnRole, string>>>
     debit: 'soll, belastung, lastschrift, ausgang, ausgabe, ausgaben, auszahlung, abgang',
     credit: 'haben, gutschrift, eingang, einnahme, einnahmen, einzahlung, zugang',
     direction: 'soll haben, s h, soll haben kennzeichen, umsatztyp, typ, art',
-    fee: 'gebühr',
+    fee: 'gebühr, gebühren',
     balance: 'saldo, kontostand, saldo nach buchung, guthaben',
     currency: 'währung, whg',
     status: 'status, info',
@@ -116,6 +116,7 @@ export const HEADER_NAMES: Record<Language, Partial<Record<ColumnRole, string>>>
     debit: '支出, 支出金额, 借方, 借方金额, 借方发生额, 转出金额, 取出, 消费金额',
     credit: '收入, 收入金额, 贷方, 贷方金额, 贷方发生额, 转入金额, 存入, 存入金额',
     direction: '收支, 收支类型, 借贷, 借贷标志, 类型, 交易类型',
+    fee: '手续费',
     balance: '余额, 账户余额, 联机余额',
     currency: '币种, 货币, 币别, 交易币种',
     status: '交易状态, 当前状态, 状态',
@@ -134,6 +135,7 @@ export const HEADER_NAMES: Record<Language, Partial<Record<ColumnRole, string>>>
     credit: `入金, 入金額, 入金金額, お預入れ, お預入金額, お預け入れ額, 預入額, 預かり金額,
       お預り金額, お預かり金額, 受入金額, 収入`,
     direction: '入払区分, 入出金区分, 収支, 収入 支出, 区分',
+    fee: '手数料',
     balance: '残高, 差引残高, 取引後残高, 現在高, 評価額',
     currency: '通貨',
     payee: '利用店名・商品名, ご利用店名, 利用店名, ご利用先, 利用先, 取引先, 店名, お店, 摘要内容',
@@ -148,7 +150,7 @@ export const HEADER_NAMES: Record<Language, Partial<Record<ColumnRole, string>>>
 
 /** Parts of column names that HEADER_NAMES lacks, in normalized text. The first match wins. */
 export const HEADER_STEMS: [ColumnRole, RegExp][] = [
-  ['date', /date\b|datum|fecha|\bdata\b|日期|时间|時間|日付|日時|日$/],
+  ['date', /date\b|datum|fecha|\bdata\b|日期|时间|時間|日付|日時|日$|\(日\)$/],
   ['balance', /balance|saldo|solde|kontostand|余额|餘額|残高/],
   [
     'debit',
@@ -164,6 +166,9 @@ export const HEADER_STEMS: [ColumnRole, RegExp][] = [
 /** Marks an amount that is not what the account was charged. */
 export const SECONDARY_AMOUNT_PATTERN =
   /foreign|original|origine|local|fremd|ursprung|extranjer|\b(fees?|tax|rate|limit)\b|外币|外貨|現地|海外|手数料/;
+
+/** Marks the amount that the account was charged, or its currency. */
+export const BILLING_PATTERN = /\bbill(ing|ed)|abrechnung|factur|fatura|入账|清算/;
 
 export const NET_WORTH_PATTERN = /net ?worth|vermogen|patrimoi?n|净资产|純資産/;
 

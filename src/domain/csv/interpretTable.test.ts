@@ -134,6 +134,7 @@ test('a manual mapping replaces the detected columns', async () => {
 describe('columns', () => {
   test.each([
     ['a year, month and day column', 'Year,Month,Day,Item,Amount\n2026,3,4,Tea,-3'],
+    ['date parts in parentheses', '操作日(年),操作日(月),操作日(日),摘要,金額\n2026,3,4,Tea,-3'],
     [
       'a foreign amount and its currency',
       'Date,Item,Original Amount,Currency,Amount\n2026-03-04,Tea,450,JPY,-3',

@@ -1,10 +1,11 @@
 import { createSubtaskControl, type TaskControl } from '../chunks';
 import { detectAmountFormat } from './detectAmountFormat';
-import { detectColumns } from './detectColumns';
+import { type ColumnDetection, detectColumns } from './detectColumns';
 import { detectDateOrder } from './detectDateOrder';
 import { findHeaderLanguage } from './headers';
 import { findLayout } from './layouts';
 import { readRows } from './readRows';
+import { isFeeSeparate, settleSigns } from './runningBalance';
 import type {
   ColumnMapping,
   Mapping,
@@ -33,7 +34,7 @@ export async function interpretTable(
   overrides: MappingOverrides = {},
   control: TaskControl = {},
 ): Promise<Reading> {
-  const { columnMapping, isGuess } = overrides.columnMapping
+  const { columnMapping, isGuess, isFeeUnconfirmed }: ColumnDetection = overrides.columnMapping
     ? { columnMapping: overrides.columnMapping, isGuess: false }
     : detectColumns(table);
   const language = findHeaderLanguage(table.header);
@@ -44,17 +45,38 @@ export async function interpretTable(
     { language, layoutOrder: layoutFormat?.dateOrder },
     createSubtaskControl(control, 0, 0.1),
   );
-  const { decimalMark, isSignFlipped, ...signFormat } = await detectAmountFormat(
+  const {
+    decimalMark,
+    isSignFlipped: proposedFlip,
+    ...signFormat
+  } = await detectAmountFormat(
     table,
     columnMapping,
     { language, layoutFormat },
-    createSubtaskControl(control, 0.1, 0.35),
+    createSubtaskControl(control, 0.1, 0.25),
   );
-  const mapping: Mapping = {
+  const unflippedMapping: Mapping = {
     ...columnMapping,
     ...signFormat,
     dateOrder: overrides.dateOrder ?? dateOrder.value,
     decimalMark: overrides.decimalMark ?? decimalMark.value,
+    isSignFlipped: false,
+  };
+  if (
+    isFeeUnconfirmed &&
+    !(await isFeeSeparate(table, unflippedMapping, createSubtaskControl(control, 0.25, 0.3)))
+  ) {
+    unflippedMapping.columns = { ...columnMapping.columns, fee: undefined };
+  }
+  const { isSignFlipped, signByLine } = await settleSigns(
+    table,
+    unflippedMapping,
+    proposedFlip,
+    createSubtaskControl(control, 0.3, 0.35),
+  );
+  const mapping: Mapping = {
+    ...unflippedMapping,
+    signByLine,
     isSignFlipped: overrides.isSignFlipped ?? isSignFlipped.value,
   };
 

@@ -1,5 +1,3 @@
-import Big from 'big.js';
-
 import type { Currency } from '../currencies';
 import type { LocalDate } from '../dates';
 import { ACCOUNT_KINDS } from '../records';
@@ -7,8 +5,8 @@ import { parseAmountCell, toAmountValue } from './amountCells';
 import { getCell } from './cells';
 import {
   type Direction,
-  findDirection,
   findTransferAccountName,
+  isBillPaymentNote,
   isCardPaymentNote,
   isNotCompletedStatus,
   isOpeningBalanceLabel,
@@ -16,71 +14,11 @@ import {
   isTransferLabel,
 } from './cellVocabulary';
 import { unescapeFormula } from './exportFormat';
+import { readDirection, readSignedAmount } from './readSignedAmount';
 import { createRowError, InvalidRowError, type RowReader } from './rowReader';
 import type { ColumnRole, FileAccount, ImportRow, TableRow } from './types';
 
-interface SignedAmount {
-  value: Big;
-  currency: Currency | null;
-}
-
-const ZERO = Big(0);
 export const NOTE_SEPARATOR = ' · ';
-
-function readDebitAndCredit(reader: RowReader, row: TableRow): SignedAmount | null {
-  const { columns, isDebitNegative, isCreditNegative } = reader.mapping;
-  const debit = reader.readAmount(row, columns.debit);
-  const credit = reader.readAmount(row, columns.credit);
-  if (!debit && !credit) return null;
-  const outflow = (debit?.value ?? ZERO).times(isDebitNegative ? -1 : 1);
-  const inflow = (credit?.value ?? ZERO).times(isCreditNegative ? -1 : 1);
-  return { value: inflow.minus(outflow), currency: debit?.currency ?? credit?.currency ?? null };
-}
-
-function readSingleAmount(
-  reader: RowReader,
-  row: TableRow,
-  direction: Direction | null,
-): SignedAmount | null {
-  const { columns, isSignFromDirection, isUnmarkedDebit } = reader.mapping;
-  const transferAmount =
-    direction === 'transfer' ? reader.readAmount(row, columns.transferAmount) : null;
-  const amount = transferAmount ?? reader.readAmount(row, columns.amount);
-  if (!amount || amount.hasDirectionMark || amount.value.eq(0)) return amount;
-  if (!isSignFromDirection)
-    return isUnmarkedDebit ? { ...amount, value: amount.value.neg() } : amount;
-  const hasDestination = (columns.toAccount ?? columns.toAmount) !== undefined;
-  if (!direction || (direction === 'transfer' && !hasDestination)) {
-    throw new InvalidRowError(
-      createRowError(row, 'unknownDirection', reader.readText(row, 'direction')),
-    );
-  }
-  // In Emberlog's export, a positive transfer came from an account that has been deleted.
-  const isInflow = direction === 'inflow' || (direction === 'transfer' && columns.id !== undefined);
-  return isInflow ? amount : { ...amount, value: amount.value.neg() };
-}
-
-function readSignedAmount(
-  reader: RowReader,
-  row: TableRow,
-  direction: Direction | null,
-): SignedAmount | null {
-  const { columns, isSignFlipped } = reader.mapping;
-  const received = direction === 'inflow' ? reader.readAmount(row, columns.toAmount) : null;
-  if (received?.value.gt(0)) {
-    return { value: received.value, currency: reader.readCurrency(row, 'toCurrency') };
-  }
-  const amount =
-    columns.amount === undefined
-      ? readDebitAndCredit(reader, row)
-      : readSingleAmount(reader, row, direction);
-  if (!amount) return null;
-  const value = isSignFlipped ? amount.value.neg() : amount.value;
-  return {
-    value: value.minus(reader.readAmount(row, columns.fee)?.value ?? ZERO),
-    currency: amount.currency ?? reader.readCurrency(row, 'currency'),
-  };
-}
 
 /** Joins the distinct text cells. An inflow is described by its payer, an outflow by its payee. */
 export function readNote(reader: RowReader, row: TableRow, isInflow: boolean): string {
@@ -154,7 +92,7 @@ export function readTransactionRow(
   if (!isExported && labels.some(isStatementBalanceLabel)) return null;
   const isOpeningBalance = !isExported && [title, category].some(isOpeningBalanceLabel);
 
-  const direction = findDirection(reader.readText(row, 'direction'));
+  const direction = readDirection(reader, row);
   const amount = readSignedAmount(reader, row, direction);
   if (!amount || amount.value.eq(0)) {
     if (isOpeningBalance || /[1-9]/.test(reader.readText(row, 'splitAmount'))) return null;
@@ -165,6 +103,7 @@ export function readTransactionRow(
   const hasTransferLabel =
     isTransferLabel(category) ||
     isCardPaymentNote(title) ||
+    (amount.value.gt(0) && isBillPaymentNote(title)) ||
     reader.readText(row, 'transferFlag') === '1';
   return {
     line: row.line,

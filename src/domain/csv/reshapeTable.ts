@@ -8,9 +8,9 @@ export type Grid = Pick<Table, 'header' | 'rows'>;
 
 const MAX_TRANSPOSED_ROW_COUNT = 200;
 const DATE_PART_NAMES = {
-  year: /^(year|jahr|ano|annee)$|年$/,
-  month: /^(month|monat|mes|mois)$|月$/,
-  day: /^(day|tag|dia|jour)$|(^|\s)日$/,
+  year: /(^|\()(year|jahr|ano|annee)\)?$|年\)?$/,
+  month: /(^|\()(month|monat|mes|mois)\)?$|月\)?$/,
+  day: /(^|\()(day|tag|dia|jour)\)?$|(^|[\s(])日\)?$/,
 };
 
 /** Turns a spreadsheet with one column a date, and one row an account, into one row a date. */

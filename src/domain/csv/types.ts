@@ -56,6 +56,7 @@ export type Columns = Partial<Record<ColumnRole, number>>;
 export const DATE_ORDERS = ['dayFirst', 'monthFirst', 'yearFirst'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
 export type DecimalMark = '.' | ',';
+export type Sign = 1 | -1;
 
 export interface ColumnMapping {
   content: 'transactions' | 'valuations';
@@ -72,11 +73,16 @@ export interface CellFormat {
   isSignFlipped: boolean;
   /** The amounts are unsigned, and the direction column gives their signs. */
   isSignFromDirection: boolean;
+  /** The direction column has purchases, so its payments are inflows and its interest outflows. */
+  hasCardDirections: boolean;
+  /** The amounts are unsigned, and the running balance gives the signs of these lines. */
+  signByLine?: ReadonlyMap<number, Sign>;
   /** Credits are marked `CR`, and an amount with no mark is a debit. */
   isUnmarkedDebit: boolean;
   /** The debit column writes its ordinary amounts with a minus sign. */
   isDebitNegative: boolean;
   isCreditNegative: boolean;
+  isFeeNegative: boolean;
 }
 
 export type Mapping = ColumnMapping & CellFormat;
