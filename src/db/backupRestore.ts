@@ -5,10 +5,11 @@ import { clearLastImport } from './csvImport';
 import { ledgerOwner } from './ledgerOwner';
 import { MIN_EDIT_TIMESTAMP, reconcileOccurrences, resetEditedOccurrences } from './occurrences';
 import { saveRateTables } from './rateTables';
-import { isAmongIds, listRecords } from './records';
+import { isAmongIds, selectRecords } from './records';
 import { RECORD_TABLES, RECORD_TYPES } from './recordTables';
 import { reviseRecords, setRecordsDeleted, writeDatedRecords, writeRecords } from './recordWrites';
 import { transactions } from './schema';
+import { selectRows } from './selectRows';
 import { getToday, type WriteSession } from './session';
 import { type RecordSection, RECORDS_PER_SECTION } from '../domain/backup/format';
 import type { ValidatedBackup } from '../domain/backup/inspect';
@@ -35,8 +36,8 @@ async function writeDifferingRecords(
   isGuest: boolean,
 ): Promise<void> {
   const ids = records.map(({ id }) => id);
-  const where = isAmongIds(RECORD_TABLES[recordType].id, ids);
-  const storedRecords = await listRecords(session, recordType, { where, limit: ids.length });
+  const condition = isAmongIds(RECORD_TABLES[recordType].id, ids);
+  const storedRecords = await selectRecords(session, recordType, sql`where ${condition}`);
   const storedById = new Map(storedRecords.map((stored) => [stored.id, stored]));
 
   const differingRecords = records.filter((record) => {
@@ -71,12 +72,12 @@ async function listSurplusIds(
   const isNotDueOccurrence = sql`not (
     ${transactions.updatedAt} < ${MIN_EDIT_TIMESTAMP} and ${transactions.recurringRuleId} is not null
     and ${isAmongIds(transactions.recurringRuleId, [...backupIds.recurringRule])})`;
-  const rows = await session.orm
-    .select({ id: table.id })
-    .from(table)
-    .where(
-      and(isNull(table.deletedAt), recordType === 'transaction' ? isNotDueOccurrence : undefined),
-    );
+  const condition = and(
+    isNull(table.deletedAt),
+    recordType === 'transaction' ? isNotDueOccurrence : undefined,
+  );
+  const query = sql`select id from ${table} where ${condition}`;
+  const rows = await selectRows(session, { id: table.id }, query);
   return rows.map(({ id }) => id).filter((id) => !backupIds[recordType].has(id));
 }
 

@@ -113,6 +113,5 @@ test('a write of several batches reads back page by page', async () => {
     return [...firstPage, ...(await listRecords(session, 'transaction', { limit: 2000, afterId }))];
   });
 
-  records.sort((left, right) => (left.id < right.id ? -1 : 1));
   expect(stored.map((record) => toSyncRecord('transaction', record))).toEqual(records);
 });

@@ -33,14 +33,21 @@ export async function selectRecords<Type extends RecordType>(
   return (await selectRows(session, getRecordColumns(table), query)) as StoredRecord<Type>[];
 }
 
-/** Returns a page of records in id order, deleted ones included. */
+/**
+ * Returns a page of records in insertion order, deleted ones included. That order roughly follows
+ * the dates, so a copy written in it keeps a month's rows on neighboring pages of the file.
+ */
 export function listRecords<Type extends RecordType>(
   session: Session,
   recordType: Type,
-  { limit, afterId = '', where }: RecordPageOptions,
+  { limit, afterId, where }: RecordPageOptions,
 ): Promise<StoredRecord<Type>[]> {
-  const condition = and(sql`id > ${afterId}`, where);
-  return selectRecords(session, recordType, sql`where ${condition} order by id limit ${limit}`);
+  const afterRowId =
+    afterId === undefined
+      ? 0
+      : sql`(select rowid from ${RECORD_TABLES[recordType]} where id = ${afterId})`;
+  const condition = and(sql`rowid > ${afterRowId}`, where);
+  return selectRecords(session, recordType, sql`where ${condition} order by rowid limit ${limit}`);
 }
 
 export function toSyncRecord<Type extends RecordType>(

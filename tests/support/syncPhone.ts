@@ -73,6 +73,7 @@ export function readSyncRecords({ database }, recordTypes = RECORD_TYPES) {
     const records = [];
     for (const recordType of recordTypes) {
       const rows = await listRecords(session, recordType, { limit: 1_000_000 });
+      rows.sort((left, right) => (left.id < right.id ? -1 : 1));
       records.push(...rows.map((row) => toSyncRecord(recordType, row)));
     }
     return records;

@@ -56,8 +56,13 @@ function decodeRecords({
   fields,
   rows,
 }: z.infer<typeof recordLineSchema>): SyncRecord[] {
+  // Copying a complete object is faster than adding its keys one by one.
+  const emptyData: Record<string, unknown> = Object.fromEntries(
+    fields.map((field) => [field, null]),
+  );
   return rows.map(([id, updatedAt, deletedAt, ...values]) => {
-    const data = Object.fromEntries(fields.map((field, index) => [field, values[index]]));
+    const data = { ...emptyData };
+    fields.forEach((field, index) => (data[field] = values[index]));
     return { recordType, id, updatedAt, deletedAt, data } as unknown as SyncRecord;
   });
 }
