@@ -19,7 +19,7 @@ export default function IndependenceMethodScreen(): ReactNode {
         title={t('independence.method.title')}
         hasBackButton
       />
-      <ScreenScrollView>
+      <ScreenScrollView tabIndex={0}>
         <Banner tone="primary" icon={Info} message={t('independence.method.estimate')} />
         {TOPICS.map((topic) => (
           <Card key={topic} isPadded>

@@ -14,7 +14,7 @@ export default function PrivacyScreen(): ReactNode {
         overline={t('settings.sections.privacy')}
         title={t('settings.privacy.title')}
       />
-      <ScreenScrollView>
+      <ScreenScrollView tabIndex={0}>
         <PrivacyStatement />
       </ScreenScrollView>
     </Screen>

@@ -30,17 +30,16 @@ export function getButton(page, name) {
 const ANIMATION_WAIT_MS = 500;
 const VARIANTS = {
   light: {},
-  dark: { colorScheme: 'dark' },
+  dark: { theme: 'dark' },
   german: { language: 'de', viewport: { width: 320, height: 640 } },
-  japanese: { language: 'ja', viewport: { width: 430, height: 932 }, colorScheme: 'dark' },
+  japanese: { language: 'ja', viewport: { width: 430, height: 932 }, theme: 'dark' },
   large: { fontScale: 2 },
   hidden: { areAmountsHidden: true },
 };
 const variantNames = (process.env.SCREENSHOT_VARIANTS ?? 'light,dark').split(',');
 
-async function applyVariant(page, { viewport, colorScheme = 'light', fontScale = 1, ...settings }) {
+async function applyVariant(page, { viewport, fontScale = 1, ...settings }) {
   await page.setViewportSize(viewport);
-  await page.emulateMedia({ colorScheme });
   await page.evaluate(
     ([fontScale, settings]) => {
       window.preview.setFontScale(fontScale);
@@ -56,10 +55,10 @@ async function applyVariant(page, { viewport, colorScheme = 'light', fontScale =
  * SCREENSHOT_VARIANTS lists. With SCREENSHOT_AUDIT set, also prints the problems of each.
  */
 export async function captureScreen(page, name) {
-  const { language, areAmountsHidden } = await page.evaluate(() =>
+  const { theme, language, areAmountsHidden } = await page.evaluate(() =>
     window.preview.settingsStore.getState(),
   );
-  const original = { viewport: page.viewportSize(), language, areAmountsHidden };
+  const original = { viewport: page.viewportSize(), theme, language, areAmountsHidden };
   for (const variantName of variantNames) {
     await applyVariant(page, { ...original, ...VARIANTS[variantName] });
     await page.screenshot({ path: `screenshots/${name}-${variantName}.png` });

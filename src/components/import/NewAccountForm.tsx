@@ -44,7 +44,7 @@ export function NewAccountForm({
       />
       <SheetRows>
         <ChoiceRow
-          title={t('common.fields.type')}
+          title={t('accounts.editor.kind')}
           options={kindOptions}
           value={account.kind}
           onSelect={(kind) => setAccount({ ...account, kind })}

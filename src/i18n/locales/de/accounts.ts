@@ -57,7 +57,7 @@ export const accounts: Messages['accounts'] = {
   editor: {
     newTitle: 'Neues Konto',
     name: 'Name',
-    namePlaceholder: 'Girokonto, Visa, Depot…',
+    namePlaceholder: 'Girokonto, Visa…',
     nameRequired: 'Gib einen Namen ein.',
     kind: 'Art',
     openingBalance: 'Anfangssaldo',

@@ -57,7 +57,7 @@ export const netWorth: Messages['netWorth'] = {
     refreshFailed: 'Wechselkurse konnten nicht geladen werden. Prüfe deine Verbindung.',
   },
   checkIn: {
-    title: 'Monats-Check',
+    title: 'Kassensturz',
     subtitle: 'Alle Kontostände auf einmal aktualisieren',
   },
   insights: {

@@ -55,7 +55,7 @@ export const accounts = {
   editor: {
     newTitle: 'New account',
     name: 'Name',
-    namePlaceholder: 'Checking, Visa, Brokerage…',
+    namePlaceholder: 'Checking, Visa…',
     nameRequired: 'Enter a name.',
     kind: 'Kind',
     openingBalance: 'Opening balance',

@@ -57,7 +57,7 @@ export const accounts: Messages['accounts'] = {
   editor: {
     newTitle: 'Nueva cuenta',
     name: 'Nombre',
-    namePlaceholder: 'Cuenta corriente, Visa, Fondos…',
+    namePlaceholder: 'Cuenta corriente, Visa…',
     nameRequired: 'Escribe un nombre.',
     kind: 'Tipo',
     openingBalance: 'Saldo inicial',

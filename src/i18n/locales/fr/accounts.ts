@@ -57,7 +57,7 @@ export const accounts: Messages['accounts'] = {
   editor: {
     newTitle: 'Nouveau compte',
     name: 'Nom',
-    namePlaceholder: 'Compte courant, Visa, PEA…',
+    namePlaceholder: 'Compte courant, Visa…',
     nameRequired: 'Saisissez un nom.',
     kind: 'Type',
     openingBalance: 'Solde initial',

@@ -54,7 +54,7 @@ export const accounts: Messages['accounts'] = {
   editor: {
     newTitle: '新しい口座',
     name: '名前',
-    namePlaceholder: '普通預金、Visa、証券口座…',
+    namePlaceholder: '普通預金、Visa…',
     nameRequired: '名前を入力してください。',
     kind: '種類',
     openingBalance: '開始残高',

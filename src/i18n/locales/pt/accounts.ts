@@ -57,7 +57,7 @@ export const accounts: Messages['accounts'] = {
   editor: {
     newTitle: 'Nova conta',
     name: 'Nome',
-    namePlaceholder: 'Conta corrente, Visa, Corretora…',
+    namePlaceholder: 'Conta corrente, Visa…',
     nameRequired: 'Digite um nome.',
     kind: 'Tipo',
     openingBalance: 'Saldo inicial',

@@ -53,7 +53,7 @@ export const accounts: Messages['accounts'] = {
   editor: {
     newTitle: '新账户',
     name: '名称',
-    namePlaceholder: '储蓄卡、信用卡、证券账户…',
+    namePlaceholder: '储蓄卡、信用卡…',
     nameRequired: '请输入名称。',
     kind: '类型',
     openingBalance: '初始余额',
