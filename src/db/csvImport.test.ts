@@ -3,7 +3,12 @@ import { deleteAccount, updateAccount } from './accounts';
 import { getAccountBalances } from './balances';
 import { lastImportEntry, undoImport } from './csvImport';
 import { loadCsvFixture } from '../../tests/fixtures/csv';
-import { importCsv, planCsv, readAllTransactions } from '../../tests/support/csvImport';
+import {
+  createStatement,
+  importCsv,
+  planCsv,
+  readAllTransactions,
+} from '../../tests/support/csvImport';
 import {
   addAccount,
   addTransaction,
@@ -14,7 +19,6 @@ import { createTestDatabase, TEST_TODAY } from '../../tests/support/testDatabase
 import { DEFAULT_CATEGORIES } from '../domain/categories';
 import { TaskCanceledError } from '../domain/chunks';
 
-const createStatement = (...lines) => ['Date,Description,Amount', ...lines].join('\n');
 const LUNCH = createStatement('2026-06-10,NOODLE BAR,-15.00');
 
 let database;

@@ -58,7 +58,7 @@ export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): numb
   return differenceInCalendarDays(toDate(endDate), toDate(startDate));
 }
 
-export function getYear(date: LocalDate): number {
+export function getYear(date: LocalDate | Month): number {
   return Number(date.slice(0, 4));
 }
 

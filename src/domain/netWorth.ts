@@ -41,7 +41,8 @@ export interface NetWorth {
   excludedAccounts: Account[];
 }
 
-function sumConvertedBalances(balances: readonly ConvertedAccountBalance[]): MinorUnits {
+/** Leaves out the accounts that lack a rate. */
+export function sumConvertedBalances(balances: readonly ConvertedAccountBalance[]): MinorUnits {
   return sumAmounts(balances.map(({ convertedBalance }) => convertedBalance ?? 0));
 }
 

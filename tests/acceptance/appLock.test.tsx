@@ -1,4 +1,4 @@
-import { act, fireEvent } from 'expo-router/testing-library';
+import { act } from 'expo-router/testing-library';
 import { AppState, Platform } from 'react-native';
 
 import { FILE_DIALOG_TIMEOUT_MS } from '../../src/hooks/useAppLock';
@@ -10,6 +10,7 @@ import {
   pressControl,
   renderApp,
   screen,
+  setSwitch,
   typeText,
 } from '../support/renderApp';
 
@@ -33,11 +34,6 @@ async function launchApp({ isAppLockEnabled = true, result = 'success', url = '/
   return security;
 }
 
-async function toggleAppLock(isOn) {
-  fireEvent(screen.getByLabelText('App lock'), 'valueChange', isOn);
-  await advanceTime(0);
-}
-
 /** Leaves for the file picker, and returns after durationMs. */
 async function visitSystemDialog(durationMs) {
   void trackSystemDialog(new Promise((resolve) => setTimeout(resolve, durationMs)));
@@ -52,7 +48,7 @@ describe('the switch', () => {
   test('turns the lock on after a prompt, and hides the preview', async () => {
     const security = await launchApp({ isAppLockEnabled: false });
 
-    await toggleAppLock(true);
+    await setSwitch('App lock', true);
 
     expect(security).toMatchObject({ promptCount: 1, isPreviewHidden: true });
     expect(isLocked()).toBe(false);
@@ -61,7 +57,7 @@ describe('the switch', () => {
   test('turns the lock off, and shows the preview again', async () => {
     const security = await launchApp();
 
-    await toggleAppLock(false);
+    await setSwitch('App lock', false);
 
     expect(security.isPreviewHidden).toBe(false);
   });
@@ -70,7 +66,7 @@ describe('the switch', () => {
     const security = await launchApp({ isAppLockEnabled });
     security.respond = () => 'failure';
 
-    await toggleAppLock(!isAppLockEnabled);
+    await setSwitch('App lock', !isAppLockEnabled);
 
     expect(useSettings.getState()).toMatchObject({ isAppLockEnabled });
   });
@@ -78,7 +74,7 @@ describe('the switch', () => {
   test('asks for a passcode on a phone that has none', async () => {
     await launchApp({ isAppLockEnabled: false, result: 'notEnrolled' });
 
-    await toggleAppLock(true);
+    await setSwitch('App lock', true);
 
     expect(screen.getByText(/Set a passcode/)).toBeOnTheScreen();
   });

@@ -1,6 +1,13 @@
-import { act, fireEvent } from 'expo-router/testing-library';
+import { act } from 'expo-router/testing-library';
 
-import { advanceTime, createPhone, pressControl, renderApp, screen } from '../support/renderApp';
+import {
+  advanceTime,
+  createPhone,
+  pressControl,
+  renderApp,
+  screen,
+  setSwitch,
+} from '../support/renderApp';
 import { createSignedInPhone, submitSignIn } from '../support/signIn';
 import { addNotes, readCloudNotes, readNotes, refuseNote } from '../support/syncPhone';
 
@@ -57,7 +64,7 @@ test('switching sync on uploads what waited', async () => {
   const { server } = await openSettings({ settings: { isSyncEnabled: false } });
   expect(await screen.findByText('Sync is off · 2 changes waiting')).toBeOnTheScreen();
 
-  fireEvent(screen.getByLabelText('Cloud sync'), 'valueChange', true);
+  await setSwitch('Cloud sync', true);
   await advanceTime(500);
 
   expect(readCloudNotes(server)).toEqual(['Lunch']);

@@ -2,7 +2,7 @@ import { fireEvent } from 'expo-router/testing-library';
 
 import { listAccounts } from '../../src/db/accountQueries';
 import { DEFAULT_CATEGORIES } from '../../src/domain/categories';
-import { importCsv, readAllTransactions } from '../support/csvImport';
+import { createStatement, importCsv, readAllTransactions } from '../support/csvImport';
 import { addAccount, addTransaction, readBalance } from '../support/factories';
 import {
   advanceTime,
@@ -13,7 +13,6 @@ import {
   typeText,
 } from '../support/renderApp';
 
-const createStatement = (...lines) => ['Date,Description,Amount', ...lines].join('\n');
 const STATEMENT = createStatement(
   '2026-06-10,STARBUCKS 0412,-4.50',
   '2026-06-12,ACME PAYROLL,2000',

@@ -1,8 +1,15 @@
 import { router } from 'expo-router';
-import { act, fireEvent } from 'expo-router/testing-library';
+import { act } from 'expo-router/testing-library';
 
 import * as NetWorthRoute from '../../app/(tabs)/net-worth';
-import { advanceTime, createPhone, pressControl, renderApp, screen } from '../support/renderApp';
+import {
+  advanceTime,
+  createPhone,
+  pressControl,
+  renderApp,
+  screen,
+  setSwitch,
+} from '../support/renderApp';
 import { createSignedInPhone, submitSignIn } from '../support/signIn';
 import { addNotes, listCalls } from '../support/syncPhone';
 
@@ -52,7 +59,7 @@ test('opting out on the sign-in screen stops every event', async () => {
   const phone = await createPhone();
   await renderApp(phone, '/sign-in');
 
-  fireEvent(screen.getByLabelText('Share diagnostics'), 'valueChange', false);
+  await setSwitch('Share diagnostics', false);
   await submitSignIn();
   await screen.findByRole('tab', { name: 'Log' });
   await advanceTime(FLUSH_DELAY_MS);

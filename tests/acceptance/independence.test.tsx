@@ -9,6 +9,7 @@ import {
   pressKeys,
   renderApp,
   screen,
+  setSwitch,
 } from '../support/renderApp';
 
 const MAY_FIRST = '2026-05-01';
@@ -35,11 +36,6 @@ async function openPlan(changes = {}, options = {}) {
 async function enterAmount(keys, submitLabel) {
   await pressKeys(keys);
   await pressControl(submitLabel);
-}
-
-async function switchOn(name) {
-  fireEvent(await screen.findByLabelText(name), 'valueChange', true);
-  await advanceTime(0);
 }
 
 async function adjustSlider(name, actionName) {
@@ -109,7 +105,7 @@ test('one tap leaves out a one-off', async () => {
   await openPlan();
 
   await pressControl('Leave out one-offs');
-  await switchOn('Sofa');
+  await setSwitch('Sofa', true);
   await pressControl('Close');
 
   expect(await findFiNumber('$600,000')).toBeOnTheScreen();
@@ -122,7 +118,7 @@ test('a loan that will be paid off leaves the FI number', async () => {
   await renderApp(phone, '/independence');
   await findFiNumber('$1,200,000');
 
-  await switchOn('Paid off by then');
+  await setSwitch('Paid off by then', true);
 
   expect(await findFiNumber('$900,000')).toBeOnTheScreen();
 });
@@ -131,7 +127,7 @@ test('another account can count', async () => {
   await openPlan();
 
   await pressControl(/^Accounts that count/);
-  await switchOn('Bank');
+  await setSwitch('Bank', true);
   await pressControl('Save');
 
   expect(

@@ -14,21 +14,21 @@ jest.mock('expo-constants', () => ({
 
 afterEach(() => jest.restoreAllMocks());
 
-async function getHeading(name) {
+async function findHeading(name) {
   return (await screen.findAllByRole('heading', { name }))[0];
 }
 
 test('check 12: Light overrides a dark system theme on every tab', async () => {
   jest.spyOn(ReactNative, 'useColorScheme').mockReturnValue('dark');
   await renderApp(await createPhone(), '/settings');
-  expect(await getHeading('Settings')).toHaveStyle({ color: DARK_THEME.colors.text });
+  expect(await findHeading('Settings')).toHaveStyle({ color: DARK_THEME.colors.text });
 
   await pressControl(/^Theme/);
   await pressControl('Light', 'radio');
 
   for (const name of ['Log', 'Accounts', 'Net Worth', 'Settings']) {
     await pressControl(name, 'tab');
-    expect(await getHeading(name)).toHaveStyle({ color: LIGHT_THEME.colors.text });
+    expect(await findHeading(name)).toHaveStyle({ color: LIGHT_THEME.colors.text });
   }
 });
 

@@ -50,3 +50,7 @@ export async function readAllTransactions(database: Database) {
   const page = await database.read((session) => listTransactions(session, {}, { limit: 10_000 }));
   return page.items;
 }
+
+export function createStatement(...lines: string[]) {
+  return ['Date,Description,Amount', ...lines].join('\n');
+}

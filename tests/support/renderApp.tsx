@@ -87,6 +87,11 @@ export async function typeText(label, text) {
   await advanceTime(0);
 }
 
+export async function setSwitch(label, isOn) {
+  fireEvent(await screen.findByLabelText(label), 'valueChange', isOn);
+  await advanceTime(0);
+}
+
 const KEY_LABELS = {
   '.': 'Decimal point',
   '+': 'Plus',

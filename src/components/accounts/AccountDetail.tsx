@@ -7,7 +7,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { AccountActions } from './AccountActions';
 import { AccountSummary } from './AccountSummary';
-import { joinCaptions } from './balanceText';
 import { ValuationSection } from './ValuationSection';
 import { SPACING } from '../../constants/theme';
 import { useI18n } from '../../contexts/i18n';
@@ -18,6 +17,7 @@ import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { IconButton } from '../ui/IconButton';
+import { joinCaptions } from '../ui/joinCaptions';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
 

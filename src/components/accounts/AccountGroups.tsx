@@ -2,12 +2,16 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { AccountIcon } from './AccountIcon';
-import { describeBalance, joinCaptions } from './balanceText';
+import { describeBalance } from './balanceText';
 import { useI18n } from '../../contexts/i18n';
 import { useReferenceData } from '../../contexts/referenceData';
-import { sumAmounts } from '../../domain/money';
-import { applyKindSign, type ConvertedAccountBalance } from '../../domain/netWorth';
+import {
+  applyKindSign,
+  type ConvertedAccountBalance,
+  sumConvertedBalances,
+} from '../../domain/netWorth';
 import { ACCOUNT_KINDS, type AccountKind } from '../../domain/records';
+import { joinCaptions } from '../ui/joinCaptions';
 import { ListRow } from '../ui/ListRow';
 import { Section } from '../ui/Section';
 
@@ -55,7 +59,7 @@ function KindSection({
   const i18n = useI18n();
   const { baseCurrency } = useReferenceData();
   if (balances.length === 0) return null;
-  const subtotal = sumAmounts(balances.map(({ convertedBalance }) => convertedBalance ?? 0));
+  const subtotal = sumConvertedBalances(balances);
   const isIncomplete = balances.some(({ convertedBalance }) => convertedBalance === null);
   const { value, qualifier } = describeBalance(i18n, subtotal, baseCurrency, kind);
   return (

@@ -16,7 +16,3 @@ export function describeBalance(
     qualifier: t(balance > 0 ? 'accounts.inCredit' : 'accounts.owed'),
   };
 }
-
-export function joinCaptions(...captions: (string | false | null)[]): string {
-  return captions.filter(Boolean).join(' · ');
-}

@@ -7,14 +7,11 @@ import { RADIUS, SPACING } from '../../constants/theme';
 import { useI18n } from '../../contexts/i18n';
 import { useTheme } from '../../contexts/theme';
 import type { Recording } from '../../hooks/useRecording';
+import { formatTimer } from '../ui/formatTimer';
 import { Text } from '../ui/Text';
 
 const MAX_SECOND_COUNT = MAX_RECORDING_DURATION_MS / 1000;
 const TRANSCRIPT_LINE_HEIGHT = 32;
-
-function formatDuration(secondCount: number): string {
-  return `${Math.floor(secondCount / 60)}:${String(secondCount % 60).padStart(2, '0')}`;
-}
 
 function ElapsedTime(): ReactNode {
   const [secondCount, setSecondCount] = useState(0);
@@ -24,7 +21,7 @@ function ElapsedTime(): ReactNode {
   }, []);
   return (
     <Text color="secondaryText" style={styles.time}>
-      {formatDuration(Math.min(secondCount, MAX_SECOND_COUNT))} / {formatDuration(MAX_SECOND_COUNT)}
+      {formatTimer(Math.min(secondCount, MAX_SECOND_COUNT))} / {formatTimer(MAX_SECOND_COUNT)}
     </Text>
   );
 }

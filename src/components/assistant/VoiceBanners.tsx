@@ -2,10 +2,10 @@ import { openSettings } from 'expo-linking';
 import Download from 'lucide-react-native/icons/download';
 import Ear from 'lucide-react-native/icons/ear';
 import MicOff from 'lucide-react-native/icons/mic-off';
-import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactNode } from 'react';
 
 import { useI18n } from '../../contexts/i18n';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { RecordingNotice } from '../../hooks/useRecording';
 import type { SpeechSetup } from '../../hooks/useSpeechSetup';
 import { Banner } from '../ui/Banner';
@@ -57,7 +57,7 @@ export function SpeechSetupBanner({ setup }: { setup: SpeechSetup }): ReactNode 
 export function RecordingNoticeBanner({ notice }: { notice: RecordingNotice }): ReactNode {
   const { t } = useI18n();
   const message = t(`assistant.voice.${notice}`);
-  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+  useAnnouncement(message);
   if (notice === 'denied') return <DeniedBanner />;
   return <Banner icon={notice === 'noSpeech' ? Ear : MicOff} message={message} />;
 }

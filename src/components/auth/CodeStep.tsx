@@ -10,6 +10,7 @@ import { useCountdown } from '../../hooks/useCountdown';
 import type { SignInForm } from '../../hooks/useSignIn';
 import { Button } from '../ui/Button';
 import { ErrorText } from '../ui/ErrorText';
+import { formatTimer } from '../ui/formatTimer';
 import { Text } from '../ui/Text';
 
 const RESEND_DELAY_SECONDS = 45;
@@ -27,10 +28,9 @@ function ResendButton({ form }: { form: SignInForm }): ReactNode {
       />
     );
   }
-  const time = `0:${String(remainingSeconds).padStart(2, '0')}`;
   return (
     <Text color="secondaryText" align="center" style={styles.timer}>
-      {t('auth.code.resendIn', { time })}
+      {t('auth.code.resendIn', { time: formatTimer(remainingSeconds) })}
     </Text>
   );
 }

@@ -6,6 +6,7 @@ import { useI18n } from '../../contexts/i18n';
 import { useReferenceData } from '../../contexts/referenceData';
 import type { AccountAssignment, AccountChoice, ImportPlan } from '../../domain/csv/plan/types';
 import { FieldRow } from '../ui/FieldRow';
+import { joinCaptions } from '../ui/joinCaptions';
 import { OptionSheet } from '../ui/OptionSheet';
 import { ACCOUNT_KIND_APPEARANCE } from '../ui/recordAppearance';
 import { Sheet } from '../ui/Sheet';
@@ -38,20 +39,20 @@ function AccountRow({
       detail: currency,
       ...ACCOUNT_KIND_APPEARANCE[kind],
     }));
-  const details = [
+  const subtitle = joinCaptions(
     account.name !== title && account.name,
     !account.existing && t('csv.mapping.newAccount'),
     account.currency,
-    openingBalance &&
+    !!openingBalance &&
       t('csv.review.openingBalance', { amount: formatMoney(openingBalance, account.currency) }),
-  ];
+  );
 
   return (
     <>
       <FieldRow
         {...ACCOUNT_KIND_APPEARANCE[account.kind]}
         title={title}
-        subtitle={details.filter(Boolean).join(' · ')}
+        subtitle={subtitle}
         onPress={() => setOpenSheet(options.length > 0 ? 'accounts' : 'newAccount')}
       />
       <OptionSheet

@@ -1,10 +1,5 @@
 import { type ReactNode, useState } from 'react';
 
-import type { MappingEditor } from './mappingEditor';
-import { useI18n } from '../../contexts/i18n';
-import { sampleColumn } from '../../domain/csv/cells';
-import { truncateText } from '../../domain/text';
-import type { EnglishMessages } from '../../i18n/messages';
 import { ListRow } from '../ui/ListRow';
 import { type Option, OptionSheet } from '../ui/OptionSheet';
 
@@ -14,11 +9,6 @@ interface ChoiceRowProps<Value> {
   value: Value;
   onSelect(value: Value): void;
 }
-
-export type EditableRole = keyof EnglishMessages['csv']['roles'];
-
-const NO_COLUMN = -1;
-const MAX_SAMPLE_LENGTH = 60;
 
 /** A row that shows the selected option, and opens the others in a sheet. */
 export function ChoiceRow<Value>(props: ChoiceRowProps<Value>): ReactNode {
@@ -36,42 +26,4 @@ export function ChoiceRow<Value>(props: ChoiceRowProps<Value>): ReactNode {
       <OptionSheet {...props} isOpen={isOpen} onClose={() => setIsOpen(false)} />
     </>
   );
-}
-
-/** Describes each column by its name and its first values. */
-export function listColumnOptions({ table, getColumnName }: MappingEditor): Option<number>[] {
-  return Array.from({ length: table.columnCount }, (_, index) => {
-    const samples = [...new Set(sampleColumn(table, index))]
-      .slice(0, 2)
-      .join('  ·  ')
-      .replaceAll('\n', ' ');
-    return {
-      value: index,
-      label: getColumnName(index),
-      description: truncateText(samples, MAX_SAMPLE_LENGTH),
-    };
-  });
-}
-
-export function ColumnRows({
-  roles,
-  editor,
-}: {
-  roles: EditableRole[];
-  editor: MappingEditor;
-}): ReactNode {
-  const { t } = useI18n();
-  const options = [
-    { value: NO_COLUMN, label: t('csv.mapping.none') },
-    ...listColumnOptions(editor),
-  ];
-  return roles.map((role) => (
-    <ChoiceRow
-      key={role}
-      title={t(`csv.roles.${role}`)}
-      options={options}
-      value={editor.mapping.columns[role] ?? NO_COLUMN}
-      onSelect={(index) => editor.setColumn(role, index === NO_COLUMN ? undefined : index)}
-    />
-  ));
 }

@@ -9,12 +9,11 @@ import type { ImportSummary } from '../../db/csvImport';
 import type { AccountBalance } from '../../domain/netWorth';
 import { useImportUndo } from '../../hooks/useImportUndo';
 import { useNetWorth } from '../../hooks/useNetWorth';
+import { AccountIcon } from '../accounts/AccountIcon';
 import { describeBalance } from '../accounts/balanceText';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
-import { IconBadge } from '../ui/IconBadge';
 import { ListRow } from '../ui/ListRow';
-import { ACCOUNT_KIND_APPEARANCE } from '../ui/recordAppearance';
 import { ScreenFooter, ScreenScrollView } from '../ui/Screen';
 import { navigateBack } from '../ui/ScreenHeader';
 import { Section } from '../ui/Section';
@@ -30,7 +29,7 @@ function BalanceRow({ account, balance }: AccountBalance): ReactNode {
   const { value, qualifier } = describeBalance(i18n, balance, account.currency, account.kind);
   return (
     <ListRow
-      leading={<IconBadge {...ACCOUNT_KIND_APPEARANCE[account.kind]} shape="square" />}
+      leading={<AccountIcon kind={account.kind} />}
       title={account.name}
       subtitle={i18n.t(`common.accountKinds.${account.kind}`)}
       value={value}

@@ -2,7 +2,8 @@ import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import type { ReactNode } from 'react';
 
 import { CheckMark } from './CheckMark';
-import { ChoiceRow, ColumnRows, listColumnOptions } from './ChoiceRow';
+import { ChoiceRow } from './ChoiceRow';
+import { ColumnRows, listColumnOptions } from './ColumnRows';
 import type { MappingEditor } from './mappingEditor';
 import { useI18n } from '../../contexts/i18n';
 import { ENCODINGS } from '../../domain/csv/decode';

@@ -4,7 +4,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { type ComponentProps, type ReactNode, useState } from 'react';
 
-import { ColumnRows } from './ChoiceRow';
+import { ColumnRows } from './ColumnRows';
 import type { MappingEditor } from './mappingEditor';
 import { AmountFields, DateFields, OtherFields } from './MappingFields';
 import { SheetRows } from './SheetRows';

@@ -7,9 +7,10 @@ import { useReferenceData } from '../../contexts/referenceData';
 import { getFallbackCategoryId } from '../../domain/categories';
 import type { RowError } from '../../domain/csv/errors';
 import type { ImportPlan, PlannedTransaction, PlannedValuation } from '../../domain/csv/plan/types';
+import { AccountIcon } from '../accounts/AccountIcon';
 import { IconBadge } from '../ui/IconBadge';
 import { ListRow, type ListRowProps } from '../ui/ListRow';
-import { ACCOUNT_KIND_APPEARANCE, getCategoryColor } from '../ui/recordAppearance';
+import { getCategoryColor } from '../ui/recordAppearance';
 
 export type PreviewItem = PlannedTransaction | PlannedValuation | RowError;
 
@@ -70,7 +71,7 @@ function ValuationPreviewRow({
   const account = plan.accountById.get(item.accountId);
   return (
     <ListRow
-      leading={account && <IconBadge {...ACCOUNT_KIND_APPEARANCE[account.kind]} shape="square" />}
+      leading={account && <AccountIcon kind={account.kind} />}
       title={account?.name ?? ''}
       subtitle={formatDate(item.date, 'medium')}
       value={formatMoney(item.value, item.currency)}

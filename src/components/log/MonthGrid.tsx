@@ -7,7 +7,7 @@ import { MIN_DATE } from '../../constants/limits';
 import { RADIUS, SPACING } from '../../constants/theme';
 import { useI18n } from '../../contexts/i18n';
 import { useTheme } from '../../contexts/theme';
-import { addToMonth, getMonthStart, type Month } from '../../domain/dates';
+import { addToMonth, getMonthStart, getYear, type Month } from '../../domain/dates';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
@@ -23,7 +23,7 @@ interface MonthGridProps {
 export function MonthGrid({ month, currentMonth, lastMonth, onSelect }: MonthGridProps): ReactNode {
   const { t, formatDate } = useI18n();
   const { colors } = useTheme();
-  const [year, setYear] = useState(parseInt(month, 10));
+  const [year, setYear] = useState(getYear(month));
   const months = Array.from({ length: 12 }, (_, index) => addToMonth(`${year}-01`, index));
   return (
     <>
@@ -31,7 +31,7 @@ export function MonthGrid({ month, currentMonth, lastMonth, onSelect }: MonthGri
         <IconButton
           icon={ChevronLeft}
           label={t('log.previousYear')}
-          isDisabled={year <= parseInt(MIN_DATE, 10)}
+          isDisabled={year <= getYear(MIN_DATE)}
           onPress={() => setYear(year - 1)}
         />
         <Text variant="subheading" accessibilityLiveRegion="polite">
@@ -40,7 +40,7 @@ export function MonthGrid({ month, currentMonth, lastMonth, onSelect }: MonthGri
         <IconButton
           icon={ChevronRight}
           label={t('log.nextYear')}
-          isDisabled={year >= parseInt(lastMonth, 10)}
+          isDisabled={year >= getYear(lastMonth)}
           onPress={() => setYear(year + 1)}
         />
       </View>

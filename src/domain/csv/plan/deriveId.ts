@@ -1,4 +1,4 @@
-import { v5 as createUuidV5, parse as parseUuid } from 'uuid';
+import { v5 as createNameBasedUuid, parse as parseUuid } from 'uuid';
 
 import { removeUnstorableCharacters } from '../../text';
 
@@ -7,7 +7,7 @@ const NAMESPACE = parseUuid('e3be7106-c5f0-4000-8000-000000000001');
 
 /** Returns the same UUID for the same parts on every phone. */
 export function deriveId(...parts: (string | number)[]): string {
-  return createUuidV5(removeUnstorableCharacters(parts.join('\n')), NAMESPACE);
+  return createNameBasedUuid(removeUnstorableCharacters(parts.join('\n')), NAMESPACE);
 }
 
 /** Returns a deriveId that also counts its calls, so that identical rows get different ids. */

@@ -55,6 +55,7 @@ export function createAccountResolver(
   const ledgerAccounts = context.accounts.filter(({ deletedAt }) => deletedAt === null);
   const currenciesByName = listCurrenciesByName(rows);
   const hasValuations = rows[0]?.type === 'valuation';
+  const statementKind = context.isCardStatement ? 'credit' : 'bank';
   const assignments: AccountAssignment[] = [];
   const accountByKey = new Map<string, PlannedAccount>();
 
@@ -72,14 +73,13 @@ export function createAccountResolver(
   ): Account | undefined {
     const activeAccounts = candidates.filter(({ status }) => status === 'active');
     const fileWords = ` ${normalizeText(context.defaultAccountName)} `;
-    const kind = context.isCardStatement ? 'credit' : 'bank';
     return (
       activeAccounts.find(({ name }) => fileWords.includes(` ${normalizeText(name)} `)) ??
       previous ??
       activeAccounts.find(
         (account) =>
           !hasValuations &&
-          account.kind === kind &&
+          account.kind === statementKind &&
           account.currency === (context.likelyCurrency ?? account.currency),
       )
     );
@@ -111,14 +111,16 @@ export function createAccountResolver(
     const suffixedName = shortenName(baseName, ` ${currency}`);
     const newChoice = choice && !('accountId' in choice) ? choice : undefined;
     const previous = candidates.find(({ id }) => id === context.previousAccountIds[key]);
-    const namesake = findByName(baseName, candidates) ?? findByName(suffixedName, candidates);
+    const sameNameAccount =
+      findByName(baseName, candidates) ?? findByName(suffixedName, candidates);
     const existing =
-      name === '' ? (namesake ?? findForStatement(candidates, previous)) : (previous ?? namesake);
+      name === ''
+        ? (sameNameAccount ?? findForStatement(candidates, previous))
+        : (previous ?? sameNameAccount);
     if (existing && !newChoice) return toPlannedAccount(existing);
 
     const isNameShared =
       (currenciesByName.get(name)?.size ?? 0) > 1 || findByName(baseName, ledgerAccounts);
-    const statementKind = context.isCardStatement ? 'credit' : 'bank';
     const newAccount = {
       name: newChoice?.name ?? (currency && isNameShared ? suffixedName : baseName),
       kind: newChoice?.kind ?? kind ?? guessAccountKind(baseName) ?? statementKind,

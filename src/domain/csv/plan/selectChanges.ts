@@ -7,7 +7,7 @@ import type {
   PlannedValuation,
 } from './types';
 import type { LocalDate } from '../../dates';
-import type { MinorUnits } from '../../money';
+import { type MinorUnits, negateAmount } from '../../money';
 
 export interface ImportDecisions {
   /** The ids of matched transactions that the user imports nevertheless. */
@@ -57,7 +57,9 @@ export function selectChanges(plan: ImportPlan, decisions: ImportDecisions): Imp
   for (const accountId of plan.openingBalances.keys()) earlierSums.delete(accountId);
   const accounts = [...plan.accountById.values()]
     .map((account) => {
-      const offset = decisions.shouldKeepBalances ? 0 - (earlierSums.get(account.id) ?? 0) : 0;
+      const offset = decisions.shouldKeepBalances
+        ? negateAmount(earlierSums.get(account.id) ?? 0)
+        : 0;
       const openingBalanceChange = plan.openingBalances.get(account.id) ?? offset;
       return { account, openingBalanceChange, firstDate: firstDateById.get(account.id) };
     })
