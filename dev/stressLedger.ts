@@ -3,7 +3,7 @@ import { createCategory } from '../src/db/categories';
 import type { Database } from '../src/db/database';
 import { updatePreferences } from '../src/db/preferences';
 import { createRecurringRule } from '../src/db/recurringRules';
-import { createTransactions } from '../src/db/transactions';
+import { createTransaction, type TransactionInput } from '../src/db/transactions';
 import { type LocalDate, shiftDays } from '../src/domain/dates';
 import type { AccountKind } from '../src/domain/records';
 
@@ -32,14 +32,12 @@ export function seedStressLedger(database: Database, today: LocalDate): Promise<
     const shared = { amount: AMOUNT, accountId: bank.id, note: NOTE };
     const expense = { ...shared, type: 'expense', categoryId: dining.id } as const;
     const dates = [0, 40, 80, 120].map((age) => shiftDays(today, -age));
-    await createTransactions(
-      session,
-      dates.flatMap((date) => [
-        { ...shared, date, type: 'transfer', toAccountId: fund.id },
-        { ...shared, date, type: 'income', categoryId: royalties.id, note: '' },
-        { ...expense, date, accountId: card.id },
-      ]),
-    );
+    const inputs = dates.flatMap<TransactionInput>((date) => [
+      { ...shared, date, type: 'transfer', toAccountId: fund.id },
+      { ...shared, date, type: 'income', categoryId: royalties.id, note: '' },
+      { ...expense, date, accountId: card.id },
+    ]);
+    for (const input of inputs) await createTransaction(session, input);
     await createRecurringRule(session, { ...expense, frequency: 'monthly', startDate: today });
     await updatePreferences(session, { baseCurrency: 'USD', defaultAccountId: bank.id });
   });

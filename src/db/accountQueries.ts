@@ -1,6 +1,6 @@
 import { and, type Column, eq, isNull, or, type SQL, sql } from 'drizzle-orm';
 
-import { findUndeletedRecord, selectRecords } from './records';
+import { selectRecords } from './records';
 import { monthlyAccountTotals, recurringRules, valuations } from './schema';
 import type { Session } from './session';
 import type { Account } from '../domain/records';
@@ -17,10 +17,6 @@ export function isUndeletedAccount(accountId: Column): SQL {
 export function listAccounts(session: Session): Promise<Account[]> {
   const clauses = sql`where deleted_at is null order by ${ACCOUNT_ORDER}`;
   return selectRecords(session, 'account', clauses);
-}
-
-export function getAccount(session: Session, id: string): Promise<Account | null> {
-  return findUndeletedRecord(session, 'account', id);
 }
 
 /** Counts the account's transactions, transfers in either direction included. */

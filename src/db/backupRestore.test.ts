@@ -24,7 +24,7 @@ import {
 import {
   createLedgerWithRule,
   readTransactionDates,
-  readTransactions,
+  readTransactionsOldestFirst,
 } from '../../tests/support/recurrence';
 import { createTestDatabase } from '../../tests/support/testDatabase';
 import { RECORDS_PER_SECTION } from '../domain/backup/format';
@@ -38,7 +38,10 @@ const noteArbitrary = fc
 async function readLedger(database, date) {
   const balances = await database.read((session) => getAccountBalances(session, date));
   return {
-    transactions: (await readTransactions(database)).map((row) => ({ ...row, updatedAt: null })),
+    transactions: (await readTransactionsOldestFirst(database)).map((row) => ({
+      ...row,
+      updatedAt: null,
+    })),
     balances: balances.map(({ account, balance }) => [account.id, balance]),
   };
 }
@@ -100,7 +103,7 @@ describe('a round trip', () => {
 
     const target = await copyThroughBackup(database);
 
-    expect(await readTransactions(target)).toHaveLength(records.length + 1);
+    expect(await readTransactionsOldestFirst(target)).toHaveLength(records.length + 1);
   });
 
   test('keeps the preferences, the plan and the rates', async () => {
@@ -138,7 +141,7 @@ describe('restoring over the same ledger', () => {
 
     await restoreBackupText(database, backupText);
 
-    const [restored] = await readTransactions(database);
+    const [restored] = await readTransactionsOldestFirst(database);
     expect(restored.amount).toBe(1500);
     expect(restored.updatedAt > edited.updatedAt).toBe(true);
   });
@@ -193,9 +196,9 @@ describe('recurring rules', () => {
   });
 
   test('an occurrence that came due after the backup stays', async () => {
-    const { database, openOn } = await createLedgerWithRule({ startDate: '2026-06-01' });
+    const { database, launchOnDate } = await createLedgerWithRule({ startDate: '2026-06-01' });
     const backupText = await createBackupText(database);
-    await openOn('2026-07-02');
+    await launchOnDate('2026-07-02');
 
     await restoreBackupText(database, backupText);
 

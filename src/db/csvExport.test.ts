@@ -4,8 +4,13 @@ import { listAccounts } from './accountQueries';
 import { deleteAccount } from './accounts';
 import { createCategory, listCategories } from './categories';
 import { exportCsv } from './csvExport';
-import { getTestCategoryName, importCsv, readAllTransactions } from '../../tests/support/csvImport';
-import { addAccount, addTransaction, addTransfer } from '../../tests/support/factories';
+import { getTestCategoryName, importCsv } from '../../tests/support/csvImport';
+import {
+  addAccount,
+  addTransaction,
+  addTransfer,
+  readTransactions,
+} from '../../tests/support/factories';
 import { createTestDatabase } from '../../tests/support/testDatabase';
 import { shiftDays } from '../domain/dates';
 import { TRANSACTION_TYPES } from '../domain/records';
@@ -26,7 +31,7 @@ async function describeLedger(database) {
     const account = accounts.find((candidate) => candidate.id === id);
     return account && [account.name, account.kind, account.currency];
   };
-  return (await readAllTransactions(database)).map((transaction) => ({
+  return (await readTransactions(database)).map((transaction) => ({
     ...transaction,
     accountId: describeAccount(transaction.accountId),
     toAccountId: describeAccount(transaction.toAccountId),

@@ -3,17 +3,13 @@ import { deleteAccount, updateAccount } from './accounts';
 import { getAccountBalances } from './balances';
 import { lastImportEntry, undoImport } from './csvImport';
 import { loadCsvFixture } from '../../tests/fixtures/csv';
-import {
-  createStatement,
-  importCsv,
-  planCsv,
-  readAllTransactions,
-} from '../../tests/support/csvImport';
+import { createStatement, importCsv, planCsv } from '../../tests/support/csvImport';
 import {
   addAccount,
   addTransaction,
   addTransfer,
   readBalance,
+  readTransactions,
 } from '../../tests/support/factories';
 import { createTestDatabase, TEST_TODAY } from '../../tests/support/testDatabase';
 import { DEFAULT_CATEGORIES } from '../domain/categories';
@@ -48,7 +44,7 @@ describe('accounts and transfers', () => {
   ])('the %s file creates its accounts and one transfer', async (name, expectedBalances) => {
     await importCsv(database, loadCsvFixture(name));
 
-    const transactions = await readAllTransactions(database);
+    const transactions = await readTransactions(database);
     expect(transactions.filter(({ type }) => type === 'transfer')).toHaveLength(1);
     expect(await readBalancesByName()).toEqual(expectedBalances);
   });
@@ -59,7 +55,7 @@ describe('accounts and transfers', () => {
       'Date,Account,Payee,Amount\n2026-06-01,A,Shop,-50\n2026-06-01,B,Kim,50',
     );
 
-    expect((await readAllTransactions(database)).map(({ type }) => type)).toEqual([
+    expect((await readTransactions(database)).map(({ type }) => type)).toEqual([
       'income',
       'expense',
     ]);
@@ -71,7 +67,7 @@ describe('accounts and transfers', () => {
 
     await importCsv(database, LUNCH, { accountChoices: { [key]: { accountId: wallet.id } } });
 
-    expect(await readAllTransactions(database)).toMatchObject([{ accountId: wallet.id }]);
+    expect(await readTransactions(database)).toMatchObject([{ accountId: wallet.id }]);
   });
 
   test('rows in another currency never enter an account of the same name', async () => {
@@ -89,12 +85,12 @@ describe('accounts and transfers', () => {
 
     await importCsv(database, createStatement('2026-06-11,Tea,-3'));
 
-    expect(await readAllTransactions(database)).toMatchObject([{ note: 'Tea' }]);
+    expect(await readTransactions(database)).toMatchObject([{ note: 'Tea' }]);
   });
 });
 
 describe('categories', () => {
-  const readCategoryId = async () => (await readAllTransactions(database))[0].categoryId;
+  const readCategoryId = async () => (await readTransactions(database))[0].categoryId;
 
   test("a file's category is matched by name", async () => {
     await importCsv(database, 'Date,Payee,Category,Amount\n2026-06-01,Shop,GROCERIES,-5');
@@ -132,13 +128,13 @@ describe('duplicates', () => {
     await importCsv(database, LUNCH);
     await importCsv(otherDatabase, LUNCH);
 
-    expect(await readAllTransactions(otherDatabase)).toEqual(await readAllTransactions(database));
+    expect(await readTransactions(otherDatabase)).toEqual(await readTransactions(database));
   });
 
   test('identical rows of one file all count', async () => {
     await importCsv(database, createStatement('2026-06-10,Tea,-3', '2026-06-10,Tea,-3'));
 
-    expect(await readAllTransactions(database)).toHaveLength(2);
+    expect(await readTransactions(database)).toHaveLength(2);
   });
 
   test.each([
@@ -175,7 +171,7 @@ describe('duplicates', () => {
 
     await importCsv(database, LUNCH, { rejectedMatchIds: new Set([id]) });
 
-    expect(await readAllTransactions(database)).toHaveLength(2);
+    expect(await readTransactions(database)).toHaveLength(2);
   });
 });
 
@@ -233,7 +229,7 @@ test('canceling in the middle leaves nothing behind', async () => {
     TaskCanceledError,
   );
 
-  expect(await readAllTransactions(database)).toEqual([]);
+  expect(await readTransactions(database)).toEqual([]);
   expect(await database.read(listAccounts)).toEqual([]);
 });
 
@@ -245,7 +241,7 @@ describe('undo', () => {
 
       await database.write(undoImport);
 
-      expect(await readAllTransactions(database)).toEqual([]);
+      expect(await readTransactions(database)).toEqual([]);
       expect(await database.read(listAccounts)).toEqual([]);
       expect(await database.read(lastImportEntry.get)).toBeNull();
     },
@@ -287,6 +283,6 @@ describe('undo', () => {
 
     await importCsv(database, LUNCH);
 
-    expect(await readAllTransactions(database)).toHaveLength(1);
+    expect(await readTransactions(database)).toHaveLength(1);
   });
 });

@@ -13,7 +13,7 @@ import { type RecordInput, setRecordsDeleted, writeRecords } from './recordWrite
 import { transactions, valuations } from './schema';
 import type { WriteSession } from './session';
 import { DEFAULT_CATEGORIES } from '../domain/categories';
-import { CHUNK_ITEM_COUNT, reportProgress, type TaskControl } from '../domain/chunks';
+import { forEachChunk, type TaskControl } from '../domain/chunks';
 import type { AccountChange, ImportChanges } from '../domain/csv/plan/selectChanges';
 import type {
   PlannedCategory,
@@ -124,14 +124,12 @@ export async function commitImport(
   // createdAt orders the records of one day, so the oldest is written first.
   const records = [...changes.transactions, ...changes.valuations];
   if (file.isNewestFirst) records.reverse();
-  for (let offset = 0; offset < records.length; offset += CHUNK_ITEM_COUNT) {
-    if (offset > 0) await reportProgress(control, offset / records.length);
-    const chunk = records.slice(offset, offset + CHUNK_ITEM_COUNT);
+  await forEachChunk(records, control, async (chunk) => {
     await writeRecords(
       session,
       chunk.map((record) => toDatedRecord(record, session.createTimestamp())),
     );
-  }
+  });
 
   const accountIds = newAccounts
     .filter(({ account }) => !account.isPlaceholder)

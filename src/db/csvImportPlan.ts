@@ -8,12 +8,7 @@ import { getRecordColumns } from './recordTables';
 import { accounts, postings, transactions, valuations } from './schema';
 import type { Session } from './session';
 import { IS_VISIBLE_TRANSACTION } from './transactionFilter';
-import {
-  CHUNK_ITEM_COUNT,
-  createSubtaskControl,
-  reportProgress,
-  type TaskControl,
-} from '../domain/chunks';
+import { createSubtaskControl, forEachChunk, type TaskControl } from '../domain/chunks';
 import { createPlan } from '../domain/csv/plan/createPlan';
 import { matchTransactions, MAX_MATCH_DAY_DISTANCE } from '../domain/csv/plan/matchTransactions';
 import type {
@@ -34,9 +29,7 @@ async function markStoredRecords(
   control: TaskControl,
 ): Promise<void> {
   const isVisible = table === transactions ? IS_VISIBLE_TRANSACTION : isNull(table.deletedAt);
-  for (let offset = 0; offset < records.length; offset += CHUNK_ITEM_COUNT) {
-    if (offset > 0) await reportProgress(control, offset / records.length);
-    const chunk = records.slice(offset, offset + CHUNK_ITEM_COUNT);
+  await forEachChunk(records, control, async (chunk) => {
     const isStored = and(
       isAmongIds(
         table.id,
@@ -49,7 +42,7 @@ async function markStoredRecords(
     );
     const storedIds = new Set(rows.map(({ id }) => id));
     for (const record of chunk) record.isStored = storedIds.has(record.id);
-  }
+  });
 }
 
 /** Returns the postings that a transaction of plan which is not stored could match. */

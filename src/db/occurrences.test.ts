@@ -6,7 +6,7 @@ import { deleteTransaction, updateTransaction } from './transactions';
 import {
   createClockedDatabase,
   createLedgerWithRule,
-  readTransactions,
+  readTransactionsOldestFirst,
 } from '../../tests/support/recurrence';
 import { getOccurrenceId } from '../domain/recurrence';
 
@@ -33,11 +33,11 @@ async function createPhones() {
   /** Syncs both phones on July 5, the second one first, and returns the occurrences on each. */
   async function syncAndRead() {
     for (const phone of [second, first, second, first, second]) {
-      await phone.openOn('2026-07-05');
+      await phone.launchOnDate('2026-07-05');
       await syncPhone(serverRecords, phone);
     }
     const ledgers = await Promise.all(
-      [first, second].map(({ database }) => readTransactions(database)),
+      [first, second].map(({ database }) => readTransactionsOldestFirst(database)),
     );
     return ledgers.map((ledger) => ledger.map(({ date, amount }) => `${date} ${amount}`));
   }
@@ -56,7 +56,7 @@ test('two phones create one occurrence for a date', async () => {
 
 test('a late phone does not revive a deleted occurrence', async () => {
   const { first, julyId, syncAndRead } = await createPhones();
-  await first.openOn('2026-07-01');
+  await first.launchOnDate('2026-07-01');
 
   await first.database.write((session) => deleteTransaction(session, julyId));
 
@@ -65,7 +65,7 @@ test('a late phone does not revive a deleted occurrence', async () => {
 
 test('a late phone does not overwrite an edited occurrence', async () => {
   const { first, julyId, syncAndRead } = await createPhones();
-  await first.openOn('2026-07-01');
+  await first.launchOnDate('2026-07-01');
 
   await first.database.write((session) => updateTransaction(session, julyId, { amount: 99 }));
 
@@ -74,7 +74,7 @@ test('a late phone does not overwrite an edited occurrence', async () => {
 
 test("a late phone's occurrence past the end is removed", async () => {
   const { first, ruleId, syncAndRead } = await createPhones();
-  await first.openOn('2026-06-20');
+  await first.launchOnDate('2026-06-20');
 
   await first.database.write((session) => setRecurringRuleEnd(session, ruleId, '2026-06-20'));
 
@@ -83,7 +83,7 @@ test("a late phone's occurrence past the end is removed", async () => {
 
 test("a late phone's occurrence during a pause is removed", async () => {
   const { first, ruleId, syncAndRead } = await createPhones();
-  await first.openOn('2026-06-20');
+  await first.launchOnDate('2026-06-20');
 
   await first.database.write((session) => pauseRecurringRule(session, ruleId));
 
@@ -92,7 +92,7 @@ test("a late phone's occurrence during a pause is removed", async () => {
 
 test("a late phone's occurrence takes the rule's new amount", async () => {
   const { first, ruleId, syncAndRead } = await createPhones();
-  await first.openOn('2026-06-20');
+  await first.launchOnDate('2026-06-20');
 
   await first.database.write((session) => updateRecurringRule(session, ruleId, { amount: 7 }));
 
@@ -101,9 +101,9 @@ test("a late phone's occurrence takes the rule's new amount", async () => {
 
 test('a later cleanup loses to an earlier edit on another phone', async () => {
   const { first, second, ruleId, julyId, syncAndRead } = await createPhones();
-  await second.openOn('2026-07-01');
+  await second.launchOnDate('2026-07-01');
   await second.database.write((session) => updateTransaction(session, julyId, { amount: 99 }));
-  await first.openOn('2026-07-04');
+  await first.launchOnDate('2026-07-04');
 
   await first.database.write((session) => setRecurringRuleEnd(session, ruleId, '2026-06-20'));
 

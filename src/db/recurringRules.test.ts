@@ -12,7 +12,7 @@ import { readBalance } from '../../tests/support/factories';
 import {
   createLedgerWithRule,
   readTransactionDates,
-  readTransactions,
+  readTransactionsOldestFirst,
 } from '../../tests/support/recurrence';
 import { MAX_CATCH_UP_COUNT } from '../constants/limits';
 import { getOccurrenceId } from '../domain/recurrence';
@@ -27,9 +27,9 @@ describe('creating occurrences', () => {
   });
 
   test('a later launch creates each missed occurrence', async () => {
-    const { database, openOn } = await createLedgerWithRule();
+    const { database, launchOnDate } = await createLedgerWithRule();
 
-    await openOn('2026-08-01');
+    await launchOnDate('2026-08-01');
 
     expect(await readTransactionDates(database)).toEqual([
       ...DATES_TO_JUNE,
@@ -39,32 +39,34 @@ describe('creating occurrences', () => {
   });
 
   test('a launch with nothing due commits nothing', async () => {
-    const { database, openOn } = await createLedgerWithRule();
+    const { database, launchOnDate } = await createLedgerWithRule();
     const onCommit = jest.fn();
     database.subscribe(onCommit);
 
-    await openOn('2026-06-30');
+    await launchOnDate('2026-06-30');
 
     expect(onCommit).not.toHaveBeenCalled();
   });
 
   test('a deleted occurrence is not created again', async () => {
-    const { database, openOn, rule } = await createLedgerWithRule();
+    const { database, launchOnDate, rule } = await createLedgerWithRule();
     await database.write((session) =>
       deleteTransaction(session, getOccurrenceId(rule.id, '2026-05-01')),
     );
 
-    await openOn('2026-06-16');
+    await launchOnDate('2026-06-16');
 
     expect(await readTransactionDates(database)).toEqual(['2026-04-01', '2026-06-01']);
   });
 
   test('an occurrence moved to a later scheduled date does not replace that one', async () => {
-    const { database, openOn, rule } = await createLedgerWithRule({ startDate: '2026-06-01' });
+    const { database, launchOnDate, rule } = await createLedgerWithRule({
+      startDate: '2026-06-01',
+    });
     const id = getOccurrenceId(rule.id, '2026-06-01');
     await database.write((session) => updateTransaction(session, id, { date: '2026-07-01' }));
 
-    await openOn('2026-07-01');
+    await launchOnDate('2026-07-01');
 
     expect(await readTransactionDates(database)).toEqual(['2026-07-01', '2026-07-01']);
   });
@@ -76,25 +78,27 @@ describe('creating occurrences', () => {
   });
 
   test('one launch creates at most MAX_CATCH_UP_COUNT occurrences of a rule', async () => {
-    const { database, openOn } = await createLedgerWithRule({
+    const { database, launchOnDate } = await createLedgerWithRule({
       frequency: 'weekly',
       startDate: '2026-07-01',
     });
 
-    await openOn('2040-01-01');
+    await launchOnDate('2040-01-01');
 
-    expect(await readTransactions(database)).toHaveLength(MAX_CATCH_UP_COUNT);
+    expect(await readTransactionsOldestFirst(database)).toHaveLength(MAX_CATCH_UP_COUNT);
   });
 });
 
 describe('changing a rule', () => {
   test('an edit changes only later occurrences', async () => {
-    const { database, openOn, rule } = await createLedgerWithRule({ startDate: '2026-06-15' });
+    const { database, launchOnDate, rule } = await createLedgerWithRule({
+      startDate: '2026-06-15',
+    });
 
     await database.write((session) => updateRecurringRule(session, rule.id, { amount: 160_000 }));
-    await openOn('2026-07-15');
+    await launchOnDate('2026-07-15');
 
-    expect((await readTransactions(database)).map(({ amount }) => amount)).toEqual([
+    expect((await readTransactionsOldestFirst(database)).map(({ amount }) => amount)).toEqual([
       150_000, 160_000,
     ]);
   });
@@ -110,21 +114,23 @@ describe('changing a rule', () => {
   });
 
   test('resuming skips the dates of the pause', async () => {
-    const { database, openOn, rule } = await createLedgerWithRule();
+    const { database, launchOnDate, rule } = await createLedgerWithRule();
     await database.write((session) => pauseRecurringRule(session, rule.id));
-    await openOn('2026-08-10');
+    await launchOnDate('2026-08-10');
 
     await database.write((session) => resumeRecurringRule(session, rule.id));
-    await openOn('2026-09-01');
+    await launchOnDate('2026-09-01');
 
     expect(await readTransactionDates(database)).toEqual([...DATES_TO_JUNE, '2026-09-01']);
   });
 
   test("pausing keeps today's occurrence", async () => {
-    const { database, openOn, rule } = await createLedgerWithRule({ startDate: '2026-06-15' });
+    const { database, launchOnDate, rule } = await createLedgerWithRule({
+      startDate: '2026-06-15',
+    });
 
     await database.write((session) => pauseRecurringRule(session, rule.id));
-    await openOn('2026-07-20');
+    await launchOnDate('2026-07-20');
 
     expect(await readTransactionDates(database)).toEqual(['2026-06-15']);
   });
@@ -140,10 +146,10 @@ describe('changing a rule', () => {
   });
 
   test('a deleted rule keeps its occurrences and creates no more', async () => {
-    const { database, openOn, rule } = await createLedgerWithRule();
+    const { database, launchOnDate, rule } = await createLedgerWithRule();
 
     await database.write((session) => deleteRecurringRule(session, rule.id));
-    await openOn('2026-09-01');
+    await launchOnDate('2026-09-01');
 
     expect(await readTransactionDates(database)).toEqual(DATES_TO_JUNE);
   });
@@ -154,32 +160,32 @@ describe('an unavailable account', () => {
     ['archived', archiveAccount],
     ['deleted', deleteAccount],
   ])('a rule on an %s account pauses', async (_, removeAccount) => {
-    const { database, openOn, account } = await createLedgerWithRule();
+    const { database, launchOnDate, account } = await createLedgerWithRule();
     await database.write((session) => removeAccount(session, account.id));
 
-    await openOn('2026-07-02');
+    await launchOnDate('2026-07-02');
 
     expect(await database.read(listRecurringRules)).toMatchObject([{ status: 'paused' }]);
   });
 
   test('unarchiving creates nothing for the archived months', async () => {
-    const { database, openOn, account } = await createLedgerWithRule();
+    const { database, launchOnDate, account } = await createLedgerWithRule();
     await database.write((session) => archiveAccount(session, account.id));
-    await openOn('2026-08-10');
+    await launchOnDate('2026-08-10');
 
     await database.write((session) => unarchiveAccount(session, account.id));
-    await openOn('2026-08-11');
+    await launchOnDate('2026-08-11');
 
     expect(await readTransactionDates(database)).toEqual(DATES_TO_JUNE);
   });
 
   test('an undone delete leaves the rule running', async () => {
-    const { database, openOn, account } = await createLedgerWithRule();
+    const { database, launchOnDate, account } = await createLedgerWithRule();
     await database.write((session) => deleteAccount(session, account.id));
-    await openOn('2026-06-15');
+    await launchOnDate('2026-06-15');
 
     await database.write((session) => restoreAccount(session, account.id));
-    await openOn('2026-07-01');
+    await launchOnDate('2026-07-01');
 
     expect(await readTransactionDates(database)).toEqual([...DATES_TO_JUNE, '2026-07-01']);
   });

@@ -181,7 +181,7 @@ const postingColumns = {
 
 /**
  * Each undeleted transaction's effect on each account: one row, or two for a transfer.
- * Defined in triggers.sql. Like the totals, it keeps the rows of deleted accounts.
+ * Defined in migrations/0000_initial.sql. Like the totals, it keeps the rows of deleted accounts.
  */
 export const postings = sqliteView('postings', {
   ...postingColumns,

@@ -2,7 +2,7 @@ import { updateAccount } from './accounts';
 import type { Database } from './database';
 import { getTransaction, getTransactionMonthRange } from './transactionQueries';
 import {
-  createTransactions,
+  createTransaction,
   deleteTransaction,
   restoreTransaction,
   updateTransaction,
@@ -103,8 +103,11 @@ test('one invalid transaction saves none of its batch', async () => {
     date: TEST_TODAY,
   }));
 
-  await expect(database.write((session) => createTransactions(session, inputs))).rejects.toThrow();
+  const write = database.write(async (session) => {
+    for (const input of inputs) await createTransaction(session, input);
+  });
 
+  await expect(write).rejects.toThrow();
   expect(await database.read(getTransactionMonthRange)).toBeNull();
 });
 

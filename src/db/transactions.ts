@@ -41,16 +41,6 @@ export async function createTransaction(
   });
 }
 
-/** For the few transactions of one user action; writeRecords is the bulk path. */
-export async function createTransactions(
-  session: WriteSession,
-  inputs: readonly TransactionInput[],
-): Promise<Transaction[]> {
-  const created: Transaction[] = [];
-  for (const input of inputs) created.push(await createTransaction(session, input));
-  return created;
-}
-
 export async function updateTransaction(
   session: WriteSession,
   id: string,

@@ -38,7 +38,7 @@ export function createSubtaskControl(
 }
 
 /** Visits every item, and yields by elapsed time, so that a slow phone still draws. */
-export async function forEachInChunks<Item>(
+export async function forEachInTimeSlices<Item>(
   items: readonly Item[],
   control: TaskControl,
   visitItem: (item: Item) => void,
@@ -50,5 +50,17 @@ export async function forEachInChunks<Item>(
       deadline = Date.now() + TIME_SLICE_MS;
     }
     items.slice(offset, offset + CLOCK_CHECK_ITEM_COUNT).forEach(visitItem);
+  }
+}
+
+/** Passes items to visitChunk, CHUNK_ITEM_COUNT at a time, and reports progress between chunks. */
+export async function forEachChunk<Item>(
+  items: readonly Item[],
+  control: TaskControl,
+  visitChunk: (chunk: Item[]) => Promise<void>,
+): Promise<void> {
+  for (let offset = 0; offset < items.length; offset += CHUNK_ITEM_COUNT) {
+    if (offset > 0) await reportProgress(control, offset / items.length);
+    await visitChunk(items.slice(offset, offset + CHUNK_ITEM_COUNT));
   }
 }

@@ -218,6 +218,11 @@ export const syncRecordSchema: z.ZodType<SyncRecord> = z.discriminatedUnion('rec
   createRecordSchema('recurringRule'),
 ]);
 
+export const rateTableSchema = z.object({
+  date: dateSchema,
+  rates: z.record(z.string(), z.number().positive()),
+});
+
 function getValidationCode(issue: z.core.$ZodIssue | undefined): ValidationCode {
   if (issue?.code === 'custom') return issue.params?.code ?? 'invalid';
   if (issue?.code === 'too_small') return 'tooSmall';

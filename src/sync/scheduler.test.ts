@@ -7,8 +7,8 @@ afterEach(() => jest.restoreAllMocks());
 async function listFailingRunTimes(randomValue, durationMs) {
   jest.spyOn(Math, 'random').mockReturnValue(randomValue);
   const runTimes = [];
-  const run = () => Promise.reject(runTimes.push(Date.now()));
-  createScheduler(run, new AbortController().signal).requestRun();
+  const failRun = () => Promise.reject(runTimes.push(Date.now()));
+  createScheduler(failRun, new AbortController().signal).requestRun();
   await jest.advanceTimersByTimeAsync(durationMs);
   return runTimes;
 }

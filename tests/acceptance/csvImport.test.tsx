@@ -2,8 +2,8 @@ import { fireEvent } from 'expo-router/testing-library';
 
 import { listAccounts } from '../../src/db/accountQueries';
 import { DEFAULT_CATEGORIES } from '../../src/domain/categories';
-import { createStatement, importCsv, readAllTransactions } from '../support/csvImport';
-import { addAccount, addTransaction, readBalance } from '../support/factories';
+import { createStatement, importCsv } from '../support/csvImport';
+import { addAccount, addTransaction, readBalance, readTransactions } from '../support/factories';
 import {
   advanceTime,
   createPhone,
@@ -39,7 +39,7 @@ async function chooseFile(content, name = 'statement.csv') {
 async function importReviewedRows(buttonName = /^Import \d/) {
   await pressControl(buttonName);
   await screen.findByText('Import complete');
-  return readAllTransactions(phone.database);
+  return readTransactions(phone.database);
 }
 
 test('a statement is categorized and imported with no mapping', async () => {
@@ -154,7 +154,7 @@ test('canceling a running import adds nothing and returns to the review', async 
   await pressControl('Cancel');
 
   expect(await screen.findByRole('button', { name: 'Import 4,001 entries' })).toBeOnTheScreen();
-  expect(await readAllTransactions(phone.database)).toEqual([]);
+  expect(await readTransactions(phone.database)).toEqual([]);
 });
 
 test('a failed write shows a message and keeps the review', async () => {
@@ -176,7 +176,7 @@ test('an import from before the launch can be undone', async () => {
   await pressControl('Undo import');
 
   expect(await screen.findByText('Import undone')).toBeOnTheScreen();
-  expect(await readAllTransactions(phone.database)).toEqual([]);
+  expect(await readTransactions(phone.database)).toEqual([]);
 });
 
 test('an oversized file is refused without being read', async () => {

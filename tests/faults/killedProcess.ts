@@ -24,10 +24,10 @@ function runUntilStatement(name, input, { directory, statementCount }) {
   });
 }
 
-async function main() {
+async function runJobFile() {
   const { name, input, runs } = JSON.parse(readFileSync(process.argv[2], 'utf8'));
   for (const run of runs) await runUntilStatement(name, input, run);
   process.kill(process.pid, 'SIGKILL');
 }
 
-void main();
+void runJobFile();

@@ -1,11 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { createSeededRandom } from '../../dev/seededRandom';
-import {
-  createTransactions,
-  deleteTransaction,
-  updateTransaction,
-} from '../../src/db/transactions';
+import { createTransaction, deleteTransaction, updateTransaction } from '../../src/db/transactions';
 import { addAccount } from '../support/factories';
 import { launchPhone, readSyncRecords } from '../support/syncPhone';
 import { TEST_TODAY } from '../support/testDatabase';
@@ -38,8 +34,10 @@ export async function writeUntilAborted({ database }, seed, signal) {
 
   while (!signal.aborted) {
     await database.write(async (session) => {
-      const added = await createTransactions(session, Array(TRANSACTIONS_PER_WRITE).fill(input));
-      for (const { id, note } of added) noteById.set(id, note);
+      for (let index = 0; index < TRANSACTIONS_PER_WRITE; index++) {
+        const { id, note } = await createTransaction(session, input);
+        noteById.set(id, note);
+      }
       const edited = await updateTransaction(session, pickId(), { note: `Edit ${writeCount}` });
       noteById.set(edited.id, edited.note);
       const deletedId = pickId();

@@ -18,8 +18,9 @@ export async function startPostgresCluster(binDirectory: string, port: number) {
     return promisify(execFile)(join(binDirectory, name), ['-D', 'data', ...parameters], options);
   }
   const settings = `-p ${port} -c listen_addresses=127.0.0.1 -c unix_socket_directories=`;
-  const start = () => runCommand('pg_ctl', '--log', 'postgres.log', '--options', settings, 'start');
-  const stop = (mode) => runCommand('pg_ctl', '--mode', mode, 'stop');
+  const startServer = () =>
+    runCommand('pg_ctl', '--log', 'postgres.log', '--options', settings, 'start');
+  const stopServer = (mode) => runCommand('pg_ctl', '--mode', mode, 'stop');
 
   await runCommand(
     'initdb',
@@ -31,11 +32,11 @@ export async function startPostgresCluster(binDirectory: string, port: number) {
     'UTF8',
     '--no-sync',
   );
-  await start();
+  await startServer();
   return {
     url: `postgresql://postgres@127.0.0.1:${port}/postgres`,
     /** mode "immediate" skips the shutdown checkpoint, so the start is a crash recovery. */
-    restart: (mode: 'fast' | 'immediate') => stop(mode).then(start),
-    remove: () => stop('immediate').then(() => rmSync(directory, { recursive: true })),
+    restart: (mode: 'fast' | 'immediate') => stopServer(mode).then(startServer),
+    remove: () => stopServer('immediate').then(() => rmSync(directory, { recursive: true })),
   };
 }

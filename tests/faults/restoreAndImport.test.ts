@@ -7,7 +7,7 @@ import { getOccurrenceId } from '../../src/domain/recurrence';
 import { createBackupText, restoreBackupText } from '../support/backup';
 import { getTestCategoryName, importCsv } from '../support/csvImport';
 import { addAccount, addTransaction, readBalance } from '../support/factories';
-import { createLedgerWithRule, readTransactions } from '../support/recurrence';
+import { createLedgerWithRule, readTransactionsOldestFirst } from '../support/recurrence';
 import {
   addNotes,
   launchPhone,
@@ -17,7 +17,8 @@ import {
 } from '../support/syncPhone';
 import { createTestDatabase, TEST_TODAY } from '../support/testDatabase';
 
-const readNotes = async (database) => (await readTransactions(database)).map(({ note }) => note);
+const readNotes = async (database) =>
+  (await readTransactionsOldestFirst(database)).map(({ note }) => note);
 
 async function exportCsvText(database) {
   const chunks = [];
@@ -73,9 +74,11 @@ test.each([
 ])(
   'a restore resets an occurrence that came due and was %s after the backup',
   async (_, change) => {
-    const { database, openOn, rule } = await createLedgerWithRule({ startDate: '2026-07-01' });
+    const { database, launchOnDate, rule } = await createLedgerWithRule({
+      startDate: '2026-07-01',
+    });
     const backupText = await createBackupText(database);
-    await openOn('2026-07-02');
+    await launchOnDate('2026-07-02');
     await database.write((session) => change(session, getOccurrenceId(rule.id, '2026-07-01')));
 
     await restoreBackupText(database, backupText);
@@ -122,7 +125,7 @@ test('editing the note of an imported transfer with a fee keeps the amount recei
     '2026-03-03T08:00:00,,,Bank,0,USD,TRANSFER,100.00,USD,Cash,97.00,USD,,,i1',
   ];
   await importCsv(database, lines.join('\n'));
-  const [{ id, toAccountId }] = await readTransactions(database);
+  const [{ id, toAccountId }] = await readTransactionsOldestFirst(database);
 
   await database.write((session) => updateTransaction(session, id, { note: 'Top-up' }));
 

@@ -1,7 +1,6 @@
 import { commitImport } from '../../src/db/csvImport';
 import { planImport, type PlanOptions } from '../../src/db/csvImportPlan';
 import type { Database } from '../../src/db/database';
-import { listTransactions } from '../../src/db/transactionQueries';
 import { findDefaultCategoryKey, getFallbackCategoryId } from '../../src/domain/categories';
 import { type ImportDecisions, selectChanges } from '../../src/domain/csv/plan/selectChanges';
 import type { Category } from '../../src/domain/records';
@@ -44,11 +43,6 @@ export async function importCsv(
   });
   const fileInfo = { name: 'statement.csv', isNewestFirst: plan.isNewestFirst };
   return database.write((session) => commitImport(session, changes, fileInfo, options));
-}
-
-export async function readAllTransactions(database: Database) {
-  const page = await database.read((session) => listTransactions(session, {}, { limit: 10_000 }));
-  return page.items;
 }
 
 export function createStatement(...lines: string[]) {

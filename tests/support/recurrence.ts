@@ -1,9 +1,8 @@
-import { addAccount } from './factories';
+import { addAccount, readTransactions } from './factories';
 import { createTestDatabase, TEST_TODAY } from './testDatabase';
 import type { Database } from '../../src/db/database';
 import { catchUpOccurrences } from '../../src/db/occurrences';
 import { createRecurringRule, type RecurringRuleInput } from '../../src/db/recurringRules';
-import { listTransactions } from '../../src/db/transactionQueries';
 import { toDate } from '../../src/domain/dates';
 
 /** Adds rent of 1,500 on the first of each month from April 2026. */
@@ -17,30 +16,28 @@ export function addRecurringRule(
   );
 }
 
-/** Returns the visible transactions, oldest first. */
-export async function readTransactions(database: Database) {
-  const page = await database.read((session) => listTransactions(session, {}, { limit: 10_000 }));
-  return page.items.reverse();
+export async function readTransactionsOldestFirst(database: Database) {
+  return (await readTransactions(database)).reverse();
 }
 
 export async function readTransactionDates(database: Database) {
-  return (await readTransactions(database)).map(({ date }) => date);
+  return (await readTransactionsOldestFirst(database)).map(({ date }) => date);
 }
 
-/** A database whose clock openOn moves, as a launch of the app on that date would. */
+/** A database whose clock launchOnDate moves, as a launch of the app on that date would. */
 export async function createClockedDatabase() {
   let now = toDate(TEST_TODAY);
   const database = await createTestDatabase({ getNow: () => now });
-  async function openOn(date: string) {
+  async function launchOnDate(date: string) {
     now = toDate(date);
     await catchUpOccurrences(database, date);
   }
-  return { database, openOn };
+  return { database, launchOnDate };
 }
 
 export async function createLedgerWithRule(input: Partial<RecurringRuleInput> = {}) {
-  const { database, openOn } = await createClockedDatabase();
+  const { database, launchOnDate } = await createClockedDatabase();
   const account = await addAccount(database);
   const rule = await addRecurringRule(database, { accountId: account.id, ...input });
-  return { database, openOn, account, rule };
+  return { database, launchOnDate, account, rule };
 }

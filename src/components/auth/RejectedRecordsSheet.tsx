@@ -1,8 +1,6 @@
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '../../constants/theme';
 import { useI18n } from '../../contexts/i18n';
 import { type ReferenceData, useReferenceData } from '../../contexts/referenceData';
 import { listRecordsInState } from '../../db/syncStates';
@@ -12,6 +10,7 @@ import { SYNC_QUERY_KEY } from '../../hooks/useSyncCounts';
 import { IconBadge } from '../ui/IconBadge';
 import { ListRow } from '../ui/ListRow';
 import { Sheet } from '../ui/Sheet';
+import { SheetRows } from '../ui/SheetRows';
 import { Text } from '../ui/Text';
 
 const MAX_LISTED_COUNT = 50;
@@ -55,13 +54,11 @@ export function RejectedRecordsSheet(props: { isOpen: boolean; onClose(): void }
   return (
     <Sheet {...props} title={t('auth.rejected.title')}>
       <Text color="secondaryText">{t('auth.rejected.message')}</Text>
-      <View style={styles.rows}>
+      <SheetRows>
         {query.data?.map((record) => (
           <RejectedRecordRow key={`${record.recordType}/${record.id}`} record={record} />
         ))}
-      </View>
+      </SheetRows>
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ rows: { marginHorizontal: -SPACING.lg } });

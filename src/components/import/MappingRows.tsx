@@ -7,12 +7,12 @@ import { type ComponentProps, type ReactNode, useState } from 'react';
 import { ColumnRows } from './ColumnRows';
 import type { MappingEditor } from './mappingEditor';
 import { AmountFields, DateFields, OtherFields } from './MappingFields';
-import { SheetRows } from './SheetRows';
 import { useI18n } from '../../contexts/i18n';
 import { Button } from '../ui/Button';
 import { FieldRow } from '../ui/FieldRow';
 import type { ListRowProps } from '../ui/ListRow';
 import { Sheet } from '../ui/Sheet';
+import { SheetRows } from '../ui/SheetRows';
 
 /** A summary of one part of the mapping, which opens that part's fields in a sheet. */
 function MappingRow({

@@ -1,7 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
 import { ChoiceRow } from './ChoiceRow';
-import { SheetRows } from './SheetRows';
 import { MAX_ACCOUNT_NAME_LENGTH } from '../../constants/limits';
 import { useI18n } from '../../contexts/i18n';
 import type { NewAccount } from '../../domain/csv/plan/types';
@@ -11,6 +10,7 @@ import { CurrencySheet } from '../pickers/CurrencySheet';
 import { Button } from '../ui/Button';
 import { ListRow } from '../ui/ListRow';
 import { ACCOUNT_KIND_APPEARANCE } from '../ui/recordAppearance';
+import { SheetRows } from '../ui/SheetRows';
 import { TextField } from '../ui/TextField';
 
 interface NewAccountFormProps {

@@ -2,12 +2,12 @@ import { type ReactNode, useState } from 'react';
 
 import { CheckMark } from './CheckMark';
 import { type PreviewItem, PreviewRow } from './PreviewRow';
-import { SheetRows } from './SheetRows';
 import { useI18n } from '../../contexts/i18n';
 import type { ImportPlan } from '../../domain/csv/plan/types';
 import { Button } from '../ui/Button';
 import type { ListRowProps } from '../ui/ListRow';
 import { Sheet, type SheetProps } from '../ui/Sheet';
+import { SheetRows } from '../ui/SheetRows';
 import { Text } from '../ui/Text';
 
 export type RowGroup = 'new' | 'duplicates' | 'errors';

@@ -1,9 +1,7 @@
 import Wallet from 'lucide-react-native/icons/wallet';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import type { PlanProps } from './types';
-import { SPACING } from '../../constants/theme';
 import { useI18n } from '../../contexts/i18n';
 import { useReferenceData } from '../../contexts/referenceData';
 import { createAccountChanges } from '../../domain/fiPlanFigures';
@@ -12,6 +10,7 @@ import { Button } from '../ui/Button';
 import { FieldRow, SwitchRow } from '../ui/FieldRow';
 import { ACCOUNT_KIND_APPEARANCE } from '../ui/recordAppearance';
 import { Sheet } from '../ui/Sheet';
+import { SheetRows } from '../ui/SheetRows';
 import { Text } from '../ui/Text';
 
 function AccountSwitches({ resolvedPlan, onSaved }: PlanProps & { onSaved(): void }): ReactNode {
@@ -29,7 +28,7 @@ function AccountSwitches({ resolvedPlan, onSaved }: PlanProps & { onSaved(): voi
   return (
     <>
       <Text color="secondaryText">{t('independence.accounts.hint')}</Text>
-      <View style={styles.list}>
+      <SheetRows>
         {accounts.map(({ id, name, kind }) => (
           <SwitchRow
             key={id}
@@ -40,7 +39,7 @@ function AccountSwitches({ resolvedPlan, onSaved }: PlanProps & { onSaved(): voi
             onChange={(isOn) => setIsCounted(id, isOn)}
           />
         ))}
-      </View>
+      </SheetRows>
       <Button
         label={t('common.save')}
         isLoading={savePlan.isPending}
@@ -73,5 +72,3 @@ export function CountedAccountsRow({ resolvedPlan }: PlanProps): ReactNode {
     </>
   );
 }
-
-const styles = StyleSheet.create({ list: { marginHorizontal: -SPACING.lg } });

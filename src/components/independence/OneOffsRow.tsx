@@ -1,9 +1,8 @@
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { PlanProps } from './types';
-import { SPACING } from '../../constants/theme';
 import { useI18n } from '../../contexts/i18n';
 import { useReferenceData } from '../../contexts/referenceData';
 import { updateTransaction } from '../../db/transactions';
@@ -15,6 +14,7 @@ import { QueryState } from '../ui/QueryState';
 import { ACCOUNT_KIND_APPEARANCE, getCategoryColor } from '../ui/recordAppearance';
 import { SectionHeader } from '../ui/Section';
 import { Sheet } from '../ui/Sheet';
+import { SheetRows } from '../ui/SheetRows';
 import { Text } from '../ui/Text';
 
 function OneOffSwitch({ transaction }: { transaction: Transaction }): ReactNode {
@@ -51,11 +51,11 @@ function OneOffList({ resolvedPlan }: PlanProps): ReactNode {
     return (
       <View key={type}>
         <SectionHeader title={t(`independence.oneOffs.${type}`)} />
-        <View style={styles.list}>
+        <SheetRows>
           {transactions.map((transaction) => (
             <OneOffSwitch key={transaction.id} transaction={transaction} />
           ))}
-        </View>
+        </SheetRows>
       </View>
     );
   });
@@ -79,5 +79,3 @@ export function OneOffsRow({ resolvedPlan }: PlanProps): ReactNode {
     </>
   );
 }
-
-const styles = StyleSheet.create({ list: { marginHorizontal: -SPACING.lg } });

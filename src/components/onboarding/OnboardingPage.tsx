@@ -8,7 +8,7 @@ import { useTheme } from '../../contexts/theme';
 import { ScreenFooter, ScreenScrollView } from '../ui/Screen';
 import { Text } from '../ui/Text';
 
-export const PAGE_NAMES = ['intro', 'voice', 'sample'] as const;
+const PAGE_NAMES = ['intro', 'voice', 'sample'] as const;
 export type PageName = (typeof PAGE_NAMES)[number];
 
 const MIN_FULL_SIZE_HEIGHT = 720;

@@ -11,9 +11,9 @@ import {
   RECORDS_PER_SECTION,
 } from './format';
 import { reportProgress, type TaskControl } from '../chunks';
-import { isLocalDate, type Timestamp } from '../dates';
+import type { Timestamp } from '../dates';
 import type { RecordType, SyncRecord } from '../records';
-import { RECORD_DATA_SCHEMAS } from '../recordSchemas';
+import { rateTableSchema, RECORD_DATA_SCHEMAS } from '../recordSchemas';
 
 const NEWLINE_BYTE = 0x0a;
 /** Spares decoding a large foreign file that has no line break. */
@@ -27,14 +27,7 @@ const recordLineSchema = z.object({
   fields: z.array(z.string()),
   rows: z.array(z.custom<unknown[]>(Array.isArray)).max(RECORDS_PER_SECTION),
 });
-const rateLineSchema = z.object({
-  rateTables: z.array(
-    z.object({
-      date: z.string().refine(isLocalDate),
-      rates: z.record(z.string(), z.number().positive()),
-    }),
-  ),
-});
+const rateLineSchema = z.object({ rateTables: z.array(rateTableSchema) });
 const checksumLineSchema = z.object({ crc32: z.int() });
 const lineSchema = z.union([recordLineSchema, rateLineSchema, checksumLineSchema]);
 

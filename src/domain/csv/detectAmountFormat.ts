@@ -12,7 +12,7 @@ import {
   isRefundNote,
   isSalaryNote,
 } from './cellVocabulary';
-import { forEachInChunks, type TaskControl } from '../chunks';
+import { forEachInTimeSlices, type TaskControl } from '../chunks';
 import type { Detection } from './detectDateOrder';
 import { findHeaderCurrency } from './headers';
 import type { CellFormat, ColumnMapping, DecimalMark, Table, TableRow } from './types';
@@ -107,7 +107,7 @@ async function collectEvidence(
   }
 
   const findRowDirection = evidence.hasCardDirections ? findCardDirection : findDirection;
-  await forEachInChunks(table.rows, control, (row) => {
+  await forEachInTimeSlices(table.rows, control, (row) => {
     for (const index of [columns.balance, ...valueColumns]) recordMark(row, index);
     recordSign('debit', recordMark(row, columns.debit));
     recordSign('credit', recordMark(row, columns.credit));

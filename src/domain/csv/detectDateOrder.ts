@@ -1,7 +1,7 @@
 import { countDaysBetween, type LocalDate } from '../dates';
 import type { Language } from '../languages';
 import { getCell } from './cells';
-import { forEachInChunks, type TaskControl } from '../chunks';
+import { forEachInTimeSlices, type TaskControl } from '../chunks';
 import { cleanDateCell, parseDate } from './dateCells';
 import { DATE_ORDERS, type DateOrder, type TableRow } from './types';
 
@@ -45,7 +45,7 @@ export async function detectDateOrder(
   control: TaskControl,
 ): Promise<Detection<DateOrder>> {
   const rowByText = new Map<string, TableRow>();
-  await forEachInChunks(rows, control, (row) => {
+  await forEachInTimeSlices(rows, control, (row) => {
     const text = cleanDateCell(getCell(row, columnIndex));
     if (/^\d{1,2}\D+\d|^\d{6,8}$/.test(text) && !rowByText.has(text)) rowByText.set(text, row);
   });

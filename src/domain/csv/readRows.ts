@@ -9,7 +9,7 @@ import {
 import type { LocalDate } from '../dates';
 import { getCell } from './cells';
 import { isStatementBalanceLabel, isSummaryLabel } from './cellVocabulary';
-import { forEachInChunks, type TaskControl } from '../chunks';
+import { forEachInTimeSlices, type TaskControl } from '../chunks';
 import { FileRefusedError, type RowError } from './errors';
 import { findHeaderMeanings } from './headers';
 import { readNote, readTransactionRow } from './readTransactionRow';
@@ -91,7 +91,7 @@ export async function readRows(
     }
   }
 
-  await forEachInChunks(table.rows, control, (row) => {
+  await forEachInTimeSlices(table.rows, control, (row) => {
     const date = reader.findDate(row);
     if (!date && !row.hasUnclosedQuote) return readUndatedRow(row);
     continuableRow = undefined;

@@ -1,6 +1,6 @@
 import Big from 'big.js';
 
-import { forEachInChunks, type TaskControl } from '../chunks';
+import { forEachInTimeSlices, type TaskControl } from '../chunks';
 import { getCell } from './cells';
 import type { Detection } from './detectDateOrder';
 import { readDirection, readFee, readSignedAmount } from './readSignedAmount';
@@ -62,7 +62,7 @@ async function checkBalances(
     });
   }
 
-  await forEachInChunks(listRowsOldestFirst(reader, table.rows), control, (row) => {
+  await forEachInTimeSlices(listRowsOldestFirst(reader, table.rows), control, (row) => {
     try {
       checkRow(row);
     } catch (error) {

@@ -3,8 +3,8 @@ import { z } from 'zod';
 
 import type { ApiFailure } from './apiError';
 import type { ApiSchemas, PullPage } from './types';
-import { isLocalDate } from '../../domain/dates';
 import { RATE_BASE_CURRENCY } from '../../domain/rates';
+import { rateTableSchema } from '../../domain/recordSchemas';
 
 const DEFAULT_RETRY_AFTER_SECONDS = 60;
 
@@ -25,11 +25,6 @@ export const pullPageSchema: z.ZodType<PullPage> = z.object({
   nextSince: z.string().min(1),
   hasMore: z.boolean(),
   remainingCount: z.int().nonnegative(),
-});
-
-const rateTableSchema = z.object({
-  date: z.string().refine(isLocalDate),
-  rates: z.record(z.string(), z.number().positive()),
 });
 
 export const ratesSchema: z.ZodType<ApiSchemas['RatesResponse']> = rateTableSchema.extend({

@@ -11,7 +11,7 @@ import type {
   ResolvedRow,
 } from './types';
 import { MAX_ACCOUNT_NAME_LENGTH, MAX_NOTE_LENGTH } from '../../../constants/limits';
-import { createSubtaskControl, forEachInChunks, type TaskControl } from '../../chunks';
+import { createSubtaskControl, forEachInTimeSlices, type TaskControl } from '../../chunks';
 import { getMaxAmount, toMinorUnits } from '../../money';
 import { truncateText } from '../../text';
 import type { ImportRow, Reading } from '../types';
@@ -33,7 +33,7 @@ export async function createPlan(
   const errors = [...readErrors];
   const resolvedRows: ResolvedRow[] = [];
   let shortenedRowCount = 0;
-  await forEachInChunks(rows, createSubtaskControl(control, 0, 0.2), (row) => {
+  await forEachInTimeSlices(rows, createSubtaskControl(control, 0, 0.2), (row) => {
     const account = resolveAccount(row.account);
     const amount = toMinorUnits(row.amount, account.currency);
     const otherAccount = row.otherAccount && resolveAccount(row.otherAccount);
@@ -65,14 +65,16 @@ export async function createPlan(
   const recordControl = createSubtaskControl(control, 0.2, 1);
   const transactions: PlannedTransaction[] = [];
   const planTransaction = createTransactionPlanner(categories);
-  await forEachInChunks(transactionRows, recordControl, (row) =>
+  await forEachInTimeSlices(transactionRows, recordControl, (row) =>
     transactions.push(planTransaction(row)),
   );
 
   const valuationRows = resolvedRows.filter(({ row }) => row.type === 'valuation');
   const valuations: PlannedValuation[] = [];
   const planValuation = createValuationPlanner(valuationRows);
-  await forEachInChunks(valuationRows, recordControl, (row) => valuations.push(planValuation(row)));
+  await forEachInTimeSlices(valuationRows, recordControl, (row) =>
+    valuations.push(planValuation(row)),
+  );
 
   const accounts = assignments.flatMap(({ account }) => [
     account,

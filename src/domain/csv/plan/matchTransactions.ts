@@ -1,6 +1,6 @@
 import { createDayIndex } from './dayIndex';
 import type { ExistingPosting, PlannedTransaction } from './types';
-import { forEachInChunks, type TaskControl } from '../../chunks';
+import { forEachInTimeSlices, type TaskControl } from '../../chunks';
 
 export const MAX_MATCH_DAY_DISTANCE = 3;
 
@@ -16,14 +16,14 @@ export async function matchTransactions(
   if (postings.length === 0) return;
   const storedIds = new Set(transactions.filter(({ isStored }) => isStored).map(({ id }) => id));
   const index = createDayIndex<ExistingPosting>();
-  await forEachInChunks(postings, control, (posting) => {
+  await forEachInTimeSlices(postings, control, (posting) => {
     if (storedIds.has(posting.transactionId)) return;
     index.add(`${posting.accountId} ${posting.amount}`, posting.date, posting);
   });
 
   for (let dayDistance = 0; dayDistance <= MAX_MATCH_DAY_DISTANCE; dayDistance += 1) {
     const unmatched = transactions.filter(({ isStored, match }) => !isStored && !match);
-    await forEachInChunks(unmatched, control, (transaction) => {
+    await forEachInTimeSlices(unmatched, control, (transaction) => {
       const { type, amount, accountId, toAccountId, date } = transaction;
       transaction.match = index.take(
         `${accountId} ${type === 'income' ? amount : -amount}`,

@@ -1,6 +1,6 @@
 import { createDayIndex } from './dayIndex';
 import type { ResolvedRow } from './types';
-import { forEachInChunks, type TaskControl } from '../../chunks';
+import { forEachInTimeSlices, type TaskControl } from '../../chunks';
 import { hasTransferWord } from '../cellVocabulary';
 import { NOTE_SEPARATOR } from '../readTransactionRow';
 
@@ -28,7 +28,7 @@ export async function pairTransfers(
   const outflows: ResolvedRow[] = [];
   const inflowsByAmount = createDayIndex<ResolvedRow>();
   const markedInflows = createDayIndex<ResolvedRow>();
-  await forEachInChunks(rows, control, (resolved) => {
+  await forEachInTimeSlices(rows, control, (resolved) => {
     const { row, account, amount } = resolved;
     if (row.exported || resolved.otherAmount !== undefined) return;
     const [payee = ''] = row.note.split(NOTE_SEPARATOR);
@@ -50,7 +50,7 @@ export async function pairTransfers(
   const pairOutflows = (
     takeInflow: (outflow: ResolvedRow) => ResolvedRow | undefined,
   ): Promise<void> =>
-    forEachInChunks(outflows, control, (outflow) => {
+    forEachInTimeSlices(outflows, control, (outflow) => {
       const inflow = inflowByOutflow.has(outflow) ? undefined : takeInflow(outflow);
       if (!inflow) return;
       inflowByOutflow.set(outflow, inflow);
