@@ -1,9 +1,9 @@
-import { and, isNull, type SQL, sql } from 'drizzle-orm';
+import { and, type Column, isNull, or, type SQL, sql } from 'drizzle-orm';
 import { v5 as createNameBasedUuid } from 'uuid';
 
 import { listAccounts } from './accountQueries';
 import { defineMetadataEntry } from './metadata';
-import { isAmongIds, listRecords, toSyncRecord } from './records';
+import { isAmongIds, selectRecords, toSyncRecord } from './records';
 import { RECORD_TABLES } from './recordTables';
 import { insertRecordsIfAbsent, type RecordInput, reviseRecords } from './recordWrites';
 import type { WriteSession } from './session';
@@ -25,12 +25,12 @@ const isCheckPostponed = defineMetadataEntry<true>('isCurrencyCheckPostponed');
 /** A transfer with no toAmount states its currency for both of its accounts. */
 function buildConflictCondition(recordType: TemplateRecordType): SQL | undefined {
   const { accountId, toAccountId, toAmount, currency, deletedAt } = RECORD_TABLES[recordType];
+  const hasOtherCurrency = (idColumn: Column): SQL => sql`${currency} <> (
+    select accounts.currency from accounts
+    where accounts.id = ${idColumn} and accounts.deleted_at is null)`;
   return and(
     isNull(deletedAt),
-    sql`exists (
-      select 1 from accounts
-      where accounts.id in (${accountId}, iif(${toAmount} is null, ${toAccountId}, null))
-        and accounts.currency <> ${currency} and accounts.deleted_at is null)`,
+    or(hasOtherCurrency(accountId), and(isNull(toAmount), hasOtherCurrency(toAccountId))),
   );
 }
 
@@ -40,11 +40,11 @@ async function moveConflictingRecords(
   recordType: TemplateRecordType,
   ids: string[] | undefined,
 ): Promise<void> {
-  const where = and(
+  const condition = and(
     ids && isAmongIds(RECORD_TABLES[recordType].id, ids),
     buildConflictCondition(recordType),
   );
-  const records = await listRecords(session, recordType, { where, limit: Number.MAX_SAFE_INTEGER });
+  const records = await selectRecords(session, recordType, sql`where ${condition}`);
   if (records.length === 0) return;
 
   const accounts = await listAccounts(session);
