@@ -1,9 +1,13 @@
 import { listAccounts } from './accountQueries';
 import { deleteAccount, updateAccount } from './accounts';
-import { getAccountBalances } from './balances';
 import { lastImportEntry, undoImport } from './csvImport';
 import { loadCsvFixture } from '../../tests/fixtures/csv';
-import { createStatement, importCsv, planCsv } from '../../tests/support/csvImport';
+import {
+  createStatement,
+  importCsv,
+  planCsv,
+  readBalancesByName,
+} from '../../tests/support/csvImport';
 import {
   addAccount,
   addTransaction,
@@ -11,7 +15,7 @@ import {
   readBalance,
   readTransactions,
 } from '../../tests/support/factories';
-import { createTestDatabase, TEST_TODAY } from '../../tests/support/testDatabase';
+import { createTestDatabase } from '../../tests/support/testDatabase';
 import { DEFAULT_CATEGORIES } from '../domain/categories';
 import { TaskCanceledError } from '../domain/chunks';
 
@@ -24,11 +28,6 @@ beforeEach(async () => {
 });
 
 const addChecking = (input) => addAccount(database, { name: 'Checking', kind: 'bank', ...input });
-
-async function readBalancesByName() {
-  const balances = await database.read((session) => getAccountBalances(session, TEST_TODAY));
-  return Object.fromEntries(balances.map(({ account, balance }) => [account.name, balance]));
-}
 
 describe('accounts and transfers', () => {
   test.each([
@@ -46,7 +45,7 @@ describe('accounts and transfers', () => {
 
     const transactions = await readTransactions(database);
     expect(transactions.filter(({ type }) => type === 'transfer')).toHaveLength(1);
-    expect(await readBalancesByName()).toEqual(expectedBalances);
+    expect(await readBalancesByName(database)).toEqual(expectedBalances);
   });
 
   test('equal and opposite amounts alone are not a transfer', async () => {
@@ -75,7 +74,7 @@ describe('accounts and transfers', () => {
 
     await importCsv(database, 'Date,Account,Payee,Amount,Currency\n2026-06-01,Checking,Tea,-3,EUR');
 
-    expect(await readBalancesByName()).toEqual({ Checking: 0, 'Checking EUR': -300 });
+    expect(await readBalancesByName(database)).toEqual({ Checking: 0, 'Checking EUR': -300 });
   });
 
   test("a deleted account's transactions stay deleted", async () => {
@@ -114,12 +113,12 @@ describe('categories', () => {
 describe('duplicates', () => {
   test('a second import of a file changes nothing', async () => {
     await importCsv(database, loadCsvFixture('ynab'));
-    const balances = await readBalancesByName();
+    const balances = await readBalancesByName(database);
 
     const summary = await importCsv(database, loadCsvFixture('ynab'));
 
     expect(summary).toMatchObject({ transactionCount: 0, accountCount: 0 });
-    expect(await readBalancesByName()).toEqual(balances);
+    expect(await readBalancesByName(database)).toEqual(balances);
   });
 
   test('two phones derive the same ids from a file', async () => {
@@ -193,7 +192,7 @@ describe('balances', () => {
   test('a new account ends at the running balance of its statement', async () => {
     await importCsv(database, loadCsvFixture('chase-checking'));
 
-    expect(await readBalancesByName()).toEqual({ Statement: 291_200 });
+    expect(await readBalancesByName(database)).toEqual({ Statement: 291_200 });
   });
 
   test('the next statement adds to an account that an import created', async () => {
@@ -201,13 +200,13 @@ describe('balances', () => {
 
     await importCsv(database, createStatement('2026-06-12,Tea,-3'));
 
-    expect(await readBalancesByName()).toEqual({ Statement: -1800 });
+    expect(await readBalancesByName(database)).toEqual({ Statement: -1800 });
   });
 
   test('a net worth spreadsheet becomes valuations, with debt negative', async () => {
     await importCsv(database, loadCsvFixture('net-worth-spreadsheet'));
 
-    expect(await readBalancesByName()).toEqual({
+    expect(await readBalancesByName(database)).toEqual({
       Checking: 340_000,
       Brokerage: 4_125_000,
       'Credit card': -50_000,

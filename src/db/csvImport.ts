@@ -1,6 +1,7 @@
 import { hasAccountRecords } from './accountQueries';
 import { getNextSortOrder } from './accounts';
 import { getCategoryUsage } from './categories';
+import { completeTransfers, revertTransactionEdits, type TransactionEdit } from './csvImportEdits';
 import { defineMetadataEntry } from './metadata';
 import {
   deleteRecord,
@@ -46,6 +47,7 @@ interface UndoLog {
   accountIds: string[];
   categoryIds: string[];
   openingBalanceEdits: OpeningBalanceEdit[];
+  transactionEdits: TransactionEdit[];
 }
 
 /** The import that undoImport would revert. */
@@ -120,9 +122,11 @@ export async function commitImport(
     openingBalanceEdits.push(await editOpeningBalance(session, change));
   }
   await writeRecords(session, changes.categories.map(toCategoryRecord));
+  const transactionEdits = await completeTransfers(session, changes.completedTransfers);
 
   // createdAt orders the records of one day, so the oldest is written first.
-  const records = [...changes.transactions, ...changes.valuations];
+  const addedValuations = [...changes.valuations, ...changes.keptValuations];
+  const records = [...changes.transactions, ...addedValuations];
   if (file.isNewestFirst) records.reverse();
   await forEachChunk(records, control, async (chunk) => {
     await writeRecords(
@@ -137,7 +141,7 @@ export async function commitImport(
   const summary: ImportSummary = {
     fileName: file.name,
     importedAt: session.getNow().toISOString(),
-    transactionCount: changes.transactions.length,
+    transactionCount: changes.transactions.length + transactionEdits.length,
     valuationCount: changes.valuations.length,
     accountCount: accountIds.length,
     accountIds: changes.accountIds,
@@ -145,10 +149,11 @@ export async function commitImport(
   await lastImportEntry.set(session, summary);
   await undoLogEntry.set(session, {
     transactionIds: changes.transactions.map(({ id }) => id),
-    valuationIds: changes.valuations.map(({ id }) => id),
+    valuationIds: addedValuations.map(({ id }) => id),
     accountIds,
     categoryIds: changes.categories.map(({ id }) => id),
     openingBalanceEdits,
+    transactionEdits,
   });
   return summary;
 }
@@ -170,6 +175,7 @@ export async function undoImport(session: WriteSession): Promise<void> {
     true,
   );
   await setRecordsDeleted(session, 'valuation', isAmongIds(valuations.id, log.valuationIds), true);
+  await revertTransactionEdits(session, log.transactionEdits);
   for (const { accountId, previousValue, value } of log.openingBalanceEdits) {
     const account = await findUndeletedRecord(session, 'account', accountId);
     if (account?.openingBalance !== value) continue;

@@ -1,78 +1,121 @@
-import { and, between, eq, inArray, isNull } from 'drizzle-orm';
+import { and, between, eq, inArray, isNull, or } from 'drizzle-orm';
 
 import { hasAccountRecords } from './accountQueries';
 import { listCategories } from './categories';
+import { planKeptValuations } from './csvImportValuations';
 import type { Database } from './database';
 import { isAmongIds } from './records';
 import { getRecordColumns } from './recordTables';
 import { accounts, postings, transactions, valuations } from './schema';
 import type { Session } from './session';
 import { IS_VISIBLE_TRANSACTION } from './transactionFilter';
-import { createSubtaskControl, forEachChunk, type TaskControl } from '../domain/chunks';
+import {
+  createSubtaskControl,
+  forEachChunk,
+  forEachInTimeSlices,
+  type TaskControl,
+} from '../domain/chunks';
 import { createPlan } from '../domain/csv/plan/createPlan';
-import { matchTransactions, MAX_MATCH_DAY_DISTANCE } from '../domain/csv/plan/matchTransactions';
-import type {
-  ExistingPosting,
-  ImportPlan,
-  PlanContext,
-  PlannedRecord,
-} from '../domain/csv/plan/types';
+import { matchTransactions } from '../domain/csv/plan/matchTransactions';
+import { MAX_TRANSFER_DAY_DISTANCE } from '../domain/csv/plan/transferHints';
+import type { ExistingPosting, ImportPlan, PlanContext } from '../domain/csv/plan/types';
 import type { Reading } from '../domain/csv/types';
-import { shiftDays } from '../domain/dates';
+import { type LocalDate, shiftDays } from '../domain/dates';
 
-export type PlanOptions = Omit<PlanContext, 'accounts' | 'categories'>;
+export interface PlanOptions extends Omit<PlanContext, 'accounts' | 'categories'> {
+  today: LocalDate;
+}
 
-async function markStoredRecords(
+/** Returns the rows that selectChunk finds for ids, which it receives a chunk at a time. */
+async function selectInChunks<Row>(
   database: Database,
-  table: typeof transactions | typeof valuations,
-  records: readonly PlannedRecord[],
+  ids: readonly string[],
+  control: TaskControl,
+  selectChunk: (session: Session, ids: string[]) => Promise<Row[]>,
+): Promise<Row[]> {
+  const rows: Row[] = [];
+  await forEachChunk(ids, control, async (chunk) => {
+    rows.push(...(await database.read((session) => selectChunk(session, chunk))));
+  });
+  return rows;
+}
+
+async function markStoredValuations(
+  database: Database,
+  plan: ImportPlan,
   control: TaskControl,
 ): Promise<void> {
-  const isVisible = table === transactions ? IS_VISIBLE_TRANSACTION : isNull(table.deletedAt);
-  await forEachChunk(records, control, async (chunk) => {
-    const isStored = and(
-      isAmongIds(
-        table.id,
-        chunk.map(({ id }) => id),
-      ),
-      isVisible,
+  const ids = plan.valuations.map(({ id }) => id);
+  const rows = await selectInChunks(database, ids, control, async ({ orm }, chunk) =>
+    orm
+      .select({ id: valuations.id })
+      .from(valuations)
+      .where(and(isAmongIds(valuations.id, chunk), isNull(valuations.deletedAt))),
+  );
+  const storedIds = new Set(rows.map(({ id }) => id));
+  for (const valuation of plan.valuations) valuation.isStored = storedIds.has(valuation.id);
+}
+
+/** A transaction is stored when each of its rows is, as a record or as a stored transfer's side. */
+async function markStoredTransactions(
+  database: Database,
+  plan: ImportPlan,
+  control: TaskControl,
+): Promise<void> {
+  const ids = plan.transactions.flatMap(({ sides }) => sides.flatMap(({ rowId }) => rowId ?? []));
+  const { id, accountId, toAccountId } = transactions;
+  const rows = await selectInChunks(database, ids, control, async ({ orm }, chunk) =>
+    orm
+      .select({ id, accountId, toAccountId })
+      .from(transactions)
+      .where(and(isAmongIds(id, chunk), IS_VISIBLE_TRANSACTION)),
+  );
+  const storedById = new Map(rows.map((row) => [row.id, row]));
+  await forEachInTimeSlices(plan.transactions, { signal: control.signal }, (transaction) => {
+    const { sides } = transaction;
+    const storedAccountIds = sides.flatMap(({ rowId = '' }) => {
+      const stored = storedById.get(rowId);
+      return stored ? [stored.accountId, stored.toAccountId] : [];
+    });
+    for (const side of sides) side.isStored = storedById.has(side.rowId ?? '');
+    transaction.isStored = sides.every(
+      (side) => !side.rowId || side.isStored || storedAccountIds.includes(side.accountId),
     );
-    const rows = await database.read(async ({ orm }) =>
-      orm.select({ id: table.id }).from(table).where(isStored),
-    );
-    const storedIds = new Set(rows.map(({ id }) => id));
-    for (const record of chunk) record.isStored = storedIds.has(record.id);
   });
 }
 
-/** Returns the postings that a transaction of plan which is not stored could match. */
+/** Returns the postings that a transaction of plan which is not stored could match or pair with. */
 async function listNearbyPostings(session: Session, plan: ImportPlan): Promise<ExistingPosting[]> {
-  const dates = [
-    ...new Set(plan.transactions.filter(({ isStored }) => !isStored).map(({ date }) => date)),
-  ].sort();
+  const sides = plan.transactions.flatMap(({ isStored, sides }) => (isStored ? [] : sides));
+  const dates = [...new Set(sides.map(({ date }) => date))].sort();
   const [firstDate, lastDate] = [dates[0], dates.at(-1)];
-  const accountIds = plan.assignments.flatMap(({ account }) => account.existing?.id ?? []);
-  if (!firstDate || !lastDate || accountIds.length === 0) return [];
-  const { transactionId, accountId, counterpartAccountId, date, amount, source } = postings;
+  if (!firstDate || !lastDate) return [];
+  const accountIds = plan.assignments.map(({ account }) => account.id);
+  const { transactionId, accountId, counterpartAccountId, categoryId, date, amount, source } =
+    postings;
   return session.orm
     .select({
       transactionId,
       accountId,
       counterpartAccountId,
+      categoryId,
       date,
       amount,
       source,
+      currency: accounts.currency,
       note: transactions.note,
     })
     .from(postings)
     .innerJoin(transactions, eq(transactions.id, transactionId))
+    .innerJoin(accounts, eq(accounts.id, accountId))
     .where(
       and(
-        inArray(accountId, accountIds),
+        isNull(accounts.deletedAt),
+        or(inArray(accountId, accountIds), eq(source, 'import')),
         between(
           date,
-          shiftDays(firstDate, -MAX_MATCH_DAY_DISTANCE),
-          shiftDays(lastDate, MAX_MATCH_DAY_DISTANCE),
+          shiftDays(firstDate, -MAX_TRANSFER_DAY_DISTANCE),
+          shiftDays(lastDate, MAX_TRANSFER_DAY_DISTANCE),
         ),
       ),
     );
@@ -111,10 +154,15 @@ export async function planImport(
     createSubtaskControl(control, 0, 0.85),
   );
   const lookupControl = createSubtaskControl(control, 0.85, 1);
-  await markStoredRecords(database, transactions, plan.transactions, lookupControl);
-  await markStoredRecords(database, valuations, plan.valuations, lookupControl);
+  await markStoredTransactions(database, plan, lookupControl);
+  await markStoredValuations(database, plan, lookupControl);
+  plan.keptValuations = await database.read((session) =>
+    planKeptValuations(session, plan, options.today),
+  );
   await database.read((session) => keepExistingOpeningBalances(session, plan));
   const nearbyPostings = await database.read((session) => listNearbyPostings(session, plan));
-  await matchTransactions(plan.transactions, nearbyPostings, { signal: control.signal });
+  await matchTransactions(plan.transactions, nearbyPostings, options.categorizeNote, {
+    signal: control.signal,
+  });
   return plan;
 }

@@ -6,6 +6,7 @@ import { MAX_IMPORT_BYTE_COUNT } from '../constants/limits';
 import { useDatabase } from '../contexts/database';
 import { useI18n } from '../contexts/i18n';
 import { useReferenceData } from '../contexts/referenceData';
+import { useToday } from '../contexts/today';
 import { planImport } from '../db/csvImportPlan';
 import { getPreviousAccountIds } from '../db/csvImportTargets';
 import { findDefaultCategoryKey } from '../domain/categories';
@@ -81,6 +82,7 @@ export function useImportAnalysis(
   const { t } = useI18n();
   const database = useDatabase();
   const { baseCurrency } = useReferenceData();
+  const today = useToday();
   const { categorizeNote } = usePhraseParser();
   const [readFile] = useState(() => createFileReader(file));
   const [progress, setProgress] = useState(0);
@@ -92,6 +94,7 @@ export function useImportAnalysis(
       listCategoryNames,
       categorizeNote,
       baseCurrency,
+      today,
       likelyCurrency: reading.likelyCurrency,
       defaultAccountName: deriveAccountName(file.name) || t('common.fields.account'),
       isCardStatement: reading.mapping.isSignFlipped,

@@ -1,3 +1,5 @@
+import { TEST_TODAY } from './testDatabase';
+import { getAccountBalances } from '../../src/db/balances';
 import { commitImport } from '../../src/db/csvImport';
 import { planImport, type PlanOptions } from '../../src/db/csvImportPlan';
 import type { Database } from '../../src/db/database';
@@ -26,6 +28,7 @@ export async function planCsv(
     isCardStatement: false,
     accountChoices: {},
     previousAccountIds: {},
+    today: TEST_TODAY,
     ...options,
   });
 }
@@ -47,4 +50,9 @@ export async function importCsv(
 
 export function createStatement(...lines: string[]) {
   return ['Date,Description,Amount', ...lines].join('\n');
+}
+
+export async function readBalancesByName(database: Database) {
+  const balances = await database.read((session) => getAccountBalances(session, TEST_TODAY));
+  return Object.fromEntries(balances.map(({ account, balance }) => [account.name, balance]));
 }

@@ -9,6 +9,7 @@ import { useI18n } from '../../contexts/i18n';
 import { useReferenceData } from '../../contexts/referenceData';
 import { getFallbackCategoryId } from '../../domain/categories';
 import type { ResolvedTransactionForm, TransactionFormValues } from '../../domain/transactionForm';
+import { useAccountName } from '../../hooks/useAccountName';
 import { useFormatDay } from '../../hooks/useFormatDay';
 import { useSheets } from '../../hooks/useSheets';
 import { AccountSheet } from '../pickers/AccountSheet';
@@ -39,7 +40,8 @@ export function TransactionFields({
   onNoteFocus,
 }: TransactionFieldsProps): ReactNode {
   const { t, formatMoney } = useI18n();
-  const { accountById, categoryById } = useReferenceData();
+  const { categoryById } = useReferenceData();
+  const getAccountName = useAccountName();
   const formatDay = useFormatDay();
   const { openSheet, getSheetProps } = useSheets<SheetName>();
 
@@ -50,9 +52,8 @@ export function TransactionFields({
     categoryById.get(getFallbackCategoryId(categoryType));
   const accountLabel = t(isTransfer ? 'common.fields.fromAccount' : 'common.fields.account');
 
-  function getAccountName(id: string | null): string {
-    if (id === null) return t('editor.choose');
-    return accountById.get(id)?.name ?? t('common.deletedAccount');
+  function describeAccount(id: string | null): string {
+    return id === null ? t('editor.choose') : getAccountName(id);
   }
 
   function getError(field: 'accountId' | 'toAccountId' | 'toAmount'): string | undefined {
@@ -76,7 +77,7 @@ export function TransactionFields({
       <FieldRow
         icon={Wallet}
         title={accountLabel}
-        value={getAccountName(values.accountId)}
+        value={describeAccount(values.accountId)}
         error={getError('accountId')}
         onPress={() => openSheet('account')}
       />
@@ -85,7 +86,7 @@ export function TransactionFields({
           icon={ArrowDownLeft}
           color="income"
           title={t('common.fields.toAccount')}
-          value={getAccountName(values.toAccountId)}
+          value={describeAccount(values.toAccountId)}
           error={getError('toAccountId')}
           onPress={() => openSheet('toAccount')}
         />

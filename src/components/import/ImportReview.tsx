@@ -56,7 +56,7 @@ export function ImportReview({
   const changes = useMemo(() => selectChanges(plan, decisions), [plan, decisions]);
   const groups = useMemo(
     () => ({
-      new: [...changes.transactions, ...changes.valuations],
+      new: [...changes.transactions, ...changes.completedTransfers, ...changes.valuations],
       // The matches come first, since only they need a decision.
       duplicates: [
         ...plan.transactions.filter(({ match }) => match),
@@ -68,9 +68,12 @@ export function ImportReview({
   );
   const editor = createMappingEditor(analysis, options, onChangeOptions, t);
   const [question] = reading.questions;
+  // A matched transfer has one side that is here and one that is new, so it counts in both groups.
+  const matchedTransferCount = changes.completedTransfers.filter(({ match }) => match).length;
   const counts = {
     new: groups.new.length,
-    duplicates: plan.transactions.length + plan.valuations.length - groups.new.length,
+    duplicates:
+      plan.transactions.length + plan.valuations.length - groups.new.length + matchedTransferCount,
     errors: groups.errors.length,
   };
   const previewItems = [
@@ -88,7 +91,7 @@ export function ImportReview({
   );
   const items = describeCounts(
     {
-      transactionCount: changes.transactions.length,
+      transactionCount: changes.transactions.length + changes.completedTransfers.length,
       valuationCount: changes.valuations.length,
       accountCount: 0,
     },
@@ -117,13 +120,17 @@ export function ImportReview({
         {plan.assignments.length > 1 && (
           <Section title={t('csv.mapping.accounts')}>{accountRows}</Section>
         )}
-        {changes.hasEarlierTransactions && (
+        {changes.hasEarlierRecords && (
           <Card>
             <SwitchRow
               icon={Scale}
               color="violet"
               title={t('csv.review.keepBalances')}
-              subtitle={t('csv.review.keepBalancesMessage')}
+              subtitle={t(
+                plan.keptValuations.length > 0
+                  ? 'csv.review.keepBalancesHistoryMessage'
+                  : 'csv.review.keepBalancesMessage',
+              )}
               isOn={decisions.shouldKeepBalances}
               onChange={(shouldKeepBalances) => onChangeDecisions({ shouldKeepBalances })}
             />

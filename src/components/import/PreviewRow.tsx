@@ -27,20 +27,25 @@ function TransactionPreviewRow({
   rowProps,
 }: PreviewRowProps<PlannedTransaction>): ReactNode {
   const { t, formatDate, formatMoney } = useI18n();
-  const { categoryById } = useReferenceData();
+  const { accountById, categoryById } = useReferenceData();
   const { type, note, amount, currency, categoryId } = item;
   const date = formatDate(item.date, 'medium');
 
   if (type === 'transfer') {
     const accountNames = [item.accountId, item.toAccountId].map((id) => {
       const account = plan.accountById.get(id ?? '');
-      return account && !account.isPlaceholder ? account.name : t('common.deletedAccount');
+      if (account?.isPlaceholder) return t('common.otherAccount');
+      return (account ?? accountById.get(id ?? ''))?.name;
     });
+    const label =
+      item.completion && !item.match
+        ? t('csv.rows.completion')
+        : t('common.transactionTypes.transfer');
     return (
       <ListRow
         leading={<IconBadge icon={ArrowLeftRight} />}
         title={accountNames.join(' → ')}
-        subtitle={`${t('common.transactionTypes.transfer')} · ${date}`}
+        subtitle={`${label} · ${date}`}
         value={formatMoney(amount, currency)}
         {...rowProps}
       />

@@ -5,6 +5,7 @@ import { useI18n } from '../../contexts/i18n';
 import { useReferenceData } from '../../contexts/referenceData';
 import { getFallbackCategoryId } from '../../domain/categories';
 import type { TransactionTemplate } from '../../domain/records';
+import { useAccountName } from '../../hooks/useAccountName';
 import { IconBadge } from '../ui/IconBadge';
 import { ListRow } from '../ui/ListRow';
 import { getCategoryColor } from '../ui/recordAppearance';
@@ -56,11 +57,11 @@ function TransferRow({
 }: TransactionRowProps): ReactNode {
   const { t, formatMoney } = useI18n();
   const { accountById } = useReferenceData();
+  const getAccountName = useAccountName();
   const { amount, currency } = transaction;
-  const source = accountById.get(transaction.accountId);
   const destination = accountById.get(transaction.toAccountId ?? '');
-  const sourceName = source?.name ?? t('common.deletedAccount');
-  const destinationName = destination?.name ?? t('common.deletedAccount');
+  const sourceName = getAccountName(transaction.accountId);
+  const destinationName = getAccountName(transaction.toAccountId ?? '');
 
   function describeTransfer() {
     if (viewedAccountId === transaction.accountId) {

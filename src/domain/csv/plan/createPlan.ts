@@ -57,14 +57,15 @@ export async function createPlan(
   });
 
   const categories = createCategoryResolver(context);
+  const accountNames = new Set(assignments.map(({ fileName }) => fileName));
   const transactionRows = await pairTransfers(
     resolvedRows.filter(({ row }) => row.type === 'transaction'),
-    new Set(assignments.map(({ fileName }) => fileName)),
+    accountNames,
     { signal: control.signal },
   );
   const recordControl = createSubtaskControl(control, 0.2, 1);
   const transactions: PlannedTransaction[] = [];
-  const planTransaction = createTransactionPlanner(categories);
+  const planTransaction = createTransactionPlanner(categories, accountNames);
   await forEachInTimeSlices(transactionRows, recordControl, (row) =>
     transactions.push(planTransaction(row)),
   );
@@ -87,6 +88,7 @@ export async function createPlan(
     categories: categories.newCategories,
     transactions,
     valuations,
+    keptValuations: [],
     isNewestFirst:
       firstRow?.exported !== undefined || (firstRow?.date ?? '') > (lastRow?.date ?? ''),
     openingBalances: findOpeningBalances(resolvedRows),

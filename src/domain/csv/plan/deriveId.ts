@@ -20,3 +20,8 @@ export function createRowIdDeriver(): (...parts: (string | number)[]) => string 
     return deriveId(key, index);
   };
 }
+
+/** Returns the id that createRowIdDeriver gives the first row with these parts. */
+export function deriveFirstRowId(...parts: (string | number)[]): string {
+  return deriveId(...parts, 0);
+}

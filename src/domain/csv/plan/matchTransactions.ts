@@ -1,38 +1,45 @@
-import { createDayIndex } from './dayIndex';
-import type { ExistingPosting, PlannedTransaction } from './types';
+import { findPostings, type FoundPostings, isOneSided } from './findPostings';
+import { buildTransferFields } from './transferFields';
+import type { ExistingPosting, PlanContext, PlannedTransaction } from './types';
 import { forEachInTimeSlices, type TaskControl } from '../../chunks';
 
-export const MAX_MATCH_DAY_DISTANCE = 3;
+/** Returns the fields of transaction that change, given what the ledger has of its sides. */
+function reconcileTransaction(
+  transaction: PlannedTransaction,
+  { postingBySide, partnerByTransaction }: FoundPostings,
+): Partial<PlannedTransaction> {
+  const { sides } = transaction;
+  const partner = partnerByTransaction.get(transaction);
+  if (partner) {
+    const completion = { transactionId: partner.transactionId, addedSide: sides[0] };
+    return { ...buildTransferFields(sides[0], partner), completion };
+  }
 
-/**
- * Sets match on each transaction that has a posting of the same account and amount nearby, nearest
- * first. An earlier import carries the bank's own date, so it matches only on the same day.
- */
+  const storedSide = sides.find(({ isStored }) => isStored);
+  const existingSide = storedSide ?? sides.find((side) => postingBySide.has(side));
+  if (!existingSide) return {};
+  const posting = postingBySide.get(existingSide);
+  const match = storedSide ? undefined : posting;
+  const addedSide = sides.find((side) => side !== existingSide && !postingBySide.has(side));
+  if (!addedSide || addedSide.accountId === posting?.counterpartAccountId)
+    return { isStored: storedSide !== undefined, match };
+  if (posting?.amount === existingSide.amount && isOneSided(posting))
+    return { match, completion: { transactionId: posting.transactionId, addedSide } };
+
+  // The stored side was edited, or belongs to a transfer with a third account.
+  const { rowId = transaction.id, date } = addedSide;
+  return { ...buildTransferFields(addedSide), id: rowId, date, sides: [addedSide] };
+}
+
+/** Sets match or completion on each transaction of which postings record a side. */
 export async function matchTransactions(
   transactions: readonly PlannedTransaction[],
   postings: readonly ExistingPosting[],
+  categorizeNote: PlanContext['categorizeNote'],
   control: TaskControl,
 ): Promise<void> {
-  if (postings.length === 0) return;
-  const storedIds = new Set(transactions.filter(({ isStored }) => isStored).map(({ id }) => id));
-  const index = createDayIndex<ExistingPosting>();
-  await forEachInTimeSlices(postings, control, (posting) => {
-    if (storedIds.has(posting.transactionId)) return;
-    index.add(`${posting.accountId} ${posting.amount}`, posting.date, posting);
+  const found = await findPostings(transactions, postings, categorizeNote, control);
+  await forEachInTimeSlices(transactions, control, (transaction) => {
+    if (!transaction.isStored) Object.assign(transaction, reconcileTransaction(transaction, found));
   });
-
-  for (let dayDistance = 0; dayDistance <= MAX_MATCH_DAY_DISTANCE; dayDistance += 1) {
-    const unmatched = transactions.filter(({ isStored, match }) => !isStored && !match);
-    await forEachInTimeSlices(unmatched, control, (transaction) => {
-      const { type, amount, accountId, toAccountId, date } = transaction;
-      transaction.match = index.take(
-        `${accountId} ${type === 'income' ? amount : -amount}`,
-        date,
-        dayDistance,
-        ({ source, counterpartAccountId }) =>
-          (dayDistance === 0 || source !== 'import') &&
-          (toAccountId === null || toAccountId === counterpartAccountId),
-      );
-    });
-  }
 }

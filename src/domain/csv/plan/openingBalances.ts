@@ -1,4 +1,4 @@
-import type { PlannedAccount, PlannedTransaction, ResolvedRow } from './types';
+import type { PlannedAccount, PlannedSide, ResolvedRow } from './types';
 import { toLocalDate } from '../../dates';
 import { type MinorUnits, sumAmounts, toMinorUnits } from '../../money';
 
@@ -36,11 +36,11 @@ export function findOpeningBalances(rows: readonly ResolvedRow[]): Map<string, M
 }
 
 /**
- * Returns, by account id, the sum of the transactions dated before the day on which the user
+ * Returns, by account id, the sum of the sides dated before the day on which the user
  * entered the account's opening balance. That balance includes them already.
  */
-export function sumEarlierTransactions(
-  transactions: readonly PlannedTransaction[],
+export function sumEarlierSides(
+  sides: readonly PlannedSide[],
   accountById: ReadonlyMap<string, PlannedAccount>,
 ): Map<string, MinorUnits> {
   const openingDateById = new Map(
@@ -50,13 +50,9 @@ export function sumEarlierTransactions(
     ]),
   );
   const sums = new Map<string, MinorUnits>();
-  const addAmount = (accountId: string, date: string, amount: MinorUnits): void => {
+  for (const { accountId, date, amount } of sides) {
     if (date < (openingDateById.get(accountId) ?? ''))
       sums.set(accountId, (sums.get(accountId) ?? 0) + amount);
-  };
-  for (const { type, date, amount, accountId, toAccountId, toAmount } of transactions) {
-    addAmount(accountId, date, type === 'income' ? amount : -amount);
-    if (toAccountId) addAmount(toAccountId, date, toAmount ?? amount);
   }
   return sums;
 }

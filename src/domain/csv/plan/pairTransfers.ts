@@ -1,11 +1,7 @@
 import { createDayIndex } from './dayIndex';
+import { getTransferHint, MAX_TRANSFER_DAY_DISTANCE } from './transferHints';
 import type { ResolvedRow } from './types';
 import { forEachInTimeSlices, type TaskControl } from '../../chunks';
-import { hasTransferWord } from '../cellVocabulary';
-import { NOTE_SEPARATOR } from '../readTransactionRow';
-
-/** A card payment over a long weekend arrives this many days after it leaves. */
-const MAX_DAY_DISTANCE = 4;
 
 function canPair(outflow: ResolvedRow, inflow: ResolvedRow): boolean {
   return (
@@ -30,15 +26,10 @@ export async function pairTransfers(
   const markedInflows = createDayIndex<ResolvedRow>();
   await forEachInTimeSlices(rows, control, (resolved) => {
     const { row, account, amount } = resolved;
-    if (row.exported || resolved.otherAmount !== undefined) return;
-    const [payee = ''] = row.note.split(NOTE_SEPARATOR);
-    const isMarked =
-      row.isTransfer ||
-      resolved.otherAccount ||
-      hasTransferWord(payee) ||
-      (payee !== '' && accountNames.has(payee));
+    const hint = getTransferHint(resolved, accountNames);
+    if (hint === 'none') return;
+    const isMarked = hint === 'marked';
     if (isMarked) markedRows.add(resolved);
-    else if (row.category !== '') return;
     if (amount < 0) outflows.push(resolved);
     else inflowsByAmount.add(`${account.currency} ${amount}`, row.date, resolved);
     if (amount > 0 && isMarked) markedInflows.add('', row.date, resolved);
@@ -57,7 +48,7 @@ export async function pairTransfers(
       pairedInflows.add(inflow);
     });
 
-  for (let dayDistance = 0; dayDistance <= MAX_DAY_DISTANCE; dayDistance += 1) {
+  for (let dayDistance = 0; dayDistance <= MAX_TRANSFER_DAY_DISTANCE; dayDistance += 1) {
     await pairOutflows((outflow) =>
       inflowsByAmount.take(
         `${outflow.account.currency} ${-outflow.amount}`,
@@ -85,6 +76,8 @@ export async function pairTransfers(
     .filter((row) => !pairedInflows.has(row))
     .map((row) => {
       const inflow = inflowByOutflow.get(row);
-      return inflow ? { ...row, otherAccount: inflow.account, otherAmount: inflow.amount } : row;
+      return inflow
+        ? { ...row, otherAccount: inflow.account, otherAmount: inflow.amount, otherRow: inflow.row }
+        : row;
     });
 }

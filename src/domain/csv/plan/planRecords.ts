@@ -1,39 +1,34 @@
 import { validate as isUuid } from 'uuid';
 
 import { createRowIdDeriver } from './deriveId';
-import { createPlaceholderAccount } from './resolveAccounts';
 import type { CategoryResolver } from './resolveCategories';
-import type { PlannedTransaction, PlannedValuation, ResolvedRow } from './types';
+import { buildTransferFields } from './transferFields';
+import { getTransferHint, isInternalTransfer } from './transferHints';
+import type {
+  PlannedSide,
+  PlannedTransaction,
+  PlannedValuation,
+  ResolvedRow,
+  TransferFields,
+} from './types';
 import { MAX_NOTE_LENGTH } from '../../../constants/limits';
 import { getMaxAmount, negateAmount, toMinorUnits } from '../../money';
-import { isLiabilityKind, type TransactionTemplate } from '../../records';
+import { isLiabilityKind } from '../../records';
 import { truncateText } from '../../text';
 import type { ImportRow } from '../types';
 
-type Sides = Omit<TransactionTemplate, 'note' | 'categoryId'>;
-
-/** Returns a transfer if the row settles what the other account received, else a plain flow. */
-function describeSides({ row, account, amount, otherAccount, otherAmount }: ResolvedRow): Sides {
-  const isOneSided = row.exported && row.isTransfer && !otherAccount;
-  const other = isOneSided ? createPlaceholderAccount(account.currency) : otherAccount;
-  const isSameCurrency = other?.currency === account.currency;
-  const ownAmount = Math.abs(amount);
-  const otherSideAmount = otherAmount || (isSameCurrency ? ownAmount : 0);
-  if (!other || other.id === account.id || otherSideAmount === 0) {
-    const type = amount < 0 ? 'expense' : 'income';
-    const { id, currency } = account;
-    return { type, amount: ownAmount, currency, accountId: id, toAccountId: null, toAmount: null };
-  }
-  const [source, destination] = amount < 0 ? [account, other] : [other, account];
-  const [sentAmount, receivedAmount] =
-    amount < 0 ? [ownAmount, otherSideAmount] : [otherSideAmount, ownAmount];
+/** Returns the other side of a transfer, if resolved settles its account and amount. */
+function describeOtherSide(resolved: ResolvedRow): PlannedSide | undefined {
+  const { row, account, amount, otherAccount, otherAmount, otherRow = row } = resolved;
+  if (!otherAccount || otherAccount.id === account.id) return undefined;
+  const { id, currency } = otherAccount;
+  const unsignedAmount = otherAmount || (currency === account.currency ? Math.abs(amount) : 0);
+  if (unsignedAmount === 0) return undefined;
   return {
-    type: 'transfer',
-    amount: sentAmount,
-    currency: source.currency,
-    accountId: source.id,
-    toAccountId: destination.id,
-    toAmount: isSameCurrency && receivedAmount === sentAmount ? null : receivedAmount,
+    accountId: id,
+    currency,
+    amount: -Math.sign(amount) * unsignedAmount,
+    date: otherRow.date,
   };
 }
 
@@ -49,6 +44,7 @@ function describeOriginalAmount({
 
 export function createTransactionPlanner(
   categories: CategoryResolver,
+  accountNames: ReadonlySet<string>,
 ): (resolved: ResolvedRow) => PlannedTransaction {
   const deriveRowId = createRowIdDeriver();
   const usedExportedIds = new Set<string>();
@@ -61,21 +57,52 @@ export function createTransactionPlanner(
     return id;
   }
 
-  return (resolved) => {
-    const { row, account, amount } = resolved;
-    const sides = describeSides(resolved);
+  function deriveSideId({ accountId, date, amount }: PlannedSide, { note }: ImportRow): string {
+    return deriveRowId('transaction', accountId, date, amount, note);
+  }
+
+  function describeFlow(
+    { accountId, currency, amount }: PlannedSide,
+    row: ImportRow,
+  ): TransferFields {
+    const type = amount < 0 ? 'expense' : 'income';
+    const categoryId = categories.resolveCategoryId(row, type);
     return {
-      id: takeExportedId(row) ?? deriveRowId('transaction', account.id, row.date, amount, row.note),
+      type,
+      amount: Math.abs(amount),
+      currency,
+      accountId,
+      toAccountId: null,
+      toAmount: null,
+      categoryId,
+    };
+  }
+
+  return (resolved) => {
+    const { row, account, amount, otherRow } = resolved;
+    const side: PlannedSide = {
+      accountId: account.id,
+      currency: account.currency,
+      amount,
+      date: row.date,
+    };
+    side.rowId = takeExportedId(row) ?? deriveSideId(side, row);
+    const otherSide = describeOtherSide(resolved);
+    if (otherSide && otherRow) otherSide.rowId = deriveSideId(otherSide, otherRow);
+    const isTransfer = otherSide !== undefined || isInternalTransfer(resolved);
+    return {
+      id: side.rowId,
+      sides: otherSide ? [side, otherSide] : [side],
+      transferHint: otherRow ? 'marked' : getTransferHint(resolved, accountNames),
       line: row.line,
       isStored: false,
       date: row.date,
       note: truncateText(row.note, MAX_NOTE_LENGTH),
-      categoryId: sides.type === 'transfer' ? null : categories.resolveCategoryId(row, sides.type),
       source: 'import',
       rawPhrase: null,
       isOneOff: row.exported?.isOneOff ?? false,
       recurringRuleId: null,
-      ...sides,
+      ...(isTransfer ? buildTransferFields(side, otherSide) : describeFlow(side, row)),
       ...describeOriginalAmount(row),
     };
   };

@@ -30,8 +30,17 @@ export function deriveAccountName(fileName: string): string {
   return words.map((word) => word.replace(/^./u, (letter) => letter.toUpperCase())).join(' ');
 }
 
+const placeholderIdByCurrency = new Map<Currency, string>();
+
+/** Cached, since matching asks for it once a posting. */
+export function getPlaceholderAccountId(currency: Currency): string {
+  const id = placeholderIdByCurrency.get(currency) ?? deriveId('placeholderAccount', currency);
+  placeholderIdByCurrency.set(currency, id);
+  return id;
+}
+
 export function createPlaceholderAccount(currency: Currency): PlannedAccount {
-  const id = deriveId('placeholderAccount', currency);
+  const id = getPlaceholderAccountId(currency);
   return { id, name: currency, kind: 'bank', currency, existing: null, isPlaceholder: true };
 }
 

@@ -1,5 +1,6 @@
-import { sumEarlierTransactions } from './openingBalances';
+import { sumEarlierSides } from './openingBalances';
 import type {
+  CompletedTransfer,
   ImportPlan,
   PlannedAccount,
   PlannedCategory,
@@ -12,7 +13,7 @@ import { type MinorUnits, negateAmount } from '../../money';
 export interface ImportDecisions {
   /** The ids of matched transactions that the user imports nevertheless. */
   rejectedMatchIds: ReadonlySet<string>;
-  /** Offsets the opening balance by the transactions that predate it. */
+  /** Keeps today's balance of each account that has imported records from before its creation. */
   shouldKeepBalances: boolean;
 }
 
@@ -31,15 +32,28 @@ export interface ImportChanges {
   accounts: AccountChange[];
   categories: PlannedCategory[];
   transactions: PlannedTransaction[];
+  /** The transfers that are written by editing a stored transaction. */
+  completedTransfers: CompletedTransfer[];
   valuations: PlannedValuation[];
+  keptValuations: PlannedValuation[];
   /** Whether shouldKeepBalances makes a difference. */
-  hasEarlierTransactions: boolean;
+  hasEarlierRecords: boolean;
 }
 
 export function selectChanges(plan: ImportPlan, decisions: ImportDecisions): ImportChanges {
-  const transactions = plan.transactions.filter(
-    ({ id, isStored, match }) => !isStored && (!match || decisions.rejectedMatchIds.has(id)),
-  );
+  const transactions: PlannedTransaction[] = [];
+  const completedTransfers: CompletedTransfer[] = [];
+  for (const transaction of plan.transactions) {
+    const { id, isStored, match, completion } = transaction;
+    if (isStored) continue;
+    if (match && decisions.rejectedMatchIds.has(id)) transactions.push(transaction);
+    else if (completion) completedTransfers.push({ ...transaction, completion });
+    else if (!match) transactions.push(transaction);
+  }
+  const addedSides = [
+    ...transactions.flatMap(({ sides }) => sides),
+    ...completedTransfers.map(({ completion }) => completion.addedSide),
+  ];
   const valuations = plan.valuations.filter(({ isStored }) => !isStored);
 
   const firstDateById = new Map<string, LocalDate>();
@@ -51,9 +65,11 @@ export function selectChanges(plan: ImportPlan, decisions: ImportDecisions): Imp
     recordDate(accountId, date);
     recordDate(toAccountId, date);
   }
+  for (const { completion } of completedTransfers)
+    recordDate(completion.addedSide.accountId, completion.addedSide.date);
   for (const { accountId, date } of valuations) recordDate(accountId, date);
 
-  const earlierSums = sumEarlierTransactions(transactions, plan.accountById);
+  const earlierSums = sumEarlierSides(addedSides, plan.accountById);
   for (const accountId of plan.openingBalances.keys()) earlierSums.delete(accountId);
   const accounts = [...plan.accountById.values()]
     .map((account) => {
@@ -74,7 +90,10 @@ export function selectChanges(plan: ImportPlan, decisions: ImportDecisions): Imp
     accounts,
     categories: plan.categories.filter(({ id }) => categoryIds.has(id)),
     transactions,
+    completedTransfers,
     valuations,
-    hasEarlierTransactions: [...earlierSums.values()].some((sum) => sum !== 0),
+    keptValuations: decisions.shouldKeepBalances ? plan.keptValuations : [],
+    hasEarlierRecords:
+      plan.keptValuations.length > 0 || [...earlierSums.values()].some((sum) => sum !== 0),
   };
 }

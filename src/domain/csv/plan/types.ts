@@ -9,6 +9,7 @@ import type {
   CategoryType,
   TransactionData,
   TransactionSource,
+  TransactionTemplate,
 } from '../../records';
 import type { RowError } from '../errors';
 import type { ImportRow } from '../types';
@@ -41,7 +42,7 @@ export interface PlannedAccount extends NewAccount {
   id: string;
   /** null when the import creates the account. */
   existing: Account | null;
-  /** Stands in for the other side of an exported transfer, whose account had been deleted. */
+  /** A deleted account that takes the other side of a transfer whose real account is unknown. */
   isPlaceholder?: boolean;
 }
 
@@ -66,31 +67,66 @@ export interface ResolvedRow {
   amount: MinorUnits;
   otherAccount?: PlannedAccount;
   otherAmount?: MinorUnits;
+  /** The row of otherAccount, when pairTransfers found one. */
+  otherRow?: ImportRow;
+}
+
+/** A marked row pairs with a marked or an uncategorized one. */
+export type TransferHint = 'marked' | 'uncategorized' | 'none';
+
+/** The fields that change when a transaction becomes a transfer. */
+export type TransferFields = Omit<TransactionTemplate, 'note'>;
+
+export interface AccountAmount {
+  accountId: string;
+  currency: Currency;
+  /** Inflow is positive. */
+  amount: MinorUnits;
+}
+
+/** What a planned transaction adds to one account, the placeholder excepted. */
+export interface PlannedSide extends AccountAmount {
+  date: LocalDate;
+  /** The id that the side's row has as a transaction. Unset if the file has no row for the side. */
+  rowId?: string;
+  /** The ledger has a transaction with rowId. */
+  isStored?: boolean;
 }
 
 /** One side of a transaction that the ledger already has. */
-export interface ExistingPosting {
+export interface ExistingPosting extends AccountAmount {
   transactionId: string;
-  accountId: string;
   /** Empty unless the transaction is a transfer. */
   counterpartAccountId: string;
+  /** Empty on a transfer. */
+  categoryId: string;
   date: LocalDate;
-  amount: MinorUnits;
   source: TransactionSource;
   note: string;
+}
+
+/** A transaction of the ledger that lacks addedSide, and becomes the transfer in place. */
+export interface Completion {
+  transactionId: string;
+  addedSide: PlannedSide;
 }
 
 export interface PlannedRecord {
   id: string;
   line: number;
-  /** The ledger has a record with this id. */
+  /** The ledger has this record from an earlier import. */
   isStored: boolean;
 }
 
 export interface PlannedTransaction extends PlannedRecord, Omit<TransactionData, 'createdAt'> {
   /** A transaction of the ledger that is probably the same payment. */
   match?: ExistingPosting;
+  completion?: Completion;
+  sides: [PlannedSide] | [PlannedSide, PlannedSide];
+  transferHint: TransferHint;
 }
+
+export type CompletedTransfer = PlannedTransaction & { completion: Completion };
 
 export interface PlannedValuation extends PlannedRecord {
   accountId: string;
@@ -106,6 +142,8 @@ export interface ImportPlan {
   /** In the order of the file, as are valuations. */
   transactions: PlannedTransaction[];
   valuations: PlannedValuation[];
+  /** The valuations that keep today's balances from being replaced by older imported ones. */
+  keptValuations: PlannedValuation[];
   isNewestFirst: boolean;
   /** The opening balance that the file states or implies, by account id. */
   openingBalances: Map<string, MinorUnits>;

@@ -129,4 +129,5 @@ export const common: Messages['common'] = {
     loan: 'Kredite',
     otherLiability: 'Sonstige Schulden',
   },
+  otherAccount: 'anderes Konto',
 };

@@ -75,6 +75,8 @@ export const csv: Messages['csv'] = {
       other: 'Zu langer Text wird in {{count}} Zeilen gekürzt.',
     },
     openingBalance: 'Anfangssaldo {{amount}}',
+    keepBalancesHistoryMessage:
+      'Diese Stände sind älter als dein eingetragener und ergänzen nur den Verlauf.',
   },
   rows: {
     showMore: 'Mehr anzeigen',
@@ -87,6 +89,7 @@ export const csv: Messages['csv'] = {
     errorsHint:
       'Diese Zeilen werden ausgelassen. Korrigiere sie in der Datei und importiere erneut: Nur sie kommen hinzu.',
     empty: 'Keine Zeilen in dieser Gruppe',
+    completion: 'Ergänzt eine Umbuchung',
   },
   errors: {
     missingDate: 'Kein Datum in „{{value}}“',

@@ -127,4 +127,5 @@ export const common = {
     loan: 'Loans',
     otherLiability: 'Other debts',
   },
+  otherAccount: 'another account',
 } as const;

@@ -71,6 +71,8 @@ export const csv = {
       other: 'Text that is too long is shortened in {{count}} rows.',
     },
     openingBalance: 'Opening balance {{amount}}',
+    keepBalancesHistoryMessage:
+      'These balances are older than the one you entered, so they only add history.',
   },
   rows: {
     showMore: 'Show more',
@@ -82,6 +84,7 @@ export const csv = {
     errorsHint:
       'These rows are left out. Fix them in the file and import it again: only they will be added.',
     empty: 'No rows in this group',
+    completion: 'Completes a transfer',
   },
   errors: {
     missingDate: 'No date in “{{value}}”',

@@ -129,4 +129,5 @@ export const common: Messages['common'] = {
     loan: 'Préstamos',
     otherLiability: 'Otras deudas',
   },
+  otherAccount: 'otra cuenta',
 };

@@ -72,6 +72,8 @@ export const csv: Messages['csv'] = {
       other: 'Se acorta el texto demasiado largo en {{count}} filas.',
     },
     openingBalance: 'Saldo inicial {{amount}}',
+    keepBalancesHistoryMessage:
+      'Estos saldos son anteriores al que indicaste, así que solo añaden historial.',
   },
   rows: {
     showMore: 'Ver más',
@@ -83,6 +85,7 @@ export const csv: Messages['csv'] = {
     errorsHint:
       'Estas filas se omiten. Corrígelas en el archivo e impórtalo de nuevo: solo se añadirán ellas.',
     empty: 'No hay filas en este grupo',
+    completion: 'Completa una transferencia',
   },
   errors: {
     missingDate: 'No hay fecha en «{{value}}»',

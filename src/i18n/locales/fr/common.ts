@@ -129,4 +129,5 @@ export const common: Messages['common'] = {
     loan: 'Prêts',
     otherLiability: 'Autres dettes',
   },
+  otherAccount: 'un autre compte',
 };

@@ -73,6 +73,8 @@ export const csv: Messages['csv'] = {
       other: 'Le texte trop long est raccourci sur {{count}} lignes.',
     },
     openingBalance: 'Solde initial {{amount}}',
+    keepBalancesHistoryMessage:
+      'Ces soldes précèdent celui que vous avez saisi et complètent seulement l’historique.',
   },
   rows: {
     showMore: 'Afficher plus',
@@ -85,6 +87,7 @@ export const csv: Messages['csv'] = {
     errorsHint:
       'Ces lignes sont ignorées. Corrigez-les dans le fichier et réimportez-le : elles seules seront ajoutées.',
     empty: 'Aucune ligne dans ce groupe',
+    completion: 'Complète un virement',
   },
   errors: {
     missingDate: 'Pas de date dans « {{value}} »',

@@ -127,4 +127,5 @@ export const common: Messages['common'] = {
     loan: 'ローン',
     otherLiability: 'その他の負債',
   },
+  otherAccount: '別の口座',
 };

@@ -69,6 +69,7 @@ export const csv: Messages['csv'] = {
       other: '{{count}}行で長すぎる文字を短縮します。',
     },
     openingBalance: '開始残高 {{amount}}',
+    keepBalancesHistoryMessage: '入力済みの残高より古いため、履歴にだけ追加します。',
   },
   rows: {
     showMore: 'さらに表示',
@@ -80,6 +81,7 @@ export const csv: Messages['csv'] = {
     errorsHint:
       'これらの行は除外されます。ファイルを修正して再度インポートすると、その行だけが追加されます。',
     empty: '該当する行はありません',
+    completion: '振替の相手側を追加',
   },
   errors: {
     missingDate: '「{{value}}」に日付がありません',

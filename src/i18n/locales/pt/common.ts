@@ -129,4 +129,5 @@ export const common: Messages['common'] = {
     loan: 'Empréstimos',
     otherLiability: 'Outras dívidas',
   },
+  otherAccount: 'outra conta',
 };

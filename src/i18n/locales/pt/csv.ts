@@ -71,6 +71,8 @@ export const csv: Messages['csv'] = {
       other: 'O texto longo demais será encurtado em {{count}} linhas.',
     },
     openingBalance: 'Saldo inicial {{amount}}',
+    keepBalancesHistoryMessage:
+      'Estes saldos são anteriores ao que você informou e só completam o histórico.',
   },
   rows: {
     showMore: 'Ver mais',
@@ -82,6 +84,7 @@ export const csv: Messages['csv'] = {
     errorsHint:
       'Estas linhas ficam de fora. Corrija no arquivo e importe de novo: só elas serão adicionadas.',
     empty: 'Nenhuma linha neste grupo',
+    completion: 'Completa uma transferência',
   },
   errors: {
     missingDate: 'Sem data em “{{value}}”',

@@ -126,4 +126,5 @@ export const common: Messages['common'] = {
     loan: '贷款',
     otherLiability: '其他负债',
   },
+  otherAccount: '其他账户',
 };

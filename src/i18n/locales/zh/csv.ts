@@ -66,6 +66,7 @@ export const csv: Messages['csv'] = {
       other: '有 {{count}} 行的文字过长，将被截短。',
     },
     openingBalance: '初始余额 {{amount}}',
+    keepBalancesHistoryMessage: '这些余额早于你输入的余额，只会补充历史记录。',
   },
   rows: {
     showMore: '显示更多',
@@ -76,6 +77,7 @@ export const csv: Messages['csv'] = {
     duplicatesHint: '这些只计一次。如果是另一笔交易，勾选即可添加。',
     errorsHint: '这些行不会导入。在文件中修正后再次导入，只会添加这些行。',
     empty: '此分组没有内容',
+    completion: '补全一笔转账',
   },
   errors: {
     missingDate: '“{{value}}”中没有日期',
