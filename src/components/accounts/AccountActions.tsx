@@ -15,7 +15,7 @@ import type { AccountBalance } from '../../domain/netWorth';
 import { useAccountActions } from '../../hooks/useAccountActions';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { IconBadge } from '../ui/IconBadge';
-import { navigateBack } from '../ui/ScreenHeader';
+import { navigateBack } from '../ui/navigateBack';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 

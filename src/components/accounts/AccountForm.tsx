@@ -9,8 +9,9 @@ import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { useSaveAccount } from '../../hooks/useSaveAccount';
 import { playSuccessHaptic } from '../../services/haptics';
 import { Button } from '../ui/Button';
+import { navigateBack } from '../ui/navigateBack';
 import { Screen, ScreenFooter, ScreenScrollView } from '../ui/Screen';
-import { EditorHeader, navigateBack } from '../ui/ScreenHeader';
+import { EditorHeader } from '../ui/ScreenHeader';
 import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
 

@@ -23,8 +23,9 @@ import { playSuccessHaptic } from '../../services/haptics';
 import { AmountDisplay } from '../pickers/AmountDisplay';
 import { Keypad } from '../pickers/Keypad';
 import { Button } from '../ui/Button';
+import { navigateBack } from '../ui/navigateBack';
 import { Screen, ScreenFooter, ScreenScrollView } from '../ui/Screen';
-import { EditorHeader, navigateBack } from '../ui/ScreenHeader';
+import { EditorHeader } from '../ui/ScreenHeader';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { Touchable } from '../ui/Touchable';
 

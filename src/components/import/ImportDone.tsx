@@ -14,8 +14,8 @@ import { describeBalance } from '../accounts/balanceText';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { ListRow } from '../ui/ListRow';
+import { navigateBack } from '../ui/navigateBack';
 import { ScreenFooter, ScreenScrollView } from '../ui/Screen';
-import { navigateBack } from '../ui/ScreenHeader';
 import { Section } from '../ui/Section';
 
 interface ImportDoneProps {

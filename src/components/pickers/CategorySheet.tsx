@@ -16,8 +16,7 @@ import { Touchable } from '../ui/Touchable';
 const MIN_CELL_WIDTH = 114;
 
 interface CategorySheetProps extends Pick<SheetProps, 'isOpen' | 'onClose'> {
-  /** Omit to offer both expense and income categories. */
-  type?: CategoryType;
+  type: CategoryType;
   categoryId: string | null;
   onSelect(categoryId: string): void;
 }
@@ -38,7 +37,7 @@ export function CategorySheet({
     Math.floor((width - SPACING.lg * 2) / (MIN_CELL_WIDTH * fontScale)),
   );
   const categories = useReferenceData().categories.filter(
-    (category) => category.status === 'active' && (!type || category.type === type),
+    (category) => category.status === 'active' && category.type === type,
   );
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title={t('common.fields.category')}>

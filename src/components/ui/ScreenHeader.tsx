@@ -1,22 +1,16 @@
-import { router } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from './IconButton';
+import { navigateBack } from './navigateBack';
 import { MAX_LARGE_FONT_SCALE, Text } from './Text';
 import { MIN_TARGET_SIZE, SPACING } from '../../constants/theme';
 import { useI18n } from '../../contexts/i18n';
 
 /** A longer title, such as an account's name, is set smaller so that it shows whole. */
 const MAX_LARGE_TITLE_LENGTH = 24;
-
-/** A screen opened by a link has nothing under it, and returns to the Log. */
-export function navigateBack(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
-}
 
 interface ScreenHeaderProps {
   title: string;
