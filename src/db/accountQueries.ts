@@ -1,4 +1,4 @@
-import { and, type Column, eq, isNull, or, type SQL, sql } from 'drizzle-orm';
+import { and, type Column, eq, getTableName, isNull, or, type SQL, sql } from 'drizzle-orm';
 
 import { selectRecords } from './records';
 import { monthlyAccountTotals, recurringRules, valuations } from './schema';
@@ -10,7 +10,8 @@ export const ACCOUNT_ORDER = sql`accounts.sort_order, accounts.created_at, accou
 /** The condition that accountId names an account that is present and not deleted. */
 export function isUndeletedAccount(accountId: Column): SQL {
   // The unary plus keeps SQLite from choosing an account index over the one that gives the order.
-  return sql`+${accountId} in (select id from accounts where deleted_at is null)`;
+  const column = `${getTableName(accountId.table)}.${accountId.name}`;
+  return sql.raw(`+${column} in (select id from accounts where deleted_at is null)`);
 }
 
 /** Returns active and archived accounts, in display order. */

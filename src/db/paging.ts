@@ -1,14 +1,13 @@
 import { desc, type SQL, sql } from 'drizzle-orm';
 
 import type { transactions, valuations } from './schema';
-import type { LocalDate, Timestamp } from '../domain/dates';
+import type { LocalDate } from '../domain/dates';
 
 type DatedTable = typeof transactions | typeof valuations;
 
-/** The sort key of the previous page's last item. */
+/** The previous page's last item. */
 export interface PageCursor {
   date: LocalDate;
-  createdAt: Timestamp;
   id: string;
 }
 
@@ -29,7 +28,9 @@ export function orderNewestFirst(table: DatedTable): SQL[] {
 
 export function isAfterCursor(table: DatedTable, cursor: PageOptions['cursor']): SQL | undefined {
   if (!cursor) return undefined;
-  const { date, createdAt, id } = cursor;
+  const { date, id } = cursor;
+  // Looking this up spares every listed row a field that no screen shows. An edit never changes it.
+  const createdAt = sql`(select created_at from ${table} where id = ${id})`;
   return sql`(${table.date}, ${table.createdAt}, ${table.id}) < (${date}, ${createdAt}, ${id})`;
 }
 
@@ -38,6 +39,6 @@ export function createPage<Item extends PageCursor>(rows: Item[], limit: number)
   const last = rows.length > limit ? rows[limit - 1] : undefined;
   return {
     items: rows.slice(0, limit),
-    nextCursor: last ? { date: last.date, createdAt: last.createdAt, id: last.id } : null,
+    nextCursor: last ? { date: last.date, id: last.id } : null,
   };
 }

@@ -18,7 +18,6 @@ export const SUMMARY_COLUMNS = {
   categoryId: transactions.categoryId,
   note: transactions.note,
   date: transactions.date,
-  createdAt: transactions.createdAt,
 };
 
 /** Returns the newest transactions that match any of conditions, which must not overlap. */
@@ -28,10 +27,13 @@ export function selectTransactions<Selection extends typeof SUMMARY_COLUMNS>(
   conditions: readonly (SQL | undefined)[],
   limit: number,
 ): Promise<InferColumnsDataTypes<Selection>[]> {
+  // A compound select sorts only by the columns that it returns.
+  const names = joinColumnNames({ ...columns, createdAt: transactions.createdAt });
   const selects = conditions.map(
-    (condition) => sql`select ${joinColumnNames(columns)} from transactions where ${condition}`,
+    (condition) => sql`select ${names} from transactions where ${condition}`,
   );
+  // SQLite prepares a statement again whenever a limit is bound to it.
   const query = sql`${sql.join(selects, sql` union all `)}
-    order by date desc, created_at desc, id desc limit ${limit}`;
+    order by date desc, created_at desc, id desc limit ${sql.raw(String(limit))}`;
   return selectRows(session, columns, query);
 }

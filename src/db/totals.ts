@@ -49,7 +49,8 @@ export async function getMonthTotals(
   const rows = await session.orm.values<[CategoryType, Currency, MinorUnits, number]>(sql`
     select type, currency, abs(total(amount)), total(transaction_count)
     from (
-      select account_id, type, amount, transaction_count from monthly_totals where month = ${month}
+      select account_id, type, total(amount) as amount, total(transaction_count) as transaction_count
+      from monthly_totals where month = ${month} group by account_id, type
       union all
       select account_id, type, -amount, -1 from postings
       where date > ${today} and date <= ${getMonthEnd(month)}

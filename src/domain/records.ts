@@ -155,9 +155,8 @@ export type SyncRecord = {
 export type Account = RecordMetadata & AccountData;
 export type Category = RecordMetadata & CategoryData;
 export type Transaction = RecordMetadata & TransactionData;
-/** What a row of a list shows and sorts by. */
-export type TransactionSummary = TransactionTemplate &
-  Pick<Transaction, 'id' | 'date' | 'createdAt'>;
+/** What a row of a list shows. */
+export type TransactionSummary = TransactionTemplate & Pick<Transaction, 'id' | 'date'>;
 export type Valuation = RecordMetadata & ValuationData;
 export type RecurringRule = RecordMetadata & RecurringRuleData;
 
