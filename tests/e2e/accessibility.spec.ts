@@ -1,13 +1,11 @@
 import { listAxeViolations, listLayoutProblems, listVisibleAmounts } from '../support/audit';
 import { expect, getButton, openApp, test } from '../support/browser';
 
-/** Opens each main screen in turn, and collects what listProblems finds on it. */
-async function auditMainScreens(page, listProblems) {
-  const problems = [];
-
+/** Opens each main screen in turn, and calls checkScreen on it. */
+async function visitMainScreens(page, checkScreen) {
   async function auditScreen(name, loadedElement) {
     await expect(loadedElement).toBeVisible();
-    problems.push(...(await listProblems(page)).map((problem) => `${name}: ${problem}`));
+    await test.step(name, checkScreen);
   }
 
   function openTab(name) {
@@ -33,7 +31,6 @@ async function auditMainScreens(page, listProblems) {
   await openTab('Log');
   await getButton(page, 'Open the assistant').click();
   await auditScreen('assistant', getButton(page, 'How much on food this month?'));
-  return problems;
 }
 
 // A fade in progress would lower the contrast that axe measures.
@@ -43,7 +40,7 @@ for (const theme of ['light', 'dark']) {
   test(`the main screens pass axe in the ${theme} theme`, async ({ page }) => {
     await openApp(page, '/', { isDemo: true, settings: { theme } });
 
-    expect(await auditMainScreens(page, listAxeViolations)).toEqual([]);
+    await visitMainScreens(page, async () => expect(await listAxeViolations(page)).toEqual([]));
   });
 }
 
@@ -51,11 +48,12 @@ test('the main screens fit 200% text and keep 44 pt targets', async ({ page }) =
   await openApp(page, '/', { isDemo: true });
   await page.evaluate(() => window.preview.setFontScale(2));
 
-  expect(await auditMainScreens(page, listLayoutProblems)).toEqual([]);
+  // A figure shrinks to fit only after its container has been measured.
+  await visitMainScreens(page, () => expect.poll(() => listLayoutProblems(page)).toEqual([]));
 });
 
 test('the main screens show no amount while amounts are hidden', async ({ page }) => {
   await openApp(page, '/', { isDemo: true, settings: { areAmountsHidden: true } });
 
-  expect(await auditMainScreens(page, listVisibleAmounts)).toEqual([]);
+  await visitMainScreens(page, async () => expect(await listVisibleAmounts(page)).toEqual([]));
 });
