@@ -110,6 +110,14 @@ def test_pages_cover_every_record_once(phone):
     assert first_page["records"] + last_page["records"] == records
 
 
+def test_count_limit_caps_the_remaining_count(phone):
+    phone.send_push(*create_records(5))
+
+    page = phone.send_pull(limit=1, countLimit=2).json()
+
+    assert (page["hasMore"], page["remainingCount"]) == (True, 2)
+
+
 def test_empty_page_keeps_the_cursor(phone):
     since = "2027-01-13T09:00:00.000123Z"
 

@@ -10,11 +10,12 @@ const NOTIFICATION_INTERVAL_MS = 5000;
 async function fetchNextPage(
   { api, token, database }: SyncContext,
   pageSize: BatchSize,
+  countLimit: number | undefined,
 ): Promise<PullPage> {
   const since = await database.read(syncCursor.get);
   const startTime = Date.now();
   try {
-    const page = await api.pullRecords(token, since, pageSize.get());
+    const page = await api.pullRecords(token, since, pageSize.get(), countLimit);
     pageSize.recordSuccess(page.records.length, Date.now() - startTime);
     return page;
   } catch (error) {
@@ -27,22 +28,21 @@ async function fetchNextPage(
 export async function pullChanges(context: SyncContext, pageSize: BatchSize): Promise<void> {
   const { database, reportProgress } = context;
   let doneCount = 0;
+  let totalCount = 0;
   let hasUnnotifiedChanges = false;
   let notificationTime = -Infinity;
   try {
     for (;;) {
-      const page = await fetchNextPage(context, pageSize);
+      // Only the first page needs the full count, for the progress bar.
+      const page = await fetchNextPage(context, pageSize, doneCount > 0 ? 1 : undefined);
       if (page.records.length === 0) return;
       const hasChanges = await database.write((session) => storePulledPage(session, page));
       hasUnnotifiedChanges ||= hasChanges;
       if (!page.hasMore) return;
 
       doneCount += page.records.length;
-      reportProgress({
-        direction: 'download',
-        doneCount,
-        totalCount: doneCount + page.remainingCount,
-      });
+      totalCount = Math.max(totalCount, doneCount + page.remainingCount);
+      reportProgress({ direction: 'download', doneCount, totalCount });
       if (hasUnnotifiedChanges && Date.now() - notificationTime >= NOTIFICATION_INTERVAL_MS) {
         database.notifySubscribers();
         hasUnnotifiedChanges = false;

@@ -2,7 +2,7 @@ import { expect, test } from '@playwright/test';
 
 import { listAxeViolations, listLayoutProblems, listVisibleAmounts } from './audit';
 
-/** The date of the design boards and of every browser test. */
+/** The date of every browser test. */
 const NOW = new Date('2027-01-13T12:00:00');
 
 /**

@@ -47,9 +47,10 @@ async def pull_records(
     database: Database,
     since: Annotated[AwareDatetime, AfterValidator(convert_to_utc), Query()] = EPOCH,
     limit: Annotated[int, Query(ge=1, le=MAX_BATCH_SIZE)] = MAX_BATCH_SIZE,
+    count_limit: Annotated[int | None, Query(alias="countLimit", ge=1, le=MAX_BATCH_SIZE)] = None,
 ) -> Response:
     """Returns up to `limit` records that the server stored after `since`, oldest first."""
-    page_json = await read_page_json(database, session.user_id, since, limit)
+    page_json = await read_page_json(database, session.user_id, since, limit, count_limit)
     return Response(page_json, media_type="application/json", headers={"Cache-Control": "no-store"})
 
 

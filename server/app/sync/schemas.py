@@ -18,7 +18,9 @@ class PullResponse(ResponseModel):
     records: list[SyncRecord]
     next_since: str = Field(description="The next request's `since`; treat it as opaque")
     has_more: bool
-    remaining_count: int = Field(description="How many records follow this page")
+    remaining_count: int = Field(
+        description="How many records follow this page, up to `countLimit`"
+    )
 
 
 class LiveAuthentication(RequestModel):

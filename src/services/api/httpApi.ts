@@ -67,8 +67,8 @@ export function createHttpApi(baseUrl: string): Api {
       const data: ApiSchemas['PushRequest'] = { records };
       await sendRequest({ method: 'PUT', url: '/sync', token, data }, pushResponseSchema);
     },
-    pullRecords: (token, since, limit) =>
-      sendRequest({ url: '/sync', token, params: { since, limit } }, pullPageSchema),
+    pullRecords: (token, since, limit, countLimit) =>
+      sendRequest({ url: '/sync', token, params: { since, limit, countLimit } }, pullPageSchema),
     openLiveSocket(token, listener) {
       const socket = new WebSocket(client.getUri({ url: '/sync/live' }).replace(/^http/, 'ws'));
       socket.onopen = () => socket.send(JSON.stringify({ token }));

@@ -28,7 +28,13 @@ export interface Api {
   deleteUser(token: string): Promise<void>;
   pushRecords(token: string, records: SyncRecord[]): Promise<void>;
   /** since is an earlier page's nextSince, or null to start from the first record. */
-  pullRecords(token: string, since: string | null, limit: number): Promise<PullPage>;
+  /** remainingCount may stop at countLimit, which saves the server from counting every record. */
+  pullRecords(
+    token: string,
+    since: string | null,
+    limit: number,
+    countLimit?: number,
+  ): Promise<PullPage>;
   /** Returns the function that closes the socket, after which listener is not called. */
   openLiveSocket(token: string, listener: LiveListener): () => void;
   /** Returns the latest table, against RATE_BASE_CURRENCY. */
