@@ -1,5 +1,5 @@
-import { findBilledColumns } from './billedColumns';
 import { findCurrency, isAmountCell, isBlankAmount } from './amountCells';
+import { findBilledColumns } from './billedColumns';
 import { type Column, countNonZeroCells, isMostly, listColumns } from './cells';
 import { findDirection } from './cellVocabulary';
 import { cleanDateCell, isDateCell, parseDate } from './dateCells';
