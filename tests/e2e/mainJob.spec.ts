@@ -1,4 +1,4 @@
-import { expect, getButton, openApp, test } from '../support/browser';
+import { expect, getButton, holdMic, openApp, test } from '../support/browser';
 
 test('a new guest records a phrase and finds it after a reload', async ({ page }) => {
   await openApp(page, '/', { settings: { isWelcomeDone: false, isOnboardingDone: false } });
@@ -23,8 +23,7 @@ test('a phrase spoken while the mic is held is saved', async ({ page }) => {
   await getButton(page, 'Open the assistant').click();
   await expect(getButton(page, 'How much on food this month?')).toBeVisible();
 
-  await getButton(page, 'Record').hover();
-  await page.mouse.down();
+  await holdMic(page);
   await expect(page.getByText('Lunch fifteen')).toBeVisible();
   await page.mouse.up();
   await getButton(page, "Create 'Cash'").click();

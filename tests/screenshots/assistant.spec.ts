@@ -1,4 +1,4 @@
-import { captureScreen, expect, getButton, openApp, test } from '../support/browser';
+import { captureScreen, expect, getButton, holdMic, openApp, test } from '../support/browser';
 
 async function openAssistant(page, path = '/', options = { isDemo: true }) {
   await openApp(page, path, options);
@@ -11,11 +11,6 @@ async function typePhrase(page, phrase) {
   await field.fill(phrase);
   // The field is out of view until the sheet has grown around the result.
   await expect(field).toBeInViewport({ ratio: 1 });
-}
-
-async function holdMic(page) {
-  await getButton(page, 'Record').hover();
-  await page.mouse.down();
 }
 
 test('drafts', async ({ page }) => {

@@ -27,6 +27,15 @@ export function getButton(page, name) {
   return page.getByRole('button', { name, exact: typeof name === 'string' });
 }
 
+/** Presses the mic and keeps it down, until page.mouse.up. */
+export async function holdMic(page) {
+  const mic = getButton(page, 'Record');
+  // While the sheet slides in, hover would scroll it and aim at a position that the mic then leaves.
+  await expect(mic).toBeInViewport({ ratio: 1 });
+  await mic.hover();
+  await page.mouse.down();
+}
+
 const ANIMATION_WAIT_MS = 500;
 const VARIANTS = {
   light: {},
